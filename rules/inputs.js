@@ -1,0 +1,51 @@
+// What each form may send: the stored fields, with numbers accepted as typed text.
+import * as v from "valibot";
+import { faultOf, group, oneOf, time, typedNumber } from "./fields";
+import {
+  checkpointFields,
+  decisionFields,
+  itemFields,
+  metricFields,
+  readingFields,
+  releaseFields,
+  templateFields,
+} from "./records";
+import { InvalidInput, Question } from "./refusals";
+import { PHASES } from "./values";
+
+const form = (fields, ...numberKeys) =>
+  group({
+    ...fields,
+    ...Object.fromEntries(numberKeys.map((key) => [key, typedNumber(fields[key])])),
+  });
+
+export const releaseInput = form(releaseFields, "expectedDurationMin");
+export const itemInput = form({ ...itemFields, phase: oneOf(PHASES) });
+export const templateItemInput = form(itemFields);
+export const templateInput = form(templateFields);
+export const decisionInput = form(decisionFields);
+export const reasonInput = form({ reason: decisionFields.reason });
+export const deployTimeInput = form({ deployedAt: time });
+export const checkpointInput = form(checkpointFields, "dueOffsetMin");
+export const readingInput = form(readingFields, "value");
+export const metricInput = v.pipe(
+  form(metricFields, "threshold"),
+  v.forward(
+    v.check(({ threshold, direction }) => threshold === null || !!direction, "needsDirection"),
+    ["direction"],
+  ),
+);
+
+export const readInput = (schema, input) => {
+  const result = v.safeParse(schema, input, { abortPipeEarly: true });
+  if (result.success) return result.output;
+  throw new InvalidInput(
+    Object.fromEntries(result.issues.map((issue) => [v.getDotPath(issue), faultOf(issue)])),
+  );
+};
+
+// Stops an action until the user has answered. Returns the reason, where one is needed.
+export const requireAnswer = (action, code, detail) => {
+  if (!action.confirmed) throw new Question(code, detail);
+  return detail.needsReason ? readInput(reasonInput, action).reason : null;
+};

@@ -1,0 +1,14 @@
+import { Refusal } from "./refusals";
+
+export const rowById = (rows, id) => {
+  const row = rows.find((candidate) => candidate.id === id);
+  if (!row) throw new Refusal("gone");
+  return row;
+};
+
+export const withRow = (rows, row) =>
+  rows.some(({ id }) => id === row.id)
+    ? rows.map((old) => (old.id === row.id ? row : old))
+    : [...rows, row];
+
+export const withoutRow = (rows, id) => rows.filter((row) => row.id !== id);

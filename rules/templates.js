@@ -1,0 +1,36 @@
+import { changesBetween, pick } from "./changes";
+import { byPosition } from "./checklist";
+import { readInput, templateInput, templateItemInput } from "./inputs";
+import { itemFields } from "./records";
+import { shorten } from "./text";
+import { LIMITS } from "./values";
+
+export const ITEM_FIELDS = Object.keys(itemFields);
+
+// Turns the editor's draft, whose items are in order, into the stored template.
+export const savedTemplate = (stored, id, draft, { now }) => {
+  const fields = readInput(templateInput, draft);
+  const storedItems = new Map(stored?.items.map((item) => [item.id, item]));
+  const items = draft.items.map((item, position) => {
+    const row = { id: item.id, templateId: id, ...readInput(templateItemInput, item), position };
+    const old = storedItems.get(item.id);
+    return changesBetween(old, row, Object.keys(row)).length > 0 ? row : old;
+  });
+  const createdAt = stored?.template.createdAt ?? now;
+  return { template: { id, ...fields, createdAt, updatedAt: now }, items };
+};
+
+export const draftOfTemplate = ({ template, items }) => ({
+  ...pick(template, ["name", "phase"]),
+  items: byPosition(items).map((item) => pick(item, ["id", ...ITEM_FIELDS])),
+});
+
+// `nameCopy` words the new name; the old name is shortened so that the result fits.
+export const draftOfCopy = (source, nameCopy, { newId }) => {
+  const { name, phase, items } = draftOfTemplate(source);
+  return {
+    name: nameCopy(shorten(name, LIMITS.name - nameCopy("").length)),
+    phase,
+    items: items.map((item) => ({ ...item, id: newId() })),
+  };
+};

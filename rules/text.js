@@ -1,0 +1,23 @@
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+// NUL, byte-order marks and half emoji do not survive SQLite or a UTF-8 file.
+export const cleanText = (text) =>
+  text
+    .replace(/[\0\uFEFF]/g, "")
+    .replace(SURROGATES, (match) => (match.length === 2 ? match : "\uFFFD"))
+    .replace(/\r\n?/g, "\n")
+    .trim();
+
+// Counts code points only when the cheap UTF-16 length leaves the answer open.
+export const fitsIn = (text, max) =>
+  text.length <= max || (text.length <= max * 2 && [...text].length <= max);
+
+export const shorten = (text, max) =>
+  fitsIn(text, max) ? text : `${[...text.slice(0, max * 2)].slice(0, max - 1).join("")}…`;
+
+// Lower case makes a word's last sigma a different letter, so a prefix would stop matching.
+export const foldForSearch = (text) =>
+  cleanText(text).normalize("NFKC").toLowerCase().replace(/ς/g, "σ");
+
+export const searchTextOf = ({ title, serviceName, owner }) =>
+  foldForSearch([title, serviceName, owner ?? ""].join("\n"));
