@@ -1,0 +1,29 @@
+import { Refusal } from "../rules/refusals";
+import { MIGRATIONS } from "./migrations";
+
+// expo-sqlite's own helpers either interleave or open a second connection without foreign keys.
+// Callers run this inside the store's queue, so that no other statement can join the transaction.
+export const inTransaction = async (db, work) => {
+  try {
+    await db.execAsync("BEGIN IMMEDIATE");
+    await work();
+    await db.execAsync("COMMIT");
+  } catch (error) {
+    // After some errors, a full disk among them, SQLite has already rolled back.
+    await db.execAsync("ROLLBACK").catch(() => {});
+    throw error;
+  }
+};
+
+// Brings a connection to the current schema. A newer database is refused before any write.
+export const prepareDatabase = async (db) => {
+  const { user_version: version } = await db.getFirstAsync("PRAGMA user_version");
+  if (version > MIGRATIONS.length) throw new Refusal("newerDatabase");
+  await db.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
+  if (version === MIGRATIONS.length) return;
+  await inTransaction(db, () =>
+    db.execAsync(
+      `${MIGRATIONS.slice(version).join("")} PRAGMA user_version = ${MIGRATIONS.length}`,
+    ),
+  );
+};
