@@ -1,0 +1,22 @@
+import { View } from "react-native";
+import { layout } from "../../constants/layout";
+import { tones } from "../../constants/tokens";
+import AppText from "./AppText";
+import Glyph from "./Glyph";
+
+// A small icon and a line of text, muted unless it has a tone.
+const IconLine = ({ icon, text, tone }) => (
+  <View style={[layout.row, layout.shrink]}>
+    <Glyph icon={icon} size={16} color={tones[tone]?.ink} />
+    <AppText
+      variant={tone ? "label" : "secondary"}
+      muted
+      color={tones[tone]?.ink}
+      style={layout.shrink}
+    >
+      {text}
+    </AppText>
+  </View>
+);
+
+export default IconLine;

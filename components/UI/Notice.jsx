@@ -1,0 +1,27 @@
+import { StyleSheet, View } from "react-native";
+import { layout } from "../../constants/layout";
+import { radius, space, tones } from "../../constants/tokens";
+import AppText from "./AppText";
+import Glyph from "./Glyph";
+
+// A tinted panel that says how things stand.
+const Notice = ({ tone, icon, title, large, children }) => {
+  const { ink, fill } = tones[tone];
+  return (
+    <View style={[styles.panel, { backgroundColor: fill }]}>
+      <View style={layout.row}>
+        <Glyph icon={icon} size={large ? 28 : 20} color={ink} />
+        <AppText variant={large ? "section" : "title"} color={ink} style={layout.fill}>
+          {title}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  );
+};
+
+export default Notice;
+
+const styles = StyleSheet.create({
+  panel: { gap: 6, paddingHorizontal: space.lg, paddingVertical: 14, borderRadius: radius.card },
+});

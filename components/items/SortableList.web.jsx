@@ -1,0 +1,56 @@
+import { useCallback, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+import Sortable from "react-native-sortables";
+import { layout } from "../../constants/layout";
+import { space } from "../../constants/tokens";
+import DragGrip from "./DragGrip";
+
+const HANDLE = (
+  <Sortable.Handle>
+    <View testID="drag-handle">
+      <DragGrip />
+    </View>
+  </Sortable.Handle>
+);
+
+// The browser's twin: there, draggable-flatlist drops rows in the wrong place after a scroll.
+const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
+  const scroller = useAnimatedRef();
+  const renderItem = useCallback(
+    ({ item: id }) => <View id={`row-${id}`}>{renderRow(id, HANDLE)}</View>,
+    [renderRow],
+  );
+
+  useEffect(() => {
+    document.getElementById(`row-${focusId}`)?.scrollIntoView({ block: "center" });
+  }, [focusId]);
+
+  return (
+    <Animated.ScrollView ref={scroller} style={layout.fill} contentContainerStyle={styles.content}>
+      {header}
+      {sections.map((section) => (
+        <View key={section.key}>
+          {section.header}
+          <Sortable.Grid
+            customHandle
+            data={section.ids}
+            renderItem={renderItem}
+            scrollableRef={scroller}
+            dragActivationDelay={0}
+            activeItemScale={1.02}
+            inactiveItemOpacity={1}
+            overDrag="vertical"
+            itemEntering={null}
+            itemExiting={null}
+            onDragEnd={({ key, toIndex }) => onMove(key, toIndex)}
+          />
+        </View>
+      ))}
+    </Animated.ScrollView>
+  );
+};
+
+export default SortableList;
+
+const styles = StyleSheet.create({ content: { padding: space.lg } });

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useDispatch } from "react-redux";
+import { space } from "../../constants/tokens";
+import { STAGES } from "../../rules/values";
+import { searchTyped, stageChosen } from "../../store/lists";
+import Pill from "../UI/Pill";
+import SearchPill from "../UI/SearchPill";
+
+// The search bar and the stage filter of the Releases list.
+const ReleaseFilter = ({ search, stage }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  return (
+    <View>
+      <View style={styles.search}>
+        <SearchPill
+          value={search}
+          placeholder={t("releases.searchHint")}
+          onChange={(text) => dispatch(searchTyped(text))}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t("field.stage")}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.stages}
+      >
+        {[null, ...STAGES].map((option) => (
+          <Pill
+            key={option}
+            label={t(option ? `stage.${option}` : "releases.all")}
+            selected={option === stage}
+            onPress={() => dispatch(stageChosen(option))}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+};
+
+export default ReleaseFilter;
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
+  stages: { gap: space.sm, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+import { Warning } from "../../../constants/icons";
+import { factsOf } from "../../../util/wording";
+import Facts from "../../UI/Facts";
+import IconLine from "../../UI/IconLine";
+
+// The rollback criteria and plan. Missing criteria are a warning, never a blank.
+const WayBack = ({ release }) => {
+  const { t } = useTranslation();
+  const facts = factsOf(t, release, ["rollbackCriteria", "rollbackPlan"]);
+  return (
+    <>
+      {!release.rollbackCriteria && (
+        <IconLine icon={Warning} tone="orange" text={t("warning.noRollbackCriteria")} />
+      )}
+      {facts.length > 0 && <Facts facts={facts} />}
+    </>
+  );
+};
+
+export default WayBack;

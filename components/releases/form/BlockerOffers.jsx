@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+import Card from "../../UI/Card";
+import CheckField from "../../UI/CheckField";
+import Labelled from "../../UI/Labelled";
+
+// The blockers that were removed from the original. They come back unless they are declined.
+const BlockerOffers = ({ form, blockers }) => {
+  const { t } = useTranslation();
+  if (blockers.length === 0) return null;
+  const { declined } = form.values;
+  const choose = (id, restore) =>
+    form.set("declined", restore ? declined.filter((other) => other !== id) : [...declined, id]);
+  return (
+    <Card>
+      <Labelled label={t("form.restoreBlockers")} hint={t("form.restoreHint")}>
+        {blockers.map(({ itemId, title, reason }) => (
+          <CheckField
+            key={itemId}
+            label={title}
+            hint={reason}
+            value={!declined.includes(itemId)}
+            onChange={(restore) => choose(itemId, restore)}
+          />
+        ))}
+      </Labelled>
+    </Card>
+  );
+};
+
+export default BlockerOffers;

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { layout } from "../../../constants/layout";
+import { space } from "../../../constants/tokens";
+import Card from "../../UI/Card";
+import Disclosure from "../../UI/Disclosure";
+import NumberField from "../../UI/NumberField";
+import TextField from "../../UI/TextField";
+import CustomFields from "./CustomFields";
+
+const FIELDS = [
+  "version",
+  "changeSummary",
+  "approver",
+  "onCall",
+  "expectedDurationMin",
+  "rollbackPlan",
+  "links",
+  "customFields",
+];
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
+
+// The optional fields. They start open if any is filled, and open to show an error.
+const MoreDetails = ({ form }) => {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(() => FIELDS.some((name) => String(form.values[name] ?? "")));
+  if (!open && Object.keys(form.errors).some((path) => FIELDS.includes(path.split(".")[0]))) {
+    setOpen(true);
+  }
+  return (
+    <Card style={styles.card}>
+      <Disclosure label={t("form.moreDetails")} open={open} onToggle={() => setOpen(!open)} />
+      {open && (
+        <View style={[layout.fields, styles.fields]}>
+          <TextField {...form.field("version")} hint={t("form.versionHint")} {...VERBATIM} />
+          <TextField {...form.field("changeSummary")} multiline />
+          <TextField {...form.field("approver")} />
+          <TextField {...form.field("onCall")} />
+          <NumberField
+            {...form.field("expectedDurationMin")}
+            label={t("form.durationLabel")}
+            whole
+          />
+          <TextField {...form.field("rollbackPlan")} multiline />
+          <TextField {...form.field("links")} multiline {...VERBATIM} />
+          <CustomFields form={form} />
+        </View>
+      )}
+    </Card>
+  );
+};
+
+export default MoreDetails;
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 0 },
+  fields: { paddingBottom: space.lg },
+});

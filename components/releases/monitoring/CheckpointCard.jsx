@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { Timer } from "../../../constants/icons";
+import { toneOf } from "../../../constants/tokens";
+import { useAsk } from "../../../hooks/useAsk";
+import { useFeedback } from "../../../hooks/useFeedback";
+import { dueAt, isCheckpointOverdue } from "../../../rules/monitoring";
+import { CHECKPOINT_STATUSES } from "../../../rules/values";
+import { formatTime } from "../../../util/time";
+import AppText from "../../UI/AppText";
+import Card from "../../UI/Card";
+import CardTitle from "../../UI/CardTitle";
+import IconLine from "../../UI/IconLine";
+import Pill from "../../UI/Pill";
+import PillRow from "../../UI/PillRow";
+import CheckpointForm from "./CheckpointForm";
+
+// One checkpoint: when it is due, and how it went.
+const CheckpointCard = ({ checkpoint, release, now, perform, readOnly }) => {
+  const { t } = useTranslation();
+  const ask = useAsk();
+  const { report } = useFeedback();
+  const { id, label, note, dueOffsetMin } = checkpoint;
+  const due = dueAt(checkpoint, release);
+  const save = (fields) => perform({ type: "saveCheckpoint", id, fields });
+  const timing = [t("monitoring.afterDeploy", { count: dueOffsetMin }), due && formatTime(t, due)];
+  return (
+    <Card>
+      <CardTitle
+        title={label}
+        caption={timing.filter(Boolean).join(" · ")}
+        readOnly={readOnly}
+        onEdit={() => ask(CheckpointForm, { checkpoint, onSave: save })}
+        onDelete={() => perform({ type: "deleteCheckpoint", id })}
+      />
+      {!readOnly && isCheckpointOverdue(checkpoint, release, now) && (
+        <IconLine icon={Timer} tone="red" text={t("monitoring.overdue")} />
+      )}
+      {note && <AppText selectable>{note}</AppText>}
+      <PillRow role="radiogroup" aria-label={label}>
+        {(readOnly ? [checkpoint.status] : CHECKPOINT_STATUSES).map((status) => (
+          <Pill
+            key={status}
+            label={t(`status.${status}`)}
+            tone={toneOf.status[status]}
+            selected={status === checkpoint.status}
+            disabled={readOnly}
+            onPress={() => report(() => save({ status }))}
+          />
+        ))}
+      </PillRow>
+    </Card>
+  );
+};
+
+export default CheckpointCard;

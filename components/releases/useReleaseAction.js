@@ -1,0 +1,25 @@
+import { useCallback } from "react";
+import { useDispatch } from "react-redux";
+import { useAsk } from "../../hooks/useAsk";
+import { Question } from "../../rules/refusals";
+import { changeRelease } from "../../store/releases";
+import QuestionDialog from "./QuestionDialog";
+
+// Performs an action on a release, and puts to the user any question that the rules raise.
+// Resolves to the saved record, or to something falsy if the user backs out.
+export const useReleaseAction = (releaseId) => {
+  const dispatch = useDispatch();
+  const ask = useAsk();
+  return useCallback(
+    async (action) => {
+      const attempt = (answer) => dispatch(changeRelease(releaseId, { ...action, ...answer }));
+      try {
+        return await attempt();
+      } catch (question) {
+        if (!(question instanceof Question)) throw question;
+        return ask(QuestionDialog, { question, onAnswer: attempt });
+      }
+    },
+    [ask, dispatch, releaseId],
+  );
+};

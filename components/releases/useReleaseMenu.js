@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { Copy, Pencil, Share, Trash } from "../../constants/icons";
+import { useAsk } from "../../hooks/useAsk";
+import { useFeedback } from "../../hooks/useFeedback";
+import { shareMarkdown } from "../../store/files";
+import { deleteRecord } from "../../store/records";
+import DangerDialog from "../UI/DangerDialog";
+import { useMenu } from "../UI/useMenu";
+import { useReleaseMoves } from "./useReleaseMoves";
+
+// Opens a release's "More actions".
+export const useReleaseMenu = (record) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const ask = useAsk();
+  const showMenu = useMenu();
+  const { announce } = useFeedback();
+  const { backToPrep, closeUndeployed, rollBack, closeRolledBack } = useReleaseMoves(record);
+  const { id, title } = record.release;
+
+  const remove = async () => {
+    const confirmed = await ask(DangerDialog, {
+      title: t("release.deleteTitle"),
+      text: t("release.deleteText", { count: record.decisions.length, subject: title }),
+      confirmLabel: t("release.delete"),
+    });
+    if (!confirmed) return;
+    await dispatch(deleteRecord("release", id));
+    router.back();
+    announce("toast.releaseDeleted");
+  };
+
+  return () =>
+    showMenu(title, [
+      { icon: Pencil, label: t("common.edit"), run: () => router.push(`/release-form?edit=${id}`) },
+      { icon: Share, label: t("release.share"), run: () => dispatch(shareMarkdown(id)) },
+      {
+        icon: Copy,
+        label: t("common.duplicate"),
+        run: () => router.push(`/release-form?copy=${id}`),
+      },
+      backToPrep,
+      closeUndeployed,
+      rollBack,
+      closeRolledBack,
+      { icon: Trash, label: t("common.delete"), danger: true, run: remove },
+    ]);
+};

@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+import { useFeedback } from "../../hooks/useFeedback";
+import { LANGUAGES } from "../../locales";
+import { chooseLanguage, readAppVersion } from "../../store/settings";
+import AppText from "../UI/AppText";
+import Card from "../UI/Card";
+import PageScroll from "../UI/PageScroll";
+import Pill from "../UI/Pill";
+import PillRow from "../UI/PillRow";
+import Screen from "../UI/Screen";
+import Section from "../UI/Section";
+import BackupSection from "./BackupSection";
+
+// Language, backup and About.
+const SettingsPage = () => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { report } = useFeedback();
+  const language = useSelector((state) => state.settings.language);
+  return (
+    <Screen title={t("settings.title")} onBack={router.back}>
+      <PageScroll>
+        <Section title={t("settings.language")}>
+          <Card>
+            <PillRow role="radiogroup" aria-label={t("settings.language")}>
+              {Object.entries(LANGUAGES).map(([code, name]) => (
+                <Pill
+                  key={code}
+                  label={name}
+                  selected={code === language}
+                  onPress={() => report(() => dispatch(chooseLanguage(code)))}
+                />
+              ))}
+            </PillRow>
+          </Card>
+        </Section>
+        <BackupSection />
+        <Section title={t("settings.about")}>
+          <Card>
+            <AppText variant="title">{t("app.name")}</AppText>
+            <AppText variant="secondary" muted>
+              {t("settings.version", { version: dispatch(readAppVersion()) })}
+            </AppText>
+            <AppText>{t("settings.onlyHere")}</AppText>
+            <AppText>{t("settings.keepIt")}</AppText>
+          </Card>
+        </Section>
+      </PageScroll>
+    </Screen>
+  );
+};
+
+export default SettingsPage;

@@ -1,0 +1,65 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useDispatch } from "react-redux";
+import { Copy, Trash } from "../../constants/icons";
+import { radius, space } from "../../constants/tokens";
+import { useAsk } from "../../hooks/useAsk";
+import { useFeedback } from "../../hooks/useFeedback";
+import { deleteRecord } from "../../store/records";
+import { duplicateTemplate } from "../../store/templates";
+import ActionArea from "../UI/ActionArea";
+import AppText from "../UI/AppText";
+import Card from "../UI/Card";
+import DangerDialog from "../UI/DangerDialog";
+import IconAction from "../UI/IconAction";
+
+// A template in the list. It opens the editor, and has buttons to duplicate and delete it.
+const TemplateCard = ({ record }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const ask = useAsk();
+  const { announce } = useFeedback();
+  const { id, name, phase } = record.template;
+
+  const duplicate = async () => {
+    await dispatch(duplicateTemplate(record));
+    announce("toast.templateDuplicated");
+  };
+  const remove = async () => {
+    const confirmed = await ask(DangerDialog, {
+      title: t("templates.deleteTitle"),
+      text: t("templates.deleteText", { subject: name }),
+      confirmLabel: t("templates.delete"),
+    });
+    if (!confirmed) return;
+    await dispatch(deleteRecord("template", id));
+    announce("toast.templateDeleted");
+  };
+
+  return (
+    <Card style={styles.card}>
+      <ActionArea onPress={() => router.push(`/template/${id}`)} style={styles.main}>
+        <AppText variant="title">{name}</AppText>
+        <AppText variant="secondary" muted>
+          {`${t(`phase.${phase}`)} · ${t("common.items", { count: record.items.length })}`}
+        </AppText>
+      </ActionArea>
+      <IconAction icon={Copy} label={`${t("common.duplicate")}: ${name}`} onPress={duplicate} />
+      <IconAction icon={Trash} label={`${t("common.delete")}: ${name}`} onPress={remove} />
+    </Card>
+  );
+};
+
+export default TemplateCard;
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 0,
+    paddingHorizontal: space.xs,
+    paddingVertical: 0,
+  },
+  main: { flex: 1, paddingHorizontal: space.md, paddingVertical: 14, borderRadius: radius.tile },
+});

@@ -1,0 +1,26 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import Toast from "react-native-toast-message";
+import { faultText } from "../util/faultText";
+
+const SHOWN_FOR_MS = { success: 2500, error: 10_000 };
+
+const show = (type, text1) => Toast.show({ type, text1, visibilityTime: SHOWN_FOR_MS[type] });
+
+// The one place that shows toasts. `report` runs some work and tells the user if it fails.
+export const useFeedback = () => {
+  const { t } = useTranslation();
+  return useMemo(
+    () => ({
+      announce: (key) => show("success", t(key)),
+      report: async (work) => {
+        try {
+          await work();
+        } catch (error) {
+          show("error", faultText(t, error));
+        }
+      },
+    }),
+    [t],
+  );
+};

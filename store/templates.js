@@ -1,0 +1,12 @@
+import { draftOfCopy, savedTemplate } from "../rules/templates";
+import { writeRecord } from "./records";
+
+export const saveTemplate = (id, draft) =>
+  writeRecord("template", id, (stored, context) => savedTemplate(stored, id, draft, context));
+
+export const duplicateTemplate =
+  (source) =>
+  (dispatch, getState, { device, i18n }) => {
+    const nameCopy = (name) => i18n.t("templates.copyName", { name });
+    return dispatch(saveTemplate(device.newId(), draftOfCopy(source, nameCopy, device)));
+  };
