@@ -1,0 +1,39 @@
+const expoPreset = require("jest-expo/jest-preset");
+
+const ES_MODULES = ["react-redux", "@reduxjs", "immer", "@streamparser", "entities", "marked"];
+const [skipped, ...alsoSkipped] = expoPreset.transformIgnorePatterns;
+const transformIgnorePatterns = [
+  skipped.replace("(?!(", `(?!(${ES_MODULES.join("|")}|`),
+  ...alsoSkipped,
+];
+
+const screens = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/screens/*.test.js"],
+  transformIgnorePatterns,
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: [
+    "<rootDir>/tests/support/withoutModernBuiltIns.js",
+    "<rootDir>/tests/support/nativeModules.js",
+  ],
+  moduleNameMapper: {
+    // As Metro does: the worklets in it need the project's Babel.
+    "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
+    "^lucide-react-native/icons/(.*)$":
+      "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "logic",
+      testMatch: ["<rootDir>/tests/logic/*.test.js"],
+      transformIgnorePatterns: ["/node_modules/(?!(entities|marked)/)"],
+    },
+    screens("ios"),
+    screens("android"),
+  ],
+};

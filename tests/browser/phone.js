@@ -1,0 +1,95 @@
+import { readFile } from "node:fs/promises";
+import { test as base, expect } from "@playwright/test";
+import { createI18n } from "../../locales";
+
+// Uses the web build by its accessible names, as a person would.
+export const phoneOf = (page) => {
+  const named = (role) => (name) => page.getByRole(role, { name, exact: true });
+  const [button, field] = [named("button"), named("textbox")];
+  const tap = async (...names) => {
+    for (const name of names) await button(name).click();
+  };
+  const text = (words) => page.getByText(words).filter({ visible: true }).first();
+  const item = (title) => page.getByRole("checkbox", { name: `${title},` });
+  const download = async (name) => {
+    const [file] = await Promise.all([
+      page.waitForEvent("download", { timeout: 120_000 }),
+      tap(name),
+    ]);
+    return { name: file.suggestedFilename(), text: await readFile(await file.path(), "utf8") };
+  };
+  const choose = async (content, name = "Import backup") => {
+    const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(name)]);
+    await chooser.setFiles({
+      name: "backup.txt",
+      mimeType: "text/plain",
+      buffer: Buffer.from(content),
+    });
+  };
+  const sees = async (...all) => {
+    for (const words of all) await expect(text(words)).toBeVisible();
+  };
+  const fill = async (values) => {
+    for (const [name, value] of Object.entries(values)) await field(name).fill(value);
+  };
+
+  return {
+    page,
+    button,
+    field,
+    tap,
+    text,
+    item,
+    download,
+    choose,
+    sees,
+    fill,
+    tab: (name) => named("tab")(name).click(),
+    pick: (name) => named("radio")(name).click(),
+    card: (title) => page.getByRole("button", { name: title }).first(),
+    tick: async (title) => {
+      await item(title).click();
+      await expect(item(title)).toBeChecked();
+    },
+    addItem: async (title, { blocking } = {}) => {
+      await tap("Add item");
+      await fill({ "Item title": title });
+      if (blocking) await named("checkbox")("Blocking").click();
+      await tap("Save");
+      await expect(button("Add item")).toBeVisible();
+    },
+    create: async (values) => {
+      await tap("New release");
+      await fill({ Title: "Spring release", "Service name": "checkout", ...values });
+      await tap("Save");
+      await expect(button("Next stage")).toBeVisible();
+    },
+    // Starts and ends on a tab.
+    restore: async (backup, language = "en") => {
+      const { t } = createI18n(language);
+      await tap(t("settings.title"));
+      await choose(backup, t("backup.import"));
+      await button(t("backup.replace")).click({ timeout: 120_000 });
+      await expect(text(t("toast.imported"))).toBeVisible({ timeout: 120_000 });
+      await tap(t("common.back"));
+    },
+  };
+};
+
+// Every test starts on an empty database, and fails on a script error or an outside request.
+export const test = base.extend({
+  phone: async ({ page, context, baseURL }, run) => {
+    const faults = [];
+    page.on("pageerror", (error) => faults.push(error.message));
+    await context.route(
+      (url) => url.origin !== baseURL,
+      (route) => {
+        faults.push(`Outside request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await page.goto("/");
+    await run(phoneOf(page));
+    expect(faults).toEqual([]);
+  },
+});

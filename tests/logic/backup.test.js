@@ -1,0 +1,155 @@
+import { openSqliteStore } from "../../data/sqliteStore";
+import { createI18n } from "../../locales";
+import { deleteRecord } from "../../store/records";
+import { readBackup } from "../../util/backupReader";
+import { faultText } from "../../util/faultText";
+import { createDriver, fileOf, itemOf } from "../support/driver";
+import { sampleData } from "../support/sampleData";
+import { openTestDatabase } from "../support/sqlite";
+
+const { t } = createI18n("en");
+let app;
+let clean;
+beforeEach(async () => {
+  app = createDriver(await openSqliteStore(openTestDatabase()));
+  clean = (await sampleData("ja", app.releaseStore)).backup;
+});
+
+const edited = (change) => () => {
+  const data = JSON.parse(clean);
+  change(data);
+  return JSON.stringify(data);
+};
+const rewritten = (replacer) => () => JSON.stringify(JSON.parse(clean), replacer);
+const isObject = (value) => value && typeof value === "object" && !Array.isArray(value);
+
+test("an export with no data is a valid file of nine empty arrays", async () => {
+  const empty = await createDriver(await openSqliteStore(openTestDatabase())).exportText();
+  expect(JSON.parse(empty)).toEqual({
+    formatVersion: 1,
+    exportedAt: "2027-01-01T00:00:00.000Z",
+    ...Object.fromEntries(
+      "releases templates templateItems releaseItems decisions checkpoints metrics readings events"
+        .split(" ")
+        .map((table) => [table, []]),
+    ),
+  });
+  await app.importText(empty);
+  expect(await app.exportText()).toBe(empty);
+});
+
+test("row 15: a release whose template was deleted imports", async () => {
+  const template = await app.addTemplate("Gone", "pre", [itemOf("A")]);
+  const id = await app.create({}, [], { templates: [template] });
+  await app.dispatch(deleteRecord("template", template.template.id));
+  await app.importText(await app.exportText());
+  expect((await app.get(id)).items[0].sourceTemplateId).toBe(template.template.id);
+});
+
+test("row 16: deleting everything and importing twice gives the same file", async () => {
+  await app.releaseStore.replaceAll(() => {});
+  await app.importText(clean);
+  await app.importText(clean);
+  expect(await app.exportText()).toBe(clean);
+});
+
+test.each([249, 250, 251, 500])("%i rows export whole across the page boundary", async (count) => {
+  const id = await app.create(
+    {},
+    Array.from({ length: count - 23 }, (_, index) => itemOf(`${index}`)),
+  );
+  const { releaseItems } = JSON.parse(await app.exportText());
+  expect(releaseItems).toHaveLength(count);
+  expect(releaseItems.at(-1).releaseId).toBe(id);
+});
+
+const inTokyo = (time) =>
+  new Date(Date.parse(time) + 9 * 3_600_000).toISOString().replace("Z", "+09:00");
+
+test.each([
+  ["a byte-order mark", () => `\uFEFF${clean}`],
+  [
+    "CRLF and indentation",
+    () => JSON.stringify(JSON.parse(clean), null, "\t").replace(/\n/g, "\r\n"),
+  ],
+  [
+    "keys in another order",
+    rewritten((key, value) =>
+      isObject(value) ? Object.fromEntries(Object.entries(value).reverse()) : value,
+    ),
+  ],
+  ["optional keys absent", rewritten((key, value) => value ?? undefined)],
+  ["optional lists null", rewritten((key, value) => (value?.length === 0 ? null : value))],
+  [
+    "times with an offset",
+    rewritten((key, value) => (/^(at|.+At)$/.test(key) && value ? inTokyo(value) : value)),
+  ],
+  [
+    "escaped Japanese",
+    () => clean.replace(/[^\0-~]/g, (c) => `\\u${c.charCodeAt(0).toString(16).padStart(4, "0")}`),
+  ],
+  ["keys of its own", edited((data) => Object.assign(data, { comment: { releases: [1] } }))],
+])("row 17: a backup with %s gives the same data", async (name, resave) => {
+  await app.importText(resave());
+  expect(await app.exportText()).toBe(clean);
+});
+
+test.each([
+  ["the file is empty.", () => ""],
+  ["the file is empty.", () => "\uFEFF \r\n"],
+  ["the JSON ends too soon, so the file may be cut short.", () => clean.slice(0, 5000)],
+  ["the file is not UTF-8 text.", () => Buffer.from(`\uFEFF${clean}`, "utf16le")],
+  ["the file is not UTF-8 text.", () => Buffer.from('{"note":"caf\xE9 au lait"}', "latin1")],
+  ["the file is not valid JSON.", () => `${clean}{}`],
+  ["the file is not a backup from this app.", () => "[]"],
+  ["the file is not a backup from this app.", () => `{"a":${"[".repeat(100_000)}`],
+  [
+    "unknown formatVersion 2. This app reads version 1.",
+    edited((data) => (data.formatVersion = 2)),
+  ],
+  ["formatVersion is missing or empty.", () => "{}"],
+  ["metrics is missing or empty.", edited((data) => delete data.metrics)],
+  ["events must be an array.", edited((data) => (data.events = {}))],
+  ["events appears twice.", () => clean.replace('"metrics":', '"events":[],"metrics":')],
+  ["releases[1].title is missing or empty.", edited((data) => delete data.releases[1].title)],
+  [
+    'releases[0].stage has the unknown value "live".',
+    edited((data) => (data.releases[0].stage = "live")),
+  ],
+  [
+    "releases[0].title is longer than 120 characters.",
+    edited((data) => (data.releases[0].title = "あ".repeat(121))),
+  ],
+  [
+    "events[3].id repeats an earlier id.",
+    edited((data) => (data.events[3].id = data.events[0].id)),
+  ],
+  [
+    "releaseItems[12].releaseId refers to a record that is not in the file.",
+    edited((data) => (data.releaseItems[12].releaseId = "nobody")),
+  ],
+  [
+    "readings[0].metricId refers to a record that is not in the file.",
+    () => JSON.stringify({ readings: [], ...JSON.parse(clean), metrics: [] }),
+  ],
+  [
+    "decisions[0].snapshot.items[1].blocking must be true or false.",
+    edited((data) => (data.decisions[0].snapshot.items[1].blocking = "yes")),
+  ],
+  ...["2027-01-15T10:00:00", "2027-02-30T10:00:00Z"].map((time) => [
+    `releases[0].scheduledAt must be an ISO time with its offset, not "${time}".`,
+    edited((data) => (data.releases[0].scheduledAt = time)),
+  ]),
+])("row 18: refuses, because %s", async (reason, damage) => {
+  const message = await app.importText(damage()).catch((error) => faultText(t, error));
+  expect(message).toBe(`Backup could not be read: ${reason}`);
+  expect(await app.exportText()).toBe(clean);
+});
+
+test("a file over 200 MB is refused unread, and a bad one after its first piece", async () => {
+  const read = jest.fn(fileOf(`{"releases":[${"{},".repeat(100_000)}`).read);
+  await expect(readBackup({ size: 200 * 2 ** 20 + 1, read })).rejects.toThrow("tooLarge");
+  expect(read).not.toHaveBeenCalled();
+  await expect(readBackup({ size: 200 * 2 ** 20, read })).rejects.toThrow("releases[0].id");
+  expect(read).toHaveBeenCalledTimes(1);
+});

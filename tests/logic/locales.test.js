@@ -1,0 +1,55 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { createI18n, firstLanguage } from "../../locales";
+import en from "../../locales/en";
+import ja from "../../locales/ja";
+import { CLOSING_ISSUES, EVENT_TYPE_OF_KIND, OUTDATED_CAUSES, REMOVALS } from "../../rules/values";
+
+const flatten = (tree, prefix = "") =>
+  Object.entries(tree).flatMap(([key, value]) =>
+    typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  );
+const placeholdersOf = (tree) =>
+  Object.fromEntries(flatten(tree).map(([key, text]) => [key, text.match(/{{\w+}}/g)?.sort()]));
+
+test("both languages have the same strings, with the same placeholders", () => {
+  expect(placeholdersOf(ja)).toStrictEqual(placeholdersOf(en));
+});
+
+test("every key that the code names has a string", () => {
+  const source = ["app", "components", "hooks", "store", "util", "rules", "data"]
+    .flatMap((folder) =>
+      readdirSync(folder, { recursive: true }).map((file) => `${folder}/${file}`),
+    )
+    .filter((file) => /\.jsx?$/.test(file))
+    .map((file) => readFileSync(file, "utf8"))
+    .join("\n");
+  const found = (pattern, key) => [...source.matchAll(pattern)].map(([, name]) => key(name));
+  const keys = [
+    ...found(/\b(?:t|announce)\("([\w.]+)"/g, (name) => name),
+    ...found(/new Refusal\("(\w+)"/g, (name) => `refusal.${name}`),
+    ...found(/new BackupFault\("(\w+)"/g, (name) => `backupFault.${name}`),
+    ...found(/requireAnswer\(action, "(\w+)"/g, (name) => `question.${name}.confirm`),
+    ...found(/form\.field\("(\w+)"/g, (name) => `field.${name}`),
+    ...Object.keys(EVENT_TYPE_OF_KIND).map((kind) => `event.${kind}`),
+    ...CLOSING_ISSUES.map((kind) => `issue.${kind}`),
+    ...OUTDATED_CAUSES.map((kind) => `cause.${kind}`),
+    ...REMOVALS.map((kind) => `removal.${kind}`),
+  ];
+  const known = new Set(flatten(en).map(([key]) => key.replace(/_(one|other)$/, "")));
+  expect(keys.length).toBeGreaterThan(200);
+  expect(keys.filter((key) => !known.has(key))).toEqual([]);
+});
+
+test.each(["{{count}} $t(app.name)", "$& $1 $$ <b>&amp;", "{{subject}}"])(
+  "users' text stays as typed: %s",
+  (subject) => {
+    const { t } = createI18n("en");
+    expect(t("release.deleteText", { count: 2, subject })).toContain(
+      `2 decisions will be deleted for good with “${subject}”`,
+    );
+  },
+);
+
+test("the first run takes the phone's first language that the app has", () => {
+  expect([["fr", "ja", "en"], ["fr"], [null]].map(firstLanguage)).toEqual(["ja", "en", "en"]);
+});

@@ -1,0 +1,133 @@
+import { readFileSync } from "node:fs";
+import { randomFrom } from "../../bench/makeData";
+import { openSqliteStore } from "../../data/sqliteStore";
+import { createI18n } from "../../locales";
+import { attentionGroups } from "../../rules/attention";
+import { itemInput, readInput } from "../../rules/inputs";
+import { BackupFault } from "../../util/backupCheck";
+import { faultText } from "../../util/faultText";
+import { markedItems, previewOfPaste } from "../../util/pastePreview";
+import { releaseMarkdown } from "../../util/releaseMarkdown";
+import { createDriver } from "../support/driver";
+import { openTestDatabase } from "../support/sqlite";
+
+const { t } = createI18n("en");
+const SPLINTERS = [
+  "",
+  "\0",
+  '"',
+  "\\",
+  "{",
+  "[",
+  "]",
+  "}",
+  ",",
+  "\n",
+  "\uD83D",
+  "<!--",
+  "```",
+  "- [ ] ",
+  "*",
+  "\t",
+  "&#0;",
+  "](",
+  "1e999",
+];
+const ODD_VALUES = [
+  null,
+  undefined,
+  "",
+  " ",
+  0,
+  -1,
+  1.5,
+  true,
+  [],
+  {},
+  [[]],
+  "done",
+  "go",
+  "complete",
+  "__proto__",
+  "$t(app.name)",
+  "2027-02-30T00:00:00Z",
+  "x".repeat(300),
+];
+
+const mutateText = ({ below, any }, text) => {
+  const [at, length] = [below(text.length), below(12)];
+  const inserted = any([
+    any(SPLINTERS),
+    any(SPLINTERS).repeat(below(200)),
+    text.slice(at - 40, at),
+  ]);
+  return text.slice(0, at) + inserted + (below(20) === 0 ? "" : text.slice(at + length));
+};
+
+const mutateValue = ({ below, any }, text) => {
+  const data = JSON.parse(text);
+  let [holder, key] = [data, any(Object.keys(data))];
+  while (
+    holder[key] &&
+    typeof holder[key] === "object" &&
+    Object.keys(holder[key]).length > 0 &&
+    below(12) > 0
+  ) {
+    [holder, key] = [holder[key], any(Object.keys(holder[key]))];
+  }
+  holder[key] = any(ODD_VALUES);
+  return JSON.stringify(data);
+};
+
+const mutateByte = ({ below }, text) => {
+  const bytes = Buffer.from(text);
+  bytes[below(bytes.length)] = below(256);
+  return bytes;
+};
+
+test("2,000 damaged backups are each refused with a cause, or imported whole", async () => {
+  const clean = readFileSync("tests/fixtures/version-1.json", "utf8");
+  const random = randomFrom(11);
+  const app = createDriver(await openSqliteStore(openTestDatabase()));
+  let stored = await app.exportText();
+  let refusals = 0;
+
+  for (let round = 0; round < 2000; round += 1) {
+    const damaged = random.any([mutateText, mutateValue, mutateByte])(random, clean);
+    const error = await app.importText(damaged).catch((thrown) => thrown);
+    const now = await app.exportText();
+    if (error) {
+      refusals += 1;
+      expect(error).toBeInstanceOf(BackupFault);
+      expect(faultText(t, error)).not.toMatch(/backupFault|undefined/);
+      expect(now === stored).toBe(true);
+      continue;
+    }
+    stored = now;
+    const incoming = JSON.parse(Buffer.from(damaged).toString());
+    for (const [table, count] of Object.entries(await app.releaseStore.list("counts"))) {
+      expect(incoming[table]).toHaveLength(count);
+    }
+    attentionGroups(await app.releaseStore.list("active"), Date.now());
+    for (const { id } of incoming.releases) {
+      expect(releaseMarkdown(t, await app.get(id), await app.events(id))).not.toMatch(
+        /Invalid Date|\[object/,
+      );
+    }
+  }
+  expect(refusals).toBeGreaterThan(1000);
+  expect(refusals).toBeLessThan(1950);
+}, 600_000);
+
+test("2,000 damaged pastes each give items that can be saved, or a message", () => {
+  const clean = readFileSync("tests/fixtures/checklist.md", "utf8");
+  const random = randomFrom(12);
+  for (let round = 0; round < 2000; round += 1) {
+    let text = clean;
+    for (let left = random.below(6); left >= 0 && text; left -= 1) text = mutateText(random, text);
+    const { rows, refusal } = previewOfPaste(text);
+    expect(rows.length > 0).toBe(!refusal);
+    for (const item of markedItems(rows, {}, "pre"))
+      expect(readInput(itemInput, item)).toEqual(item);
+  }
+});

@@ -1,0 +1,139 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { buildSync } from "esbuild";
+import { makeBackup } from "../../bench/makeData";
+import { openSqliteStore } from "../../data/sqliteStore";
+import { createI18n } from "../../locales";
+import { TABLE_NAMES } from "../../rules/records";
+import { faultText } from "../../util/faultText";
+import { createDriver, itemOf } from "../support/driver";
+import { everyWrite } from "../support/everyWrite";
+import { openTestDatabase } from "../support/sqlite";
+
+const dumpOf = ({ engine }) =>
+  JSON.stringify([...TABLE_NAMES, "settings"].map((table) => engine.all(`SELECT * FROM ${table}`)));
+
+const openApp = async (file) => {
+  const db = openTestDatabase(file);
+  return { db, app: createDriver(await openSqliteStore(db)) };
+};
+
+test("failing each statement of each kind of write leaves the data as it was", async () => {
+  const { db, app } = await openApp();
+  for (const [name, write] of everyWrite(app)) {
+    const before = dumpOf(db);
+    let failures = 0;
+    // Each try fails one statement later, until a try has none left to fail and goes through.
+    for (let done = false; !done;) {
+      let count = 0;
+      db.beforeStatement = () => {
+        if (count++ === failures) throw new Error("disk I/O error");
+      };
+      const error = await write().then(
+        () => null,
+        (thrown) => thrown,
+      );
+      done = !error;
+      if (error) failures += 1;
+      expect([name, error?.message, dumpOf(db) === before]).toEqual(
+        done ? [name, undefined, false] : [name, "disk I/O error", true],
+      );
+    }
+    expect(failures).toBeGreaterThanOrEqual(3);
+  }
+});
+
+test("a migration that fails is tried again on the next start", async () => {
+  const db = openTestDatabase();
+  db.beforeStatement = (sql) => {
+    if (sql === "COMMIT") throw new Error("disk I/O error");
+  };
+  await expect(openSqliteStore(db)).rejects.toThrow("disk I/O error");
+  db.beforeStatement = null;
+  expect(await (await openSqliteStore(db)).list("active")).toEqual([]);
+});
+
+test("200 overlapping writes all land around an import that fails halfway", async () => {
+  const { db, app } = await openApp();
+  const id = await app.create();
+  const broken = (await makeBackup(30, 2)).replace(/\n\]\}\n$/, ",{}]}");
+  db.beforeStatement = () => new Promise(setImmediate);
+
+  const add = (index) => app.act(id, "addItem", { fields: itemOf(`Item ${index}`) });
+  const writes = Array.from({ length: 100 }, (_, index) => add(index));
+  const refused = app.importText(broken).catch((error) => error.code);
+  await Promise.all(writes);
+  for (let index = 100; index < 200; index += 1) {
+    writes.push(add(index));
+    await new Promise(setImmediate);
+  }
+  await Promise.all(writes);
+
+  expect(await refused).toBe("required");
+  expect(await app.releaseStore.list("counts")).toMatchObject({
+    releases: 1,
+    releaseItems: 200,
+    events: 201,
+  });
+});
+
+test("a full disk refuses the write with its cause, and writing works again once there is room", async () => {
+  const { db, app } = await openApp();
+  const id = await app.create();
+  const before = dumpOf(db);
+  const backup = await makeBackup(10, 3);
+  const items = Array.from({ length: 200 }, (_, index) => itemOf(`Item ${index}`));
+  db.engine.exec(`PRAGMA max_page_count = ${db.engine.get("PRAGMA page_count").page_count + 2}`);
+
+  for (const write of [() => app.act(id, "pasteItems", { items }), () => app.importText(backup)]) {
+    const message = await write().catch((error) => faultText(createI18n("en").t, error));
+    expect(message).toBe("The device is out of space. Nothing was changed.");
+    expect(dumpOf(db)).toBe(before);
+  }
+  db.engine.exec("PRAGMA max_page_count = 100000");
+  expect((await app.act(id, "pasteItems", { items })).items).toHaveLength(200);
+});
+
+test("a database whose writer is killed 50 times opens whole, each change with its event", async () => {
+  const folder = mkdtempSync(path.join(tmpdir(), "release-kill-"));
+  const [file, writer] = [path.join(folder, "killed.db"), path.join(folder, "writer.js")];
+  buildSync({
+    entryPoints: ["tests/support/endlessWriter.js"],
+    outfile: writer,
+    bundle: true,
+    platform: "node",
+    packages: "external",
+  });
+  const env = { ...process.env, NODE_PATH: path.resolve("node_modules") };
+
+  for (let round = 0; round < 50; round += 1) {
+    const child = spawn(process.execPath, [writer, file], {
+      env,
+      stdio: ["ignore", "pipe", "inherit"],
+    });
+    let printed = "";
+    child.stdout.on("data", (data) => (printed += data));
+    await once(child.stdout, "data");
+    setTimeout(() => child.kill("SIGKILL"), (round * 7) % 40);
+    await once(child, "close");
+    // This engine's lock is a folder, which the system does not release for a dead process.
+    rmSync(`${file}.lock`, { recursive: true, force: true });
+
+    const { db, app } = await openApp(file);
+    expect(db.engine.all("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
+    expect(db.engine.all("PRAGMA foreign_key_check")).toEqual([]);
+    const ticksOf = ({ items }) => items.filter(({ status }) => status === "done").length;
+    for (const { id } of db.engine.all("SELECT id FROM releases")) {
+      const record = await app.get(id);
+      expect([0, 30]).toContain(record.items.length);
+      expect(await app.events(id)).toHaveLength(1 + record.items.length / 30 + ticksOf(record));
+    }
+    const [lastId, lastTick] = printed.trim().split("\n").at(-1).split(" ");
+    expect(ticksOf(await app.get(lastId))).toBeGreaterThanOrEqual(Number(lastTick));
+    db.engine.close();
+  }
+  rmSync(folder, { recursive: true });
+}, 300_000);

@@ -1,0 +1,167 @@
+import { createMemoryStore } from "../../data/memoryStore";
+import { attentionGroups } from "../../rules/attention";
+import { changesSinceGo, outdatedCauses, removedBlockersOf } from "../../rules/gate";
+import { shownOutcome } from "../../rules/stages";
+import { createDriver, itemOf } from "../support/driver";
+import { specOnlyBackup } from "../support/specOnlyBackup";
+
+const SURE = { confirmed: true, reason: "Agreed" };
+const ITEMS = [
+  itemOf("Blocker", { blocking: true }),
+  itemOf("Required"),
+  itemOf("Optional", { level: "optional" }),
+  itemOf("After", { blocking: true, phase: "post" }),
+];
+let app;
+let id;
+beforeEach(async () => {
+  app = createDriver(createMemoryStore());
+  id = await app.create({}, ITEMS);
+});
+
+const edit = (title, fields, answer) => app.onItem(id, "editItem", title, { fields, ...answer });
+const giveGo = async () => {
+  await app.tick(id, "Blocker");
+  await app.advance(id);
+  return app.decide(id, "go");
+};
+
+test("a tap skips n/a for required and blocking items, and reopening clears doneAt", async () => {
+  const cycle = async (title) => {
+    const { status, doneAt } = (await app.tick(id, title)).items.find(
+      (item) => item.title === title,
+    );
+    return [status, !!doneAt];
+  };
+  for (const title of ["Blocker", "Required"]) {
+    expect([await cycle(title), await cycle(title)]).toEqual([
+      ["done", true],
+      ["open", false],
+    ]);
+  }
+  await cycle("Optional");
+  expect(await cycle("Optional")).toEqual(["na", false]);
+  expect((await edit("Optional", { level: "required" })).items[2].status).toBe("open");
+});
+
+test("only open required pre items count as warnings, and a post blocker never stops Go", async () => {
+  expect((await app.decide(id, "nogo")).decisions[0].openRequiredCount).toBe(1);
+  expect((await giveGo()).decisions[1]).toMatchObject({ verdict: "go", openRequiredCount: 1 });
+});
+
+test.each([
+  ["reopened", () => app.tick(id, "Blocker", SURE)],
+  ["added", () => app.act(id, "addItem", { fields: itemOf("New", { blocking: true }) })],
+  ["added", () => app.act(id, "pasteItems", { items: [itemOf("New", { blocking: true })] })],
+  ["flagged", () => app.tick(id, "Optional").then(() => edit("Optional", { blocking: true }))],
+  ["movedToPre", () => edit("After", { phase: "pre" })],
+  ["backToPrep", () => app.act(id, "backToPrep", SURE).then(() => app.advance(id))],
+])("a Go is outdated by: %s", async (kind, change) => {
+  await giveGo();
+  const record = await change();
+  expect(outdatedCauses(record)).toMatchObject([{ kind }]);
+  expect(shownOutcome(record)).toBe("goOutdated");
+  await expect(app.advance(id, SURE)).rejects.toThrow("outdatedGo");
+});
+
+test("other changes after a Go are listed, and need a confirmation to deploy", async () => {
+  await giveGo();
+  await app.act(id, "editDetails", { fields: { risk: "high", owner: "Ops" } });
+  await app.tick(id, "Optional");
+  await edit("Blocker", { title: "Renamed" });
+  const record = await app.onItem(id, "deleteItem", "Required", SURE);
+  expect(changesSinceGo(record)).toEqual([
+    { field: "risk", from: "medium", to: "high" },
+    { field: "title", label: "Renamed", from: "Blocker", to: "Renamed" },
+    { field: "item", from: "Required", to: null },
+  ]);
+  await expect(app.advance(id)).rejects.toThrow("deployWithChanges");
+});
+
+test("removing a blocker needs a reason from the first time that decision is reached", async () => {
+  await edit("Blocker", { blocking: false });
+  await edit("Blocker", { blocking: true });
+  await app.advance(id);
+  await app.act(id, "backToPrep");
+  await expect(edit("Blocker", { phase: "post" }, { confirmed: true })).rejects.toThrow("required");
+  expect(removedBlockersOf(await edit("Blocker", { phase: "post" }, SURE))).toMatchObject([
+    { how: "unflagged", reason: null },
+    { how: "movedToPost", reason: "Agreed", restored: false },
+  ]);
+});
+
+test("No-Go in deploy returns to decision, and closing then reads as stopped", async () => {
+  await app.bringTo(id, "deploy");
+  expect((await app.decide(id, "nogo")).release.stage).toBe("decision");
+  const closed = await app.act(id, "close", SURE);
+  expect([closed.release.outcome, shownOutcome(closed)]).toEqual(["nogo", "stoppedDuringDeploy"]);
+});
+
+test("a rollback keeps the criteria as they read then, and allows no Go", async () => {
+  await app.bringTo(id, "deploy");
+  await app.act(id, "rollBack", { fields: { reason: "Errors" } });
+  await app.act(id, "editDetails", { fields: { rollbackCriteria: "Never" } });
+  await expect(app.decide(id, "go")).rejects.toThrow("rolledBack");
+  expect((await app.decide(id, "nogo")).release).toMatchObject({
+    stage: "deploy",
+    outcome: "rolledBack",
+    rollback: { reason: "Errors", criteria: "Errors above 1%" },
+  });
+});
+
+test("a save that changes nothing logs nothing", async () => {
+  const before = await app.exportText();
+  await app.act(id, "editDetails", { fields: { title: " Spring release ", owner: "" } });
+  await edit("Required", { description: "" });
+  await app.onItem(id, "moveItem", "Blocker", { index: 0 });
+  expect(await app.exportText()).toBe(before);
+});
+
+test("an imported Go beside an unmet blocker stays outdated after the blocker is ticked", async () => {
+  await app.importText(specOnlyBackup());
+  await app.tick("decision", "Blocker of decision");
+  await expect(app.advance("decision", SURE)).rejects.toThrow("outdatedGo");
+  await app.decide("decision", "go");
+  expect((await app.advance("decision")).release.stage).toBe("deploy");
+});
+
+describe("the dashboard", () => {
+  const groups = async (now = "2027-01-01") =>
+    attentionGroups(await app.releaseStore.list("active"), now).map(({ group, entries }) => [
+      group,
+      ...entries.map(({ reasons }) => reasons.map(({ kind }) => kind).join("+")),
+    ]);
+
+  test("shows a release once, in its most urgent group, with all its reasons", async () => {
+    const at = async (stage, fields) => app.bringTo(await app.create(fields), stage);
+    await at("decision");
+    await at("decision", { scheduledAt: "2026-01-01T00:00:00Z" });
+    await at("deploy");
+    await at("monitoring");
+    await at("complete");
+    await app.addCheckpoint(await at("monitoring"), "Logs", 5, "failed");
+    await app.act(await at("deploy"), "rollBack", { fields: SURE });
+    expect(await groups()).toEqual([
+      ["rolledBack", "rolledBack+deploying"],
+      ["monitoring", "failedCheckpoints"],
+      ["overdue", "overdue+waiting"],
+      ["deploying", "deploying"],
+      ["waiting", "waiting"],
+    ]);
+  });
+
+  test("follows a metric's latest reading, and takes the threshold itself as no breach", async () => {
+    await app.bringTo(id, "monitoring");
+    const metric = await app.addMetric(id, { name: "margin", threshold: 0, direction: "above" });
+    const read = (value, hour) =>
+      app.act(id, "addReading", {
+        metricId: metric.id,
+        fields: { value, recordedAt: `2026-01-01T${hour}:00:00Z` },
+      });
+    await read(-1, 11);
+    await read(5, 10);
+    expect(await groups()).toEqual([["monitoring", "breach"]]);
+    await read(0, 11);
+    expect(await groups()).toEqual([]);
+  });
+});

@@ -1,0 +1,128 @@
+// Runs the real routes on real SQLite, and works them by their accessible names.
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import { getLocales } from "expo-localization";
+import { renderRouter } from "expo-router/testing-library";
+import { isAvailableAsync, shareAsync } from "expo-sharing";
+import { openDatabaseAsync } from "expo-sqlite";
+import { BackHandler } from "react-native";
+import { openSqliteStore } from "../../data/sqliteStore";
+import { createDriver } from "./driver";
+import { disk } from "./fileSystemStandIn";
+import { openTestDatabase } from "./sqlite";
+import "./timeZone";
+
+// `db` is the phone's database, and `data` seeds and reads it behind the screens' back.
+export const phone = {};
+
+const backListeners = new Set();
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date("2027-01-10T09:20:00Z") });
+  phone.db = openTestDatabase();
+  phone.data = createDriver(await openSqliteStore(phone.db));
+  openDatabaseAsync.mockImplementation(async () => phone.db);
+  getLocales.mockReturnValue([{ languageCode: "en" }]);
+  isAvailableAsync.mockResolvedValue(true);
+  shareAsync.mockReset();
+  Object.assign(disk, { files: new Map(), full: false, largestPiece: 0 });
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation((name, listener) => {
+    backListeners.add(listener);
+    return { remove: () => backListeners.delete(listener) };
+  });
+});
+
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+// Long enough for a write, and for the guard against double taps to lift.
+export const settle = async () => {
+  await wait(1);
+  await wait(350);
+};
+
+export const open = async (initialUrl = "/") => {
+  renderRouter("./app", { initialUrl });
+  await settle();
+  await settle();
+};
+
+export const restart = async (url) => {
+  screen.unmount();
+  await open(url);
+};
+
+export const openRelease = async (id, segment) => {
+  await open(`/release/${id}`);
+  if (segment) await tab(segment);
+};
+
+// A query by name also finds a card that merely holds the text, so an exact match goes first.
+export const button = (name) => {
+  const found = screen.getAllByRole("button", { name });
+  const textsIn = (element) => within(element).queryAllByText(/./).length;
+  const [only, ...others] = found.length > 1 ? found.filter((one) => textsIn(one) === 1) : found;
+  expect(others).toHaveLength(0);
+  return only;
+};
+export const field = (name) => screen.getByLabelText(name);
+export const item = (title) => screen.getByRole("checkbox", { name: new RegExp(`^${title},`) });
+export const itemTitles = () =>
+  screen.queryAllByRole("checkbox").map((box) => box.props.accessibilityLabel.split(",")[0]);
+
+export const fire = async (element, ...event) => {
+  await act(async () => void fireEvent(element, ...event));
+  await settle();
+};
+export const press = (element) => fire(element, "press");
+export const tap = async (...names) => {
+  for (const name of names) await press(button(name));
+};
+export const tab = (name) => press(screen.getByRole("tab", { name }));
+export const pick = (name) => press(screen.getByRole("radio", { name }));
+export const toggle = (name) => press(screen.getByRole("checkbox", { name }));
+export const tick = (title) => press(item(title));
+export const fill = async (values) => {
+  for (const [name, text] of Object.entries(values)) await fire(field(name), "changeText", text);
+};
+
+export const sees = (...texts) => {
+  for (const text of texts) expect(screen.getAllByText(text)).not.toHaveLength(0);
+};
+export const seesNo = (text) => expect(screen.queryByText(text)).toBeNull();
+
+export const addItem = async (title, { blocking } = {}) => {
+  await tap("Add item");
+  await fill({ "Item title": title });
+  if (blocking) await toggle("Blocking");
+  await tap("Save");
+};
+
+export const decide = async (verdict, reason = "Checked") => {
+  await fill({ Reason: reason });
+  await tap(verdict);
+};
+
+export const pressBackButton = async () => {
+  await act(async () => void [...backListeners].reverse().some((listener) => listener()));
+  await settle();
+};
+
+export const lastShared = () => {
+  const [uri, options] = shareAsync.mock.lastCall;
+  return { name: uri.split("/").pop(), text: disk.files.get(uri).toString(), options };
+};
+
+export const PICKED_COPY = "file:///cache/DocumentPicker/copy.txt";
+
+export const importFile = async (content) => {
+  disk.files.set(PICKED_COPY, Buffer.from(content));
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: PICKED_COPY }] });
+  await tap("Import backup");
+};
+
+export const counts = () => phone.data.releaseStore.list("counts");
+export const onlyRelease = async () => {
+  const cards = await phone.data.releaseStore.list("releases", { limit: 2 });
+  expect(cards).toHaveLength(1);
+  return phone.data.get(cards[0].release.id);
+};

@@ -1,0 +1,115 @@
+import { randomUUID } from "node:crypto";
+import { createI18n } from "../../locales";
+import { createAppStore } from "../../store";
+import { addRelease, changeRelease } from "../../store/releases";
+import { saveTemplate } from "../../store/templates";
+import { readBackup } from "../../util/backupReader";
+import { writeBackup } from "../../util/backupWriter";
+
+export const RELEASE = {
+  title: "Spring release",
+  serviceName: "checkout",
+  scheduledAt: "2099-01-15T10:00:00.000Z",
+  risk: "medium",
+  rollbackCriteria: "Errors above 1%",
+};
+
+export const itemOf = (title, traits) => ({
+  title,
+  phase: "pre",
+  level: "required",
+  blocking: false,
+  ...traits,
+});
+
+// A picked file over bytes in memory.
+export const fileOf = (content) => {
+  const bytes = Buffer.from(content);
+  return {
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+  };
+};
+
+const i18n = createI18n("en");
+
+// Works a releaseStore through the app's own thunks, without screens.
+export const createDriver = (releaseStore, overrides) => {
+  const device = { now: () => new Date().toISOString(), newId: randomUUID, ...overrides };
+  const { dispatch } = createAppStore({ releaseStore, device, i18n });
+  const get = (id) => releaseStore.get("release", id);
+  const act = (id, type, rest) => dispatch(changeRelease(id, { type, ...rest }));
+  const idOf = async (id, title) => (await get(id)).items.find((item) => item.title === title).id;
+  const onItem = async (id, type, title, rest) =>
+    act(id, type, { itemId: await idOf(id, title), ...rest });
+  const advance = async (id, rest) =>
+    act(id, "advance", { from: (await get(id)).release.stage, ...rest });
+  const decide = (id, verdict, reason = "Checked", decider) =>
+    act(id, "decide", { verdict, fields: { reason, decider }, confirmed: true });
+
+  const create = async (fields, items = [], request) => {
+    const id = device.newId();
+    await dispatch(addRelease({ id, fields: { ...RELEASE, ...fields }, ...request }));
+    if (items.length > 0) await act(id, "pasteItems", { items });
+    return id;
+  };
+
+  // Takes the ordinary path, ticking every blocker on the way.
+  const bringTo = async (id, stage) => {
+    for (let record = await get(id); record.release.stage !== stage; record = await get(id)) {
+      if (record.release.stage === "decision") {
+        const open = record.items.filter((item) => item.blocking && item.status === "open");
+        for (const item of open) await act(id, "cycleItem", { itemId: item.id });
+        await decide(id, "go");
+      }
+      await advance(id, { confirmed: true, reason: "Accepted" });
+    }
+    return id;
+  };
+
+  const addMetric = async (id, fields, ...values) => {
+    const metric = (await act(id, "saveMetric", { fields })).metrics.at(-1);
+    for (const value of values) {
+      await act(id, "addReading", {
+        metricId: metric.id,
+        fields: { value, recordedAt: device.now() },
+      });
+    }
+    return metric;
+  };
+
+  const exportText = async () => {
+    const parts = [];
+    const exportedAt = "2027-01-01T00:00:00.000Z";
+    await writeBackup(releaseStore, { exportedAt, write: (text) => parts.push(text) });
+    return parts.join("");
+  };
+
+  return {
+    releaseStore,
+    dispatch,
+    get,
+    act,
+    onItem,
+    advance,
+    decide,
+    create,
+    bringTo,
+    addMetric,
+    exportText,
+    tick: (id, title, rest) => onItem(id, "cycleItem", title, rest),
+    addCheckpoint: (id, label, dueOffsetMin, status = "pending") =>
+      act(id, "saveCheckpoint", { fields: { label, dueOffsetMin, status } }),
+    addTemplate: (name, phase, items) =>
+      dispatch(
+        saveTemplate(device.newId(), {
+          name,
+          phase,
+          items: items.map((item) => ({ ...item, id: device.newId() })),
+        }),
+      ),
+    events: (id) => releaseStore.list("events", { releaseId: id, oldestFirst: true }),
+    importText: (content) =>
+      releaseStore.replaceAll((onRows) => readBackup(fileOf(content), { onRows })),
+  };
+};
