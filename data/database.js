@@ -1,4 +1,3 @@
-import { Refusal } from "../rules/refusals";
 import { MIGRATIONS } from "./migrations";
 
 // expo-sqlite's own helpers either interleave or open a second connection without foreign keys.
@@ -18,7 +17,11 @@ export const inTransaction = async (db, work) => {
 // Brings a connection to the current schema. A newer database is refused before any write.
 export const prepareDatabase = async (db) => {
   const { user_version: version } = await db.getFirstAsync("PRAGMA user_version");
-  if (version > MIGRATIONS.length) throw new Refusal("newerDatabase");
+  if (version > MIGRATIONS.length) {
+    throw Object.assign(new Error(`Schema version ${version} is newer than this app`), {
+      code: "newerDatabase",
+    });
+  }
   await db.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
   if (version === MIGRATIONS.length) return;
   await inTransaction(db, () =>

@@ -3,9 +3,13 @@ import { useTranslation } from "react-i18next";
 import Toast from "react-native-toast-message";
 import { faultText } from "../util/faultText";
 
-const SHOWN_FOR_MS = { success: 2500, error: 10_000 };
+// An error shows at the top, where no keyboard can cover it.
+const MANNER = {
+  success: { position: "bottom", visibilityTime: 2500 },
+  error: { position: "top", visibilityTime: 10_000 },
+};
 
-const show = (type, text1) => Toast.show({ type, text1, visibilityTime: SHOWN_FOR_MS[type] });
+const show = (type, text1) => Toast.show({ type, text1, ...MANNER[type] });
 
 // The one place that shows toasts. `report` runs some work and tells the user if it fails.
 export const useFeedback = () => {

@@ -54,7 +54,7 @@ export const useForm = (initial, keptAs) => {
     errorProps,
     reset: () => dispatch(draftDropped(key)),
     field: (name) => ({
-      label: t(`field.${name}`, { defaultValue: name }),
+      label: t(`field.${name}`),
       value: values[name],
       onChange: (value) => set(name, value),
       ...errorProps(name),

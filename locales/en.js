@@ -113,6 +113,7 @@ export default {
     stage: "Stage",
     status: "Status",
     template: "Template",
+    text: "Text to paste",
     threshold: "Threshold",
     title: "Title",
     unit: "Unit",
@@ -220,7 +221,7 @@ export default {
   },
   paste: {
     title: "Paste items",
-    text: "Text to paste",
+
     hint: "A Markdown checklist, or one item a line.",
     preview: "Preview",
     add: "Add items",
@@ -242,7 +243,7 @@ export default {
   },
   decision: {
     unmetBlockers: "Open blockers",
-    warnings: "Required items still open",
+    warnings: "Warnings: required items open",
     removedBlockers: "Blockers removed",
     changedSinceGo: "Changed since Go",
     neededBeforeClosing: "Needed before closing",

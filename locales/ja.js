@@ -120,6 +120,7 @@ export default {
     stage: "ステージ",
     status: "状態",
     template: "テンプレート",
+    text: "貼り付けるテキスト",
     threshold: "しきい値",
     title: "タイトル",
     unit: "単位",
@@ -219,7 +220,7 @@ export default {
   },
   paste: {
     title: "貼り付けて追加",
-    text: "貼り付けるテキスト",
+
     hint: "Markdownのチェックリスト、または1行に1項目。",
     preview: "プレビュー",
     add: "まとめて追加",
@@ -239,7 +240,7 @@ export default {
   },
   decision: {
     unmetBlockers: "未完了のブロッカー",
-    warnings: "未完了の必須項目",
+    warnings: "警告：未完了の必須項目",
     removedBlockers: "解除されたブロッカー",
     changedSinceGo: "Go判定後の変更",
     neededBeforeClosing: "終了までに必要な項目",

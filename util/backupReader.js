@@ -39,7 +39,6 @@ const failingAs = (code, work) => {
 // Streams `file` ({ size, read(offset, length) }) through the checks and stops at the first fault.
 // Clean rows go to `onRows(table, rows)`. Resolves to { exportedAt, counts }.
 export const readBackup = async (file, { onRows, onProgress } = {}) => {
-  if (file.size === 0) throw new BackupFault("empty");
   if (exceedsBackupLimit(file.size)) {
     throw new BackupFault("tooLarge", { max: LIMITS.backupMegabytes });
   }
@@ -47,6 +46,7 @@ export const readBackup = async (file, { onRows, onProgress } = {}) => {
   const decoder = new TextDecoder("utf-8", { fatal: true });
   const parser = new JSONParser({ paths: PATHS, keepStack: false });
   const batches = new Map();
+  let blank = true;
   parser.onToken = watchOutline(check);
   parser.onValue = ({ key, value, stack }) => {
     if (stack.length === 1) return check.header(key, value);
@@ -58,11 +58,12 @@ export const readBackup = async (file, { onRows, onProgress } = {}) => {
   for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
     const bytes = await file.read(offset, CHUNK_BYTES);
     const text = failingAs("notUtf8", () => decoder.decode(bytes, { stream: true }));
+    blank &&= !text.trim();
     failingAs("notJson", () => parser.write(text));
     for (const [table, rows] of batches) await onRows?.(table, rows);
     batches.clear();
     onProgress?.((offset + bytes.length) / file.size);
   }
-  if (!parser.isEnded) throw new BackupFault("cutShort");
+  if (!parser.isEnded) throw new BackupFault(blank ? "empty" : "cutShort");
   return check.finish();
 };

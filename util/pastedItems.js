@@ -4,13 +4,18 @@ import frontMatter from "markdown-it-front-matter";
 import { Refusal } from "../rules/refusals";
 import { cleanText, fitsIn, shorten } from "../rules/text";
 import { LIMITS } from "../rules/values";
-import { linesOfInline } from "./pastedLines";
+import { linesOfBlock } from "./pastedLines";
 
 // Underlined headings are off, or a rule under plain lines would swallow them.
-const parser = new MarkdownIt({ html: true }).use(frontMatter, () => {}).disable(["lheading"]);
+const parser = new MarkdownIt({ html: true, linkify: true })
+  .use(frontMatter, () => {})
+  .disable(["lheading"]);
 // Addresses are only ever shown as text, so they stay as typed.
 parser.normalizeLink = parser.normalizeLinkText = (address) => address;
-parser.validateLink = () => true;
+// Otherwise a plain line such as "[DB]: backup" would vanish as the definition of a link.
+parser.validateLink = (address) => /[:/.#]/.test(address);
+// Only with a scheme is it an address: deploy.sh is a file.
+parser.linkify.set({ fuzzyLink: false, fuzzyEmail: false });
 
 const BOX = /^(?:[-*+・]\s*)?\[[ xX\u3000]?\]/;
 const BULLET = /^[・･□■☐☑☒•●◦]\s*/;
@@ -22,6 +27,7 @@ const tidied = (text) => {
     .replace(/\uFEFF/g, "")
     .replace(/\u00A0/g, " ")
     .replace(/^[ \t\u3000]+/gm, (indent) => indent.replace(/\u3000/g, "  "))
+    .replace(/^([ \t]*(?:[-*+]|\d{1,9}\.))\u3000/gm, "$1 ")
     .split(/\r\n?|\n/);
   const indents = lines.map((line) => line.search(/\S/)).filter((indent) => indent >= 0);
   const shared = indents.reduce((least, indent) => Math.min(least, indent), Infinity);
@@ -29,15 +35,10 @@ const tidied = (text) => {
     .map((line) => line.slice(shared))
     .join("\n")
     .replace(/^\n+/, "");
-  // A leading rule that is never closed is not front matter.
-  return /\n---/.test(body) ? body : `\n${body}`;
+  // The plugin takes any leading rule for front matter, and would swallow the tasks under it.
+  const hasFrontMatter = /^---.*\n(\s|#.*\n)*[\w-]+:/.test(body) && body.includes("\n---");
+  return hasFrontMatter ? body : `\n${body}`;
 };
-
-const linesOfHtml = (html) =>
-  html
-    .replace(/<!--[^]*?(-->|$)/g, "")
-    .split("\n")
-    .map((text) => ({ text: text.trim(), links: [] }));
 
 const joinWrapped = (parts) =>
   parts
@@ -59,12 +60,8 @@ const candidatesOf = (tokens) => {
   tokens.forEach((token, index) => {
     if (token.type === "list_item_open") openEntries.push(begin(true));
     if (token.type === "list_item_close") openEntries.pop();
-    if (token.type !== "inline" && token.type !== "html_block") return;
     let entry = openEntries[openEntries.length - 1];
-    const opener = tokens[index - 1]?.type;
-    if (token.type === "inline" && !entry && opener !== "paragraph_open") return;
-
-    const lines = token.children ? linesOfInline(token.children) : linesOfHtml(token.content);
+    const lines = linesOfBlock(tokens, index, !!entry);
     let target = entry?.lines.length > 0 ? "notes" : "lines";
     for (const line of lines.filter(({ text }) => text)) {
       // A box on a wrapped line is a task that was indented too far to count as nested.

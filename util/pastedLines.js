@@ -1,5 +1,5 @@
-// Reads markdown-it's inline tokens as plain lines, each with the link addresses that it held.
-export const linesOfInline = (tokens) => {
+// Reads markdown-it's tokens as plain lines, each with the link addresses that it held.
+const linesOfInline = (tokens) => {
   const lines = [{ text: "", links: [] }];
   for (const token of tokens) {
     const line = lines[lines.length - 1];
@@ -31,4 +31,31 @@ export const linesOfInline = (tokens) => {
     }
   }
   return lines.map(({ text, links }) => ({ text: text.trim(), links }));
+};
+
+const linesOfHtml = (html) =>
+  html
+    .replace(/<!--[^]*?(-->|$)/g, "")
+    .split("\n")
+    .map((text) => ({ text: text.trim(), links: [] }));
+
+const lineOfTableRow = (tokens, start) => {
+  const cells = [];
+  for (let at = start; tokens[at].type !== "tr_close"; at += 1) {
+    if (tokens[at].children) cells.push(...linesOfInline(tokens[at].children));
+  }
+  const text = cells
+    .map((cell) => cell.text)
+    .filter(Boolean)
+    .join(" · ");
+  return { text, links: cells.flatMap((cell) => cell.links) };
+};
+
+// The lines that the block token at `index` holds. Code, table heads and loose headings hold none.
+export const linesOfBlock = (tokens, index, inList) => {
+  const [{ type, content }, next] = [tokens[index], tokens[index + 1]];
+  if (type === "paragraph_open" || (type === "heading_open" && inList))
+    return linesOfInline(next.children);
+  if (type === "tr_open" && next.type === "td_open") return [lineOfTableRow(tokens, index)];
+  return type === "html_block" ? linesOfHtml(content) : [];
 };

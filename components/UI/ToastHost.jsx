@@ -31,17 +31,21 @@ const Message = ({ type, text1, isVisible, hide }) => {
   );
   if (!failed) return <View style={[styles.frame, styles.untouchable]}>{content}</View>;
   return (
-    <Pressable role="button" onPress={() => hide()} style={styles.frame}>
+    <Pressable role="button" aria-label={text1} onPress={() => hide()} style={styles.frame}>
       {content}
     </Pressable>
   );
 };
 
 const render = (props) => <Message {...props} />;
+const ABOVE_BARS = 80;
 const CONFIG = { success: render, error: render };
 
 // Shows toasts above everything else. An error stays until it is tapped or has had time to be read.
-const ToastHost = () => <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + space.sm} />;
+const ToastHost = () => {
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={CONFIG} topOffset={top + space.sm} bottomOffset={bottom + ABOVE_BARS} />;
+};
 
 export default ToastHost;
 

@@ -37,7 +37,7 @@ const PasteForm = ({ fixedPhase, onSave, close }) => {
       <Card style={layout.fields}>
         <TextField
           {...form.field("text")}
-          label={t("paste.text")}
+
           hint={t("paste.hint")}
           error={text && refusal ? faultText(t, refusal) : undefined}
           multiline

@@ -36,8 +36,8 @@ const ReleaseDetail = ({ record }) => {
     <>
       {!typing && (
         <View style={styles.status}>
-          <StatusBadges record={record} withStage={false} textScale={BAR_TEXT_SCALE} />
           <StageStepper release={release} />
+          <StatusBadges record={record} withStage={false} textScale={BAR_TEXT_SCALE} />
         </View>
       )}
       <SegmentTabs value={segment} onChange={show} />
@@ -71,4 +71,6 @@ const ReleaseDetail = ({ record }) => {
 
 export default ReleaseDetail;
 
-const styles = StyleSheet.create({ status: { gap: 10, paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+  status: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
+});

@@ -32,6 +32,13 @@ const DecisionSegment = ({ record, onShowItem }) => {
   const earlier = record.decisions.slice(0, -1).reverse();
   const changes = changesSinceGo(record);
   const stopped = latest?.verdict === "nogo";
+  // After a No-Go, and once all is over, the reader's first question is what was decided.
+  const lastComesFirst = stopped || isComplete(record);
+  const last = latest && (
+    <Section title={t("decision.last")}>
+      <DecisionCard decision={latest} />
+    </Section>
+  );
   const links = (key, icon, tone, items) => (
     <ItemLinks
       title={t(`decision.${key}`)}
@@ -46,6 +53,7 @@ const DecisionSegment = ({ record, onShowItem }) => {
     <PageScroll ref={scroll}>
       <ReleaseNotices releaseId={record.release.id} />
       <GateStatus record={record} />
+      {lastComesFirst && last}
       {stopped && (
         <MoveButtons
           moves={[moves.reschedule, moves.backToPrep, moves.closeUndeployed, moves.rollBack]}
@@ -61,12 +69,8 @@ const DecisionSegment = ({ record, onShowItem }) => {
       )}
       {links("warnings", Warning, "orange", openRequired(record))}
       <RemovedBlockers record={record} />
-      {latest && (
-        <Section title={t("decision.last")}>
-          <DecisionCard decision={latest} />
-        </Section>
-      )}
       <Stakes release={record.release} />
+      {!lastComesFirst && last}
       {!isComplete(record) && (
         <DecisionForm
           record={record}

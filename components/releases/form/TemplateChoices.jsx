@@ -15,7 +15,8 @@ const TemplateChoices = ({ form, templates }) => {
     return (
       <ChoiceField
         key={phase}
-        {...form.field(phase)}
+        value={form.values[phase]}
+        onChange={(id) => form.set(phase, id)}
         label={t(`form.template.${phase}`)}
         options={[null, ...ids]}
         labelOf={(id) => names.get(id) ?? t("common.none")}
