@@ -1,5 +1,14 @@
 import { MIGRATIONS } from "./migrations";
 
+// The last three are for imports: no temporary files, a cache that holds the indexes, and a log
+// that shrinks back afterwards.
+const CONNECTION_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;
+  PRAGMA journal_size_limit = 4000000`;
+
 // expo-sqlite's own helpers either interleave or open a second connection without foreign keys.
 // Callers run this inside the store's queue, so that no other statement can join the transaction.
 export const inTransaction = async (db, work) => {
@@ -22,7 +31,7 @@ export const prepareDatabase = async (db) => {
       code: "newerDatabase",
     });
   }
-  await db.execAsync("PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON");
+  await db.execAsync(CONNECTION_SETTINGS);
   if (version === MIGRATIONS.length) return;
   await inTransaction(db, () =>
     db.execAsync(

@@ -28,3 +28,13 @@ export const removeRows = (db, table, ids) =>
   db.runAsync(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
     JSON.stringify(ids),
   ]);
+
+const CLEAR_BATCH_ROWS = 2000;
+
+// In batches, because SQLite keeps in memory all that a single statement could have to undo.
+export const clearTable = async (db, table) => {
+  const sql = `DELETE FROM ${table} WHERE seq IN (SELECT seq FROM ${table} ORDER BY seq LIMIT ?)`;
+  let result;
+  do result = await db.runAsync(sql, [CLEAR_BATCH_ROWS]);
+  while (result.changes === CLEAR_BATCH_ROWS);
+};

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
@@ -6,6 +6,7 @@ import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import DragGrip from "./DragGrip";
 
+const ROWS_A_TURN = 15;
 const HANDLE = (
   <Sortable.Handle>
     <View testID="drag-handle">
@@ -17,8 +18,21 @@ const HANDLE = (
 // The browser's twin: there, draggable-flatlist drops rows in the wrong place after a scroll.
 const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
   const scroller = useAnimatedRef();
+  // A long list mounts a few rows at a time, so that its top shows and takes taps at once.
+  const [limit, setLimit] = useState(focusId ? Infinity : ROWS_A_TURN);
+  const longest = Math.max(...sections.map(({ ids }) => ids.length));
+  useEffect(() => {
+    if (limit >= longest) return undefined;
+    const timer = setTimeout(() => setLimit(limit + ROWS_A_TURN), 30);
+    return () => clearTimeout(timer);
+  }, [limit, longest]);
+
   const renderItem = useCallback(
-    ({ item: id }) => <View id={`row-${id}`}>{renderRow(id, HANDLE)}</View>,
+    ({ item: id }) => (
+      <View id={`row-${id}`} style={styles.row}>
+        {renderRow(id, HANDLE)}
+      </View>
+    ),
     [renderRow],
   );
 
@@ -34,7 +48,7 @@ const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
           {section.header}
           <Sortable.Grid
             customHandle
-            data={section.ids}
+            data={section.ids.slice(0, limit)}
             renderItem={renderItem}
             scrollableRef={scroller}
             dragActivationDelay={0}
@@ -53,4 +67,8 @@ const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
 
 export default SortableList;
 
-const styles = StyleSheet.create({ content: { padding: space.lg } });
+const styles = StyleSheet.create({
+  content: { padding: space.lg },
+  // This list is not virtualized, so the browser is told to skip the rows that are out of sight.
+  row: { contentVisibility: "auto", containIntrinsicSize: "auto 78px", overflowClipMargin: 4 },
+});

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -29,7 +29,7 @@ const ReleaseDetail = ({ record }) => {
   // On a small phone the reason needs the stepper's room while it is typed.
   const typing = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  const show = (next) => setView({ segment: next });
+  const show = useCallback((next) => setView({ segment: next }), []);
   const showItem = (id) => setView({ segment: "checklist", focusId: id });
 
   const underTitle = (

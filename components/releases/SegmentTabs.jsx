@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BAR_TEXT_SCALE, colors, space } from "../../constants/tokens";
@@ -35,7 +36,7 @@ const SegmentTabs = ({ value, onChange }) => {
   );
 };
 
-export default SegmentTabs;
+export default memo(SegmentTabs);
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: space.sm },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Check } from "../../constants/icons";
@@ -46,7 +47,7 @@ const StageStepper = ({ release }) => {
   );
 };
 
-export default StageStepper;
+export default memo(StageStepper, (before, after) => before.release.stage === after.release.stage);
 
 const styles = StyleSheet.create({
   steps: { flexDirection: "row", flexWrap: "wrap" },

@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createMemoryStore } from "../../data/memoryStore";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createDriver } from "../support/driver";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { marked } from "marked";
 import { createMemoryStore } from "../../data/memoryStore";
 import { createI18n } from "../../locales";

@@ -1,6 +1,6 @@
 // Random steps that cover every user action. A step names its target by a number, so that it
 // makes sense in whatever state the earlier steps left.
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { CHECKPOINT_STATUSES, DIRECTIONS, LEVELS, RISKS } from "../../rules/values";
 
 const any = (values) => fc.constantFrom(...values);

@@ -14,12 +14,16 @@ import Facts from "../../UI/Facts";
 const SHOWN_ABOVE = ["title", "serviceName", "version", "risk", "completedAt"];
 const SURELY_FITS = 24;
 
+// Every tick renews the release's row, but none of its facts.
+const sameFacts = (a, b) =>
+  a === b || ALL_FACTS.every((field) => JSON.stringify(a?.[field]) === JSON.stringify(b?.[field]));
+
 // Every filled field of the release. Folding it away is remembered.
 const Overview = ({ releaseId }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { report } = useFeedback();
-  const release = useSelector((state) => selectRelease(state, releaseId)?.release);
+  const release = useSelector((state) => selectRelease(state, releaseId)?.release, sameFacts);
   const hidden = useSelector((state) => state.settings.detailsHidden);
   if (!release) return null;
 
