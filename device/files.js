@@ -5,6 +5,20 @@ import { isAvailableAsync, shareAsync } from "expo-sharing";
 // File calls are synchronous, so the screen needs a turn between them to draw its progress.
 const nextTurn = () => new Promise((resolve) => setTimeout(resolve, 0));
 
+// By a handle, because on iOS appending with File.write raises no catchable error on a full disk.
+const writeThrough = async (file, fill) => {
+  const handle = file.open(FileMode.WriteOnly);
+  const encoder = new TextEncoder();
+  try {
+    await fill(async (text) => {
+      await handle.writeBytes(encoder.encode(text));
+      await nextTurn();
+    });
+  } finally {
+    handle.close();
+  }
+};
+
 // Has `fill(write)` make a file in the cache. Resolves to its size and a way to offer it.
 export const exportFile = async ({ folder, name, mimeType }, fill) => {
   const directory = new Directory(Paths.cache, "exports", folder);
@@ -12,10 +26,7 @@ export const exportFile = async ({ folder, name, mimeType }, fill) => {
   const file = new File(directory, "unfinished");
   file.create({ overwrite: true });
   try {
-    await fill(async (text) => {
-      await file.write(text, { append: true });
-      await nextTurn();
-    });
+    await writeThrough(file, fill);
   } catch (error) {
     file.delete();
     throw error;

@@ -11,7 +11,8 @@ const MANNER = {
 
 const show = (type, text1) => Toast.show({ type, text1, ...MANNER[type] });
 
-// The one place that shows toasts. `report` runs some work and tells the user if it fails.
+// The one place that shows toasts.
+// `report` runs some work, tells the user if it fails, and resolves to whether it succeeded.
 export const useFeedback = () => {
   const { t } = useTranslation();
   return useMemo(
@@ -20,8 +21,10 @@ export const useFeedback = () => {
       report: async (work) => {
         try {
           await work();
+          return true;
         } catch (error) {
           show("error", faultText(t, error));
+          return false;
         }
       },
     }),

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
-import { useMemo } from "react";
+import { useEffect, useId, useMemo } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { listKey, loadList } from "../store/lists";
+import { listDropped, loadList } from "../store/lists";
 import { useFeedback } from "./useFeedback";
 import { useLoad } from "./useLoad";
 
@@ -12,10 +12,16 @@ export const useList = (view, query = EVERYTHING) => {
   const dispatch = useDispatch();
   const { report } = useFeedback();
   const isFocused = useIsFocused();
-  const list = useSelector((state) => state.lists.loaded[listKey(view, query)]);
+  const key = useId();
+  const list = useSelector((state) => state.lists.loaded[key]);
   const revision = useSelector((state) => (isFocused ? state.lists.revision : null));
-  const read = useMemo(() => (isFocused ? loadList(view, query) : null), [isFocused, view, query]);
+  const read = useMemo(
+    () => (isFocused ? loadList(key, view, query) : null),
+    [isFocused, key, view, query],
+  );
+  useEffect(() => () => dispatch(listDropped(key)), [dispatch, key]);
+
   const loadMore = () =>
-    list?.hasMore && report(() => dispatch(loadList(view, query, { more: true })));
+    list?.hasMore && report(() => dispatch(loadList(key, view, query, { more: true })));
   return { rows: list?.rows, loadMore, ...useLoad(read, revision) };
 };

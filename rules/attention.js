@@ -20,7 +20,7 @@ const attentionReasons = (record, now) => {
     ["monitoring", "overdueCheckpoints", late.length],
     ["monitoring", "pendingCheckpoints", pending.length - late.length],
     ["overdue", "overdue", isBeforeDeploy(record) && dayjs(release.scheduledAt).isBefore(now)],
-    ["deploying", "deploying", release.stage === "deploy"],
+    ["deploying", "deploying", release.stage === "deploy" && !isRolledBack(record)],
     ["waiting", "waiting", release.stage === "decision"],
   ]
     .map(([group, kind, count]) => ({ group, kind, count: Number(count) }))

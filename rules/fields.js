@@ -47,13 +47,13 @@ export const id = v.pipe(
   v.check((value) => /^[\w-]{1,64}$/.test(value) && !(value in Object.prototype), "badId"),
 );
 
-const ISO_TIME = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-]\d\d):?(\d\d)?)$/;
 
 // Returns null for a time with no offset, on a day that does not exist, or past the year 9999.
 export const toUtc = (value) => {
-  const day = ISO_TIME.exec(value)?.[1];
+  const [, day, clock, hours = "+00", minutes = "00"] = ISO_TIME.exec(value) ?? [];
   if (!day || new Date(day).getUTCDate() !== Number(day.slice(8))) return null;
-  const utc = new Date(value).toJSON();
+  const utc = new Date(`${day}T${clock}${hours}:${minutes}`).toJSON();
   return utc?.length === 24 ? utc : null;
 };
 

@@ -12,6 +12,9 @@ export const listsSlice = createSlice({
       ...state,
       loaded: { ...state.loaded, [key]: list },
     }),
+    listDropped: (state, { payload: key }) => {
+      delete state.loaded[key];
+    },
   },
   extraReducers: (builder) =>
     builder.addMatcher(isAnyOf(recordWritten, allReplaced), (state) => {
@@ -19,17 +22,14 @@ export const listsSlice = createSlice({
     }),
 });
 
-export const { stageChosen, searchTyped, listLoaded } = listsSlice.actions;
+export const { stageChosen, searchTyped, listLoaded, listDropped } = listsSlice.actions;
 
 const PAGE_SIZES = { releases: 15, events: 50 };
 
-export const listKey = (view, { releaseId = "" }) => `${view}/${releaseId}`;
-
 // Reads the rows on show again or, with `more`, the page after them.
 export const loadList =
-  (view, query, { more = false } = {}) =>
+  (key, view, query, { more = false } = {}) =>
   async (dispatch, getState, { releaseStore }) => {
-    const key = listKey(view, query);
     const asked = JSON.stringify(query);
     const shown = () => {
       const list = getState().lists.loaded[key];

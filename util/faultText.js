@@ -15,5 +15,9 @@ export const faultText = (t, error) => {
       reason: t(`backupFault.${error.code}`, grouped(error.detail)),
     });
   }
-  return t(/disk is full|no space|quota/i.test(error?.message) ? "error.diskFull" : "error.failed");
+  return t(
+    /disk is full|(no|enough|out of) space|quota/i.test(error?.message)
+      ? "error.diskFull"
+      : "error.failed",
+  );
 };

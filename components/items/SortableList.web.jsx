@@ -40,6 +40,12 @@ const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
     document.getElementById(`row-${focusId}`)?.scrollIntoView({ block: "center" });
   }, [focusId]);
 
+  // The grid keeps the dropped order by itself, so it is made anew when that was not saved.
+  const [failedDrops, setFailedDrops] = useState(0);
+  const drop = async ({ key, toIndex }) => {
+    if (!(await onMove(key, toIndex))) setFailedDrops((count) => count + 1);
+  };
+
   return (
     <Animated.ScrollView ref={scroller} style={layout.fill} contentContainerStyle={styles.content}>
       {header}
@@ -47,6 +53,7 @@ const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
         <View key={section.key}>
           {section.header}
           <Sortable.Grid
+            key={failedDrops}
             customHandle
             data={section.ids.slice(0, limit)}
             renderItem={renderItem}
@@ -57,7 +64,7 @@ const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
             overDrag="vertical"
             itemEntering={null}
             itemExiting={null}
-            onDragEnd={({ key, toIndex }) => onMove(key, toIndex)}
+            onDragEnd={drop}
           />
         </View>
       ))}

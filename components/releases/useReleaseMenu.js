@@ -27,8 +27,9 @@ export const useReleaseMenu = (record) => {
       confirmLabel: t("release.delete"),
     });
     if (!confirmed) return;
-    await dispatch(deleteRecord("release", id));
+    // Leaving first keeps the screen from sliding away as "Not found".
     router.back();
+    await dispatch(deleteRecord("release", id));
     announce("toast.releaseDeleted");
   };
 

@@ -136,6 +136,14 @@ for (const [timezoneId, picked, stored] of [
   });
 }
 
+test("the browser's back button asks before a changed form is lost", async ({ phone, page }) => {
+  await phone.tap("New release");
+  await phone.fill({ Title: "Half typed" });
+  await page.evaluate(() => history.back());
+  await phone.tap("Keep editing");
+  await expect(phone.field("Title")).toHaveValue("Half typed");
+});
+
 test("a second tab is told why it cannot open the data", async ({ phone, page, context }) => {
   await phone.sees("No releases need attention");
   const second = phoneOf(await context.newPage());

@@ -142,7 +142,7 @@ describe("the dashboard", () => {
     await app.addCheckpoint(await at("monitoring"), "Logs", 5, "failed");
     await app.act(await at("deploy"), "rollBack", { fields: SURE });
     expect(await groups()).toEqual([
-      ["rolledBack", "rolledBack+deploying"],
+      ["rolledBack", "rolledBack"],
       ["monitoring", "failedCheckpoints"],
       ["overdue", "overdue+waiting"],
       ["deploying", "deploying"],

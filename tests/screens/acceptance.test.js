@@ -45,6 +45,7 @@ const createFromNewTemplate = async () => {
 const expectGoBlockedUntilTicked = async () => {
   await tap("Next stage");
   expect(button("Go")).toBeDisabled();
+  expect(screen.getAllByText("Finish the open blockers first.")).toHaveLength(2);
   await tap("Backup taken");
   await tick("Backup taken");
   await tab("Decision");

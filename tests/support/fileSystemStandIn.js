@@ -8,7 +8,7 @@ const noted = (bytes) => {
 };
 
 export const Paths = { cache: { uri: "file:///cache" } };
-export const FileMode = { ReadOnly: "r" };
+export const FileMode = { ReadOnly: "r", WriteOnly: "w" };
 
 export class File {
   constructor(...parts) {
@@ -27,11 +27,7 @@ export class File {
     if (this.exists && !overwrite) throw new Error("File already exists");
     disk.files.set(this.uri, Buffer.alloc(0));
   }
-  write(text, { append }) {
-    if (disk.full) throw new Error("ENOSPC (No space left on device)");
-    const kept = append ? [disk.files.get(this.uri)] : [];
-    disk.files.set(this.uri, Buffer.concat([...kept, noted(Buffer.from(text))]));
-  }
+
   delete() {
     if (!disk.files.delete(this.uri)) throw new Error("Path does not exist");
   }
@@ -42,12 +38,18 @@ export class File {
     this.delete();
     this.uri = target;
   }
-  open() {
-    const bytes = disk.files.get(this.uri);
+  open(mode) {
+    const { uri } = this;
+    const bytes = disk.files.get(uri);
     return {
       offset: 0,
       readBytes(length) {
         return new Uint8Array(noted(bytes.subarray(this.offset, this.offset + length)));
+      },
+      writeBytes(added) {
+        if (mode !== FileMode.WriteOnly) throw new Error("File opened read-only");
+        if (disk.full) throw new Error("ENOSPC (No space left on device)");
+        disk.files.set(uri, Buffer.concat([disk.files.get(uri), noted(added)]));
       },
       close() {},
     };

@@ -113,6 +113,9 @@ export const createGateModel = (seen) => {
       model.reachedDecision ||= stage !== "prep";
 
       assert.equal(goOutdatedBy.length > 0, model.outdated, "the Go's standing is wrong");
+      const causes = goOutdatedBy.map(({ kind }) => kind);
+      assert.ok(!causes.includes("unmet"), "the Go is outdated with no cause on record");
+      assert.ok(stage !== "prep" || !model.outdated || causes.includes("backToPrep"));
       assert.equal(outcome === "rolledBack", model.rolledBack, "a rollback did not last");
       assert.ok(outcome !== "succeeded" || stage === "complete");
       assert.ok(
