@@ -25,6 +25,6 @@ export default Facts;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  half: { flexGrow: 1, minWidth: "45%", maxWidth: "100%" },
+  half: { flexBasis: "45%", flexGrow: 1 },
   whole: { width: "100%" },
 });

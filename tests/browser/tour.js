@@ -73,7 +73,7 @@ export const tour = async (phone, language, inspect) => {
   await phone.button("Go").scrollIntoViewIfNeeded();
   await stop("decision-form");
   await peek("go-warnings", tap("outcome.go"), "question.goWithWarnings.confirm");
-  await phone.text(t("event.go")).waitFor({ state: "hidden" });
+  await phone.sees(t("gate.goStands"));
   await stop("decision-go");
   await tab("segment.checklist");
   await peek("reopen", phone.item(w.snapshot).click(), "question.reopenBlocker.confirm");

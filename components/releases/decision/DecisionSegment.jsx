@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Blocker, Flag, Warning } from "../../../constants/icons";
 import {
   changesSinceGo,
+  isOutdated,
   latestDecision,
   neededBeforeClosing,
   openRequired,
@@ -32,8 +33,8 @@ const DecisionSegment = ({ record, onShowItem }) => {
   const earlier = record.decisions.slice(0, -1).reverse();
   const changes = changesSinceGo(record);
   const stopped = latest?.verdict === "nogo";
-  // After a No-Go, and once all is over, the reader's first question is what was decided.
-  const lastComesFirst = stopped || isComplete(record);
+  // A decision that still holds is the first thing to know. An outdated one is background.
+  const lastComesFirst = !isOutdated(record) || isComplete(record);
   const last = latest && (
     <Section title={t("decision.last")}>
       <DecisionCard decision={latest} />
