@@ -10,6 +10,7 @@ import CheckField from "../UI/CheckField";
 import Pill from "../UI/Pill";
 
 const HINT_LENGTH = 100;
+const SHARES_LINE_UP_TO = 40;
 
 // One row of the paste preview: keep it or drop it, and make it a blocker or not.
 const PasteRow = ({ row, mark: { dropped = false, blocking = false } = {}, onMark }) => {
@@ -21,7 +22,7 @@ const PasteRow = ({ row, mark: { dropped = false, blocking = false } = {}, onMar
         hint={row.description && shorten(row.description, HINT_LENGTH)}
         value={!dropped}
         onChange={(kept) => onMark(row.key, { dropped: !kept })}
-        style={styles.title}
+        style={[styles.title, row.title.length > SHARES_LINE_UP_TO && styles.wide]}
       />
       {!dropped && (
         <Pill
@@ -43,4 +44,5 @@ export default memo(PasteRow);
 const styles = StyleSheet.create({
   card: { justifyContent: "flex-end", paddingHorizontal: space.md, paddingVertical: space.xs },
   title: { flexBasis: 170, flexGrow: 1, flexShrink: 1 },
+  wide: { flexBasis: "100%", paddingTop: space.sm },
 });
