@@ -2,7 +2,15 @@ import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import { openDatabaseAsync } from "expo-sqlite";
+import { Platform } from "react-native";
 import { exportFile, pickFile } from "./files";
+
+const openDatabase = async () => {
+  const db = await openDatabaseAsync("release-checklist.db");
+  // A browser has no shared memory for SQLite, which then uses its log only under this lock.
+  if (Platform.OS === "web") await db.execAsync("PRAGMA locking_mode = EXCLUSIVE");
+  return db;
+};
 
 // All that the app asks of the phone.
 export const device = {
@@ -10,7 +18,7 @@ export const device = {
   now: () => new Date().toISOString(),
   newId: randomUUID,
   preferredLanguages: () => getLocales().map(({ languageCode }) => languageCode),
-  openDatabase: () => openDatabaseAsync("release-checklist.db"),
+  openDatabase,
   exportFile,
   pickFile,
 };

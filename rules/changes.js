@@ -6,13 +6,14 @@ export const changesBetween = (before, after, fields) =>
     .map((field) => ({ field, from: before?.[field] ?? null, to: after?.[field] ?? null }))
     .filter(({ from, to }) => from !== to);
 
-// Labels may repeat, so a row is known by its label and by how many came before it.
-const keyedByLabel = (rows) => {
+// Keys rows by a text that may repeat, and by how many rows had that text before them.
+export const keyedBy = (field, rows) => {
   const seen = new Map();
   return new Map(
     rows.map((row) => {
-      seen.set(row.label, (seen.get(row.label) ?? 0) + 1);
-      return [`${seen.get(row.label)} ${row.label}`, row];
+      const text = row[field];
+      seen.set(text, (seen.get(text) ?? 0) + 1);
+      return [`${seen.get(text)} ${text}`, row];
     }),
   );
 };
@@ -21,7 +22,7 @@ const keyedByLabel = (rows) => {
 const valueOf = (row) => (row ? (row.value ?? "") : null);
 
 export const customFieldChanges = (before, after) => {
-  const [old, current] = [before, after].map(keyedByLabel);
+  const [old, current] = [before, after].map((rows) => keyedBy("label", rows));
   return [...new Map([...old, ...current])]
     .map(([key, { label }]) => ({
       field: "customFields",

@@ -51,6 +51,8 @@ const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:Z|([+-
 
 // Returns null for a time with no offset, on a day that does not exist, or past the year 9999.
 export const toUtc = (value) => {
+  // Nearly every time is already as the app stores it, and a backup holds 100,000 of them.
+  if (value.length === 24 && new Date(value).toJSON() === value) return value;
   const [, day, clock, hours = "+00", minutes = "00"] = ISO_TIME.exec(value) ?? [];
   if (!day || new Date(day).getUTCDate() !== Number(day.slice(8))) return null;
   const utc = new Date(`${day}T${clock}${hours}:${minutes}`).toJSON();

@@ -1,15 +1,12 @@
+import { keyedBy } from "../rules/changes";
 import { Refusal } from "../rules/refusals";
 import { parsePastedItems } from "./pastedItems";
 
 // Rows are keyed by their title, so that a mark stays on its row while the text is edited.
 export const previewOfPaste = (text) => {
-  const seen = new Map();
-  const keyed = (item) => {
-    seen.set(item.title, (seen.get(item.title) ?? 0) + 1);
-    return { ...item, key: `${seen.get(item.title)} ${item.title}` };
-  };
   try {
-    return { rows: parsePastedItems(text).map(keyed) };
+    const keyed = keyedBy("title", parsePastedItems(text));
+    return { rows: [...keyed].map(([key, item]) => ({ ...item, key })) };
   } catch (refusal) {
     if (!(refusal instanceof Refusal)) throw refusal;
     return { rows: [], refusal };

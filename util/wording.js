@@ -13,7 +13,7 @@ const wordFor = (t, group, key) =>
     ? t(`${group}.${key}`, { defaultValue: key })
     : key;
 
-export const valueText = (t, field, value, timePattern) => {
+const valueText = (t, field, value, timePattern) => {
   if (value === "") return t("common.empty");
   if (typeof value === "boolean") return t(value ? "common.yes" : "common.no");
   if (TIME_FIELDS.includes(field) && toUtc(value)) return formatTime(t, value, timePattern);

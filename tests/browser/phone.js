@@ -1,4 +1,7 @@
-import { readFile } from "node:fs/promises";
+import { readFile, writeFile } from "node:fs/promises";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
 import { test as base, expect } from "@playwright/test";
 import { createI18n } from "../../locales";
 
@@ -20,11 +23,11 @@ export const phoneOf = (page) => {
   };
   const choose = async (content, name = "Import backup") => {
     const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(name)]);
-    await chooser.setFiles({
-      name: "backup.txt",
-      mimeType: "text/plain",
-      buffer: Buffer.from(content),
-    });
+    const folder = mkdtempSync(path.join(tmpdir(), "release-pick-"));
+    page.once("close", () => rmSync(folder, { recursive: true }));
+    const file = path.join(folder, "backup.txt");
+    await writeFile(file, content);
+    await chooser.setFiles(file);
   };
   const sees = async (...all) => {
     for (const words of all) await expect(text(words)).toBeVisible();
