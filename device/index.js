@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import { openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
+import { timeOrderedId } from "../util/ids";
 import { exportFile, pickFile } from "./files";
 
 const openDatabase = async () => {
@@ -16,7 +17,7 @@ const openDatabase = async () => {
 export const device = {
   appVersion: Constants.expoConfig?.version,
   now: () => new Date().toISOString(),
-  newId: randomUUID,
+  newId: () => timeOrderedId(Date.now(), randomUUID()),
   preferredLanguages: () => getLocales().map(({ languageCode }) => languageCode),
   openDatabase,
   exportFile,

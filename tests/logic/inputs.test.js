@@ -1,5 +1,6 @@
 import { metricInput, readingInput, readInput, releaseInput } from "../../rules/inputs";
 import { draftOfCopy } from "../../rules/templates";
+import { timeOrderedId } from "../../util/ids";
 import { nextFullHour } from "../../util/time";
 import { RELEASE } from "../support/driver";
 import { setTimeZone } from "../support/timeZone";
@@ -81,4 +82,10 @@ test.each([
 ])("the next full hour in %s is a local one, and ahead", (zone, now, expected) => {
   setTimeZone(zone);
   expect(nextFullHour(now)).toBe(expected);
+});
+
+test("an id is a version 7 UUID that starts with its time", () => {
+  expect(timeOrderedId(0x017f22e279b0, "aaaaaaaa-bbbb-4cc3-98c4-dc0c0c07398f")).toBe(
+    "017f22e2-79b0-7cc3-98c4-dc0c0c07398f",
+  );
 });
