@@ -84,7 +84,10 @@ test.each([
     "times with an offset",
     rewritten((key, value) => (/^(at|.+At)$/.test(key) && value ? inTokyo(value) : value)),
   ],
-  ["times with a space and a compact offset", () => clean.replace(/T([\d:.]{12})Z/g, " $1+0000")],
+  [
+    "times with a space and a compact offset",
+    () => clean.replace(/(At":"[\d-]+)T([\d:.]+)Z/g, "$1 $2+0000"),
+  ],
   [
     "escaped Japanese",
     () => clean.replace(/[^\0-~]/g, (c) => `\\u${c.charCodeAt(0).toString(16).padStart(4, "0")}`),
