@@ -2,6 +2,7 @@ import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { useAsk } from "../../hooks/useAsk";
+import { useBrowserBack } from "../../hooks/useBrowserBack";
 import DiscardDialog from "./DiscardDialog";
 import FormPage from "./FormPage";
 
@@ -14,6 +15,8 @@ const FormRoute = ({ form, onSave, onSaved = router.back, ...page }) => {
   usePreventRemove(form.dirty, async ({ data }) => {
     if (saved.current || (await ask(DiscardDialog))) navigation.dispatch(data.action);
   });
+
+  useBrowserBack(form.dirty, router.back);
 
   const save = async () => {
     if (saved.current || !(await form.submit(onSave))) return;

@@ -139,9 +139,14 @@ for (const [timezoneId, picked, stored] of [
 test("the browser's back button asks before a changed form is lost", async ({ phone, page }) => {
   await phone.tap("New release");
   await phone.fill({ Title: "Half typed" });
-  await page.evaluate(() => history.back());
+  // As the toolbar's button does it. Playwright's goBack would wait for the page to change.
+  const client = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await client.send("Page.getNavigationHistory");
+  await client.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
   await phone.tap("Keep editing");
   await expect(phone.field("Title")).toHaveValue("Half typed");
+  await phone.tap("Cancel", "Discard changes");
+  await expect(page).toHaveURL("/");
 });
 
 test("a second tab is told why it cannot open the data", async ({ phone, page, context }) => {
