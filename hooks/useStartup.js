@@ -6,8 +6,8 @@ import { readSettings } from "../store/settings";
 const start = async (device, openStore) => {
   try {
     const releaseStore = await openStore(await device.openDatabase());
-    const settings = await readSettings(releaseStore, device);
-    const i18n = createI18n(settings.language);
+    const { language, ...settings } = await readSettings(releaseStore, device);
+    const i18n = createI18n(language);
     return { i18n, store: createAppStore({ releaseStore, device, i18n }, settings) };
   } catch (error) {
     return { i18n: createI18n(firstLanguage(device.preferredLanguages())), error };

@@ -4,7 +4,7 @@ import { firstLanguage } from "../locales";
 export const settingsSlice = createSlice({
   name: "settings",
   // `backupTask` is { step, percent } while an export or an import runs.
-  initialState: { language: "en", detailsHidden: false, backupTask: null },
+  initialState: { detailsHidden: false, backupTask: null },
   reducers: { settingsChanged: (state, { payload }) => ({ ...state, ...payload }) },
 });
 
@@ -19,17 +19,21 @@ export const readSettings = async (releaseStore, device) => {
   };
 };
 
+const storeSetting = (releaseStore, id, value) =>
+  releaseStore.save("setting", id, () => ({ setting: { id, value } }));
+
 export const saveSetting =
   (id, value) =>
   async (dispatch, getState, { releaseStore }) => {
-    await releaseStore.save("setting", id, () => ({ setting: { id, value } }));
+    await storeSetting(releaseStore, id, value);
     dispatch(settingsChanged({ [id]: value }));
   };
 
+// i18next holds the current language, so Redux keeps no copy.
 export const chooseLanguage =
   (language) =>
-  async (dispatch, getState, { i18n }) => {
-    await dispatch(saveSetting("language", language));
+  async (dispatch, getState, { releaseStore, i18n }) => {
+    await storeSetting(releaseStore, "language", language);
     await i18n.changeLanguage(language);
   };
 

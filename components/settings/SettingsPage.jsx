@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 import { useFeedback } from "../../hooks/useFeedback";
 import { LANGUAGES } from "../../locales";
 import { chooseLanguage, readAppVersion } from "../../store/settings";
@@ -15,10 +15,10 @@ import BackupSection from "./BackupSection";
 
 // Language, backup and About.
 const SettingsPage = () => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
   const { report } = useFeedback();
-  const language = useSelector((state) => state.settings.language);
+
   return (
     <Screen title={t("settings.title")} onBack={router.back}>
       <PageScroll>
@@ -29,7 +29,7 @@ const SettingsPage = () => {
                 <Pill
                   key={code}
                   label={name}
-                  selected={code === language}
+                  selected={code === i18n.language}
                   onPress={() => report(() => dispatch(chooseLanguage(code)))}
                 />
               ))}

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useForm } from "../../../hooks/useForm";
-import { useList } from "../../../hooks/useList";
 import { restorableBlockers } from "../../../rules/actions/create";
 import { isComplete } from "../../../rules/stages";
 import { makeId } from "../../../store";
@@ -41,14 +40,11 @@ const ReleaseForm = ({ edited, source }) => {
   const [id] = useState(() => edited?.release.id ?? dispatch(makeId()));
   const [initial] = useState(() => startingValues(edited, source));
   const form = useForm(initial);
-  const { rows: templates = [] } = useList("templates");
 
   const save = (fields) => {
     if (edited) return dispatch(changeRelease(id, { type: "editDetails", fields }));
-    const chosen = templates.filter(({ template }) => fields[template.phase] === template.id);
-    return dispatch(
-      addRelease({ id, fields, source, templates: chosen, declined: fields.declined }),
-    );
+    const templates = [fields.pre, fields.post].filter(Boolean);
+    return dispatch(addRelease({ id, fields, source, templates, declined: fields.declined }));
   };
   const showRelease = () => {
     announce("toast.releaseSaved");
@@ -67,7 +63,7 @@ const ReleaseForm = ({ edited, source }) => {
         <>
           <MainFields form={form}>
             {source && <BlockerOffers form={form} blockers={restorableBlockers(source)} />}
-            {!source && !edited && <TemplateChoices form={form} templates={templates} />}
+            {!source && !edited && <TemplateChoices form={form} />}
           </MainFields>
           <MoreDetails form={form} />
         </>
