@@ -66,6 +66,8 @@ export const itemFields = {
   description: longText,
   level: oneOf(LEVELS),
   blocking: flag,
+  section: optionalName,
+  indent: v.nullish(wholeNumber(0, LIMITS.indent), 0),
 };
 
 export const templateFields = { name, phase: oneOf(PHASES) };

@@ -60,6 +60,7 @@ export const LIMITS = {
   name: 200,
   note: 2000,
   longText: 10_000,
+  indent: 3,
   dueOffsetMin: 10_080,
   durationMin: 43_200,
   pastedItems: 500,
