@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import ReleaseForm from "../components/releases/form/ReleaseForm";
-import MissingScreen from "../components/UI/MissingScreen";
+import MissingScreen from "../components/UI/page/MissingScreen";
 import { useRecord } from "../hooks/useRecord";
 
 // New release. With ?edit=<id> it edits that release, and with ?copy=<id> it duplicates it.

@@ -1,10 +1,10 @@
 // Backups and Markdown, between the store and the phone's files.
 import { Refusal } from "../rules/refusals";
 import { LIMITS } from "../rules/values";
-import { exceedsBackupLimit, readBackup } from "../util/backupReader";
-import { writeBackup } from "../util/backupWriter";
+import { exceedsBackupLimit, readBackup } from "../util/backup/reader";
+import { writeBackup } from "../util/backup/writer";
 import { backupFileName, markdownFileName } from "../util/fileNames";
-import { releaseMarkdown } from "../util/releaseMarkdown";
+import { releaseMarkdown } from "../util/markdown/release";
 import { allReplaced } from "./records";
 import { settingsChanged } from "./settings";
 

@@ -1,5 +1,5 @@
 import { InvalidInput, Refusal } from "../rules/refusals";
-import { BackupFault } from "./backupCheck";
+import { BackupFault } from "./backup/check";
 
 // Limits read better grouped: 200,000.
 const grouped = ({ max, ...detail }) => ({ ...detail, max: max?.toLocaleString("en-US") });

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import ReleaseDetail from "../../components/releases/ReleaseDetail";
-import MissingScreen from "../../components/UI/MissingScreen";
+import MissingScreen from "../../components/UI/page/MissingScreen";
 import { useRecord } from "../../hooks/useRecord";
 
 // Release Detail.

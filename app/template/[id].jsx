@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import TemplateEditor from "../../components/templates/TemplateEditor";
-import MissingScreen from "../../components/UI/MissingScreen";
+import MissingScreen from "../../components/UI/page/MissingScreen";
 import { useRecord } from "../../hooks/useRecord";
 
 // The template editor, for a stored template or a new one.

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { colors, radius, space, tones } from "../../constants/tokens";
 import ActionArea from "./ActionArea";
 import AppText from "./AppText";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 
 const LOOKS = {
   primary: { ink: colors.card, fill: colors.primary },
@@ -22,7 +22,7 @@ const AppButton = ({ label, icon, look = "primary", disabled, textScale, style, 
       style={[styles.button, { backgroundColor: fill, borderColor: line }, style]}
       {...props}
     >
-      {icon && <Glyph icon={icon} color={ink} />}
+      {icon && <Icon icon={icon} color={ink} />}
       <AppText color={ink} maxFontSizeMultiplier={textScale} style={styles.label}>
         {label}
       </AppText>

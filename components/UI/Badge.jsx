@@ -2,14 +2,14 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "../../constants/layout";
 import { radius, space, tones } from "../../constants/tokens";
 import AppText from "./AppText";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 
 // A pastel chip that states a fact.
 const Badge = ({ label, tone, icon, small, textScale }) => {
   const { ink, fill } = tones[tone];
   return (
     <View style={[styles.chip, small && styles.small, { backgroundColor: fill }]}>
-      {icon && <Glyph icon={icon} size={14} color={ink} />}
+      {icon && <Icon icon={icon} size={14} color={ink} />}
       <AppText
         variant={small ? "caption" : "chip"}
         color={ink}

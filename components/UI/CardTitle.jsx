@@ -5,7 +5,7 @@ import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import AppText from "./AppText";
 import IconAction from "./IconAction";
-import { useMenu } from "./useMenu";
+import { useMenu } from "./overlay/useMenu";
 
 // A card's title and caption, with a menu to edit or delete it.
 const CardTitle = ({ title, caption, readOnly, onEdit, onDelete }) => {

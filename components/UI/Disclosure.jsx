@@ -3,7 +3,7 @@ import { ChevronDown, ChevronUp } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { colors, radius } from "../../constants/tokens";
 import AppText from "./AppText";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 import Tappable from "./Tappable";
 
 // The line that opens or closes a part of the screen.
@@ -12,7 +12,7 @@ const Disclosure = ({ label, open, onToggle }) => (
     <AppText variant="label" color={colors.primary} style={layout.fill}>
       {label}
     </AppText>
-    <Glyph icon={open ? ChevronUp : ChevronDown} color={colors.primary} />
+    <Icon icon={open ? ChevronUp : ChevronDown} color={colors.primary} />
   </Tappable>
 );
 

@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
 import { TAP_TARGET } from "../../constants/tokens";
 import ActionArea from "./ActionArea";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 
 // A button that is only an icon, named by its label.
 const IconAction = ({ icon, label, color, onPress }) => (
   <ActionArea aria-label={label} onPress={onPress} style={styles.button}>
-    <Glyph icon={icon} size={22} color={color} />
+    <Icon icon={icon} size={22} color={color} />
   </ActionArea>
 );
 

@@ -2,12 +2,12 @@ import { View } from "react-native";
 import { layout } from "../../constants/layout";
 import { tones } from "../../constants/tokens";
 import AppText from "./AppText";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 
 // A small icon and a line of text, muted unless it has a tone.
 const IconLine = ({ icon, text, tone }) => (
   <View style={[layout.row, layout.shrink]}>
-    <Glyph icon={icon} size={16} color={tones[tone]?.ink} />
+    <Icon icon={icon} size={16} color={tones[tone]?.ink} />
     <AppText
       variant={tone ? "label" : "secondary"}
       muted

@@ -3,7 +3,7 @@ import { layout } from "../../constants/layout";
 import { colors, radius, space, tones } from "../../constants/tokens";
 import ActionArea from "./ActionArea";
 import AppText from "./AppText";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 
 // One choice of a menu: an icon on a tile, and a label.
 const MenuRow = ({ icon, label, danger, ...props }) => {
@@ -11,7 +11,7 @@ const MenuRow = ({ icon, label, danger, ...props }) => {
   return (
     <ActionArea style={styles.row} {...props}>
       <View style={[styles.tile, { backgroundColor: fill }]}>
-        <Glyph icon={icon} color={ink} />
+        <Icon icon={icon} color={ink} />
       </View>
       <AppText color={danger ? ink : undefined} muted={props.disabled} style={layout.fill}>
         {label}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "../../constants/layout";
 import { radius, space, tones } from "../../constants/tokens";
 import AppText from "./AppText";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 
 // A tinted panel that says how things stand.
 const Notice = ({ tone, icon, title, large, children }) => {
@@ -10,7 +10,7 @@ const Notice = ({ tone, icon, title, large, children }) => {
   return (
     <View style={[styles.panel, { backgroundColor: fill }]}>
       <View style={layout.row}>
-        <Glyph icon={icon} size={large ? 28 : 20} color={ink} />
+        <Icon icon={icon} size={large ? 28 : 20} color={ink} />
         <AppText variant={large ? "section" : "title"} color={ink} style={layout.fill}>
           {title}
         </AppText>

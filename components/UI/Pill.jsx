@@ -3,7 +3,7 @@ import { Check } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { colors, radius, space, tones } from "../../constants/tokens";
 import AppText from "./AppText";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 import Tappable from "./Tappable";
 
 const CHOSEN = { ink: colors.onPrimaryTint, fill: colors.primaryTint };
@@ -17,7 +17,7 @@ const Pill = ({ label, selected, tone, icon, ...props }) => {
   return (
     <Tappable style={styles.target} {...choice} {...props}>
       <View style={[styles.pill, { backgroundColor: fill, borderColor: line }]}>
-        {mark && <Glyph icon={mark} size={16} color={ink} />}
+        {mark && <Icon icon={mark} size={16} color={ink} />}
         <AppText variant="label" color={ink} style={layout.shrink}>
           {label}
         </AppText>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Check, Minus } from "../../constants/icons";
 import { colors } from "../../constants/tokens";
-import Glyph from "./Glyph";
+import Icon from "./Icon";
 
 // The picture of a checkbox. `checked` is true, false or "mixed".
 const TickBox = ({ checked }) => (
@@ -9,12 +9,7 @@ const TickBox = ({ checked }) => (
     style={[styles.box, checked === true && styles.ticked, checked === "mixed" && styles.mixed]}
   >
     {checked && (
-      <Glyph
-        icon={checked === true ? Check : Minus}
-        size={16}
-        strokeWidth={3}
-        color={colors.card}
-      />
+      <Icon icon={checked === true ? Check : Minus} size={16} strokeWidth={3} color={colors.card} />
     )}
   </View>
 );

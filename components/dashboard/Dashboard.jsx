@@ -8,11 +8,11 @@ import { useNow } from "../../hooks/useNow";
 import { attentionGroups } from "../../rules/attention";
 import { newReleaseAction } from "../releases/newRelease";
 import ReleaseCard from "../releases/ReleaseCard";
-import EmptyState from "../UI/EmptyState";
-import FloatingButton from "../UI/FloatingButton";
-import Pending from "../UI/Pending";
+import EmptyState from "../UI/page/EmptyState";
+import FloatingButton from "../UI/page/FloatingButton";
+import LoadingOrFailed from "../UI/page/LoadingOrFailed";
 import Section from "../UI/Section";
-import TabScreen from "../UI/TabScreen";
+import TabScreen from "../UI/page/TabScreen";
 import AttentionReasons from "./AttentionReasons";
 
 const keyOf = ({ record }) => record.release.id;
@@ -40,7 +40,7 @@ const Dashboard = () => {
   return (
     <TabScreen title={t("dashboard.title")}>
       {!rows || failed ? (
-        <Pending failed={failed} retry={retry} />
+        <LoadingOrFailed failed={failed} retry={retry} />
       ) : (
         <SectionList
           sections={sections}

@@ -5,7 +5,7 @@ import { layout } from "../../constants/layout";
 import { useAsk } from "../../hooks/useAsk";
 import AppButton from "../UI/AppButton";
 import ItemForm from "./ItemForm";
-import PasteForm from "./PasteForm";
+import PasteForm from "./paste/PasteForm";
 
 // The two ways to add to a checklist.
 const AddItemButtons = ({ fixedPhase, onAdd, onPaste }) => {

@@ -1,12 +1,12 @@
 import { Platform, StyleSheet, View } from "react-native";
 import { Grip } from "../../constants/icons";
 import { colors, TAP_TARGET } from "../../constants/tokens";
-import Glyph from "../UI/Glyph";
+import Icon from "../UI/Icon";
 
 // The look of a drag handle. Screen readers reorder through the row's menu instead.
 const DragGrip = () => (
   <View style={styles.grip}>
-    <Glyph icon={Grip} color={colors.border} />
+    <Icon icon={Grip} color={colors.border} />
   </View>
 );
 

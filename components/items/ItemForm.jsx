@@ -3,10 +3,10 @@ import { layout } from "../../constants/layout";
 import { useForm } from "../../hooks/useForm";
 import { LEVELS, PHASES } from "../../rules/values";
 import Card from "../UI/Card";
-import CheckField from "../UI/CheckField";
-import ChoiceField from "../UI/ChoiceField";
-import FormOverlay from "../UI/FormOverlay";
-import TextField from "../UI/TextField";
+import CheckField from "../UI/form/CheckField";
+import ChoiceField from "../UI/form/ChoiceField";
+import FormOverlay from "../UI/form/FormOverlay";
+import TextField from "../UI/form/TextField";
 
 const NEW_ITEM = { title: "", description: "", level: "required", blocking: false };
 

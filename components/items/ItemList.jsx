@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ArrowDown, ArrowUp, Pencil, Trash } from "../../constants/icons";
 import { useFeedback } from "../../hooks/useFeedback";
-import { useMenu } from "../UI/useMenu";
+import { useMenu } from "../UI/overlay/useMenu";
 import ItemRow from "./ItemRow";
 import SortableList from "./SortableList";
 

@@ -5,7 +5,7 @@ import { BAR_TEXT_SCALE } from "../../constants/tokens";
 import { advanceObstacle } from "../../rules/stages";
 import AppButton from "../UI/AppButton";
 import AppText from "../UI/AppText";
-import Footer from "../UI/Footer";
+import Footer from "../UI/page/Footer";
 import { useReleaseAction } from "./useReleaseAction";
 
 // "Next stage", beside what it will do or why it cannot.

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useForm } from "../../hooks/useForm";
-import AppDialog from "../UI/AppDialog";
-import { useCancel } from "../UI/useCancel";
-import TextField from "../UI/TextField";
+import AppDialog from "../UI/overlay/AppDialog";
+import { useCancel } from "../UI/form/useCancel";
+import TextField from "../UI/form/TextField";
 import ChangeList from "./ChangeList";
 import Findings from "./Findings";
 

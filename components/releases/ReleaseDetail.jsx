@@ -7,7 +7,7 @@ import { More } from "../../constants/icons";
 import { BAR_TEXT_SCALE, space } from "../../constants/tokens";
 import { isComplete } from "../../rules/stages";
 import { referenceOf } from "../../util/wording";
-import Screen from "../UI/Screen";
+import Screen from "../UI/page/Screen";
 import ChecklistSegment from "./checklist/ChecklistSegment";
 import DecisionSegment from "./decision/DecisionSegment";
 import MonitoringSegment from "./monitoring/MonitoringSegment";

@@ -5,7 +5,7 @@ import { space } from "../../constants/tokens";
 import { STAGES } from "../../rules/values";
 import { searchTyped, stageChosen } from "../../store/lists";
 import Pill from "../UI/Pill";
-import SearchPill from "../UI/SearchPill";
+import SearchBar from "../UI/form/SearchBar";
 
 // The search bar and the stage filter of the Releases list.
 const ReleaseFilter = ({ search, stage }) => {
@@ -14,7 +14,7 @@ const ReleaseFilter = ({ search, stage }) => {
   return (
     <View>
       <View style={styles.search}>
-        <SearchPill
+        <SearchBar
           value={search}
           placeholder={t("releases.searchHint")}
           onChange={(text) => dispatch(searchTyped(text))}

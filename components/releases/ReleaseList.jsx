@@ -7,10 +7,10 @@ import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { useList } from "../../hooks/useList";
 import { searchTyped, stageChosen } from "../../store/lists";
-import EmptyState from "../UI/EmptyState";
-import FloatingButton from "../UI/FloatingButton";
-import Pending from "../UI/Pending";
-import TabScreen from "../UI/TabScreen";
+import EmptyState from "../UI/page/EmptyState";
+import FloatingButton from "../UI/page/FloatingButton";
+import LoadingOrFailed from "../UI/page/LoadingOrFailed";
+import TabScreen from "../UI/page/TabScreen";
 import { newReleaseAction } from "./newRelease";
 import ReleaseCard from "./ReleaseCard";
 import ReleaseFilter from "./ReleaseFilter";
@@ -52,7 +52,7 @@ const ReleaseList = () => {
     <TabScreen title={t("table.releases")}>
       <ReleaseFilter search={search} stage={stage} />
       {!rows || load.failed ? (
-        <Pending {...load} />
+        <LoadingOrFailed {...load} />
       ) : (
         <FlatList
           data={rows}

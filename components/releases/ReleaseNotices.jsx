@@ -7,13 +7,13 @@ import { isComplete, shownOutcome } from "../../rules/stages";
 import { selectRelease } from "../../store/records";
 import { factsOf } from "../../util/wording";
 import AppText from "../UI/AppText";
-import Capped from "../UI/Capped";
-import Facts from "../UI/Facts";
+import ShowMore from "../UI/ShowMore";
+import FactList from "../UI/FactList";
 import Notice from "../UI/Notice";
 import Findings from "./Findings";
 
 const capped = (of, findings) => (
-  <Capped rows={findings}>{(rows) => <Findings of={of} findings={rows} />}</Capped>
+  <ShowMore rows={findings}>{(rows) => <Findings of={of} findings={rows} />}</ShowMore>
 );
 
 // What every segment opens with: how the release ended, and whether its Go is outdated.
@@ -40,7 +40,7 @@ const ReleaseNotices = ({ releaseId }) => {
           icon={isRolledBack(record) ? Rollback : Flag}
           title={t(outcome === "none" ? "stage.complete" : `outcome.${outcome}`)}
         >
-          <Facts facts={factsOf(t, ending, Object.keys(ending))} />
+          <FactList facts={factsOf(t, ending, Object.keys(ending))} />
           {closing && capped("issue", closing.issues)}
         </Notice>
       )}

@@ -6,7 +6,7 @@ import { BAR_TEXT_SCALE, colors, space } from "../../constants/tokens";
 import { hasPassed } from "../../rules/stages";
 import { STAGES } from "../../rules/values";
 import AppText from "../UI/AppText";
-import Glyph from "../UI/Glyph";
+import Icon from "../UI/Icon";
 
 // The five stages. One that a release skipped on its way to complete stays empty.
 const StageStepper = ({ release }) => {
@@ -28,7 +28,7 @@ const StageStepper = ({ release }) => {
             <View style={styles.rail}>
               {link(index)}
               <View style={[styles.dot, current && styles.ringed, ticked && styles.filled]}>
-                {ticked && <Glyph icon={Check} size={11} strokeWidth={4} color={colors.card} />}
+                {ticked && <Icon icon={Check} size={11} strokeWidth={4} color={colors.card} />}
               </View>
               {link(index + 1)}
             </View>

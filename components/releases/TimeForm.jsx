@@ -1,7 +1,7 @@
 import { useForm } from "../../hooks/useForm";
 import Card from "../UI/Card";
-import DateTimeField from "../UI/DateTimeField";
-import FormOverlay from "../UI/FormOverlay";
+import DateTimeField from "../UI/form/DateTimeField";
+import FormOverlay from "../UI/form/FormOverlay";
 
 // Changes one of a release's times.
 const TimeForm = ({ name, value, ...overlay }) => {

@@ -6,8 +6,8 @@ import { useAsk } from "../../hooks/useAsk";
 import { useFeedback } from "../../hooks/useFeedback";
 import { shareMarkdown } from "../../store/files";
 import { deleteRecord } from "../../store/records";
-import DangerDialog from "../UI/DangerDialog";
-import { useMenu } from "../UI/useMenu";
+import DangerDialog from "../UI/overlay/DangerDialog";
+import { useMenu } from "../UI/overlay/useMenu";
 import { useReleaseMoves } from "./useReleaseMoves";
 
 // Opens a release's "More actions".

@@ -9,7 +9,7 @@ import { exportBackup, importBackup } from "../../store/files";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
 import MenuRow from "../UI/MenuRow";
-import Meter from "../UI/Meter";
+import ProgressBar from "../UI/ProgressBar";
 import Section from "../UI/Section";
 import ImportPreview from "./ImportPreview";
 
@@ -40,7 +40,7 @@ const BackupSection = () => {
         {task ? (
           <View style={layout.stack}>
             <AppText variant="label">{`${t(`backup.${task.step}`)} ${task.percent}%`}</AppText>
-            <Meter label={t(`backup.${task.step}`)} value={task.percent} max={100} />
+            <ProgressBar label={t(`backup.${task.step}`)} value={task.percent} max={100} />
           </View>
         ) : (
           <AppText variant="secondary" muted>

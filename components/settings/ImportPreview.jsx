@@ -5,7 +5,7 @@ import { colors, space } from "../../constants/tokens";
 import { TABLE_NAMES } from "../../rules/records";
 import { formatTime } from "../../util/time";
 import AppText from "../UI/AppText";
-import DangerDialog from "../UI/DangerDialog";
+import DangerDialog from "../UI/overlay/DangerDialog";
 
 // What is on the device beside what the backup holds, before the one replaces the other.
 const ImportPreview = ({ exportedAt, present, incoming, close }) => {

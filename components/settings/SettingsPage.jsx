@@ -6,10 +6,10 @@ import { LANGUAGES } from "../../locales";
 import { chooseLanguage, readAppVersion } from "../../store/settings";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
-import PageScroll from "../UI/PageScroll";
+import PageScroll from "../UI/page/PageScroll";
 import Pill from "../UI/Pill";
 import PillRow from "../UI/PillRow";
-import Screen from "../UI/Screen";
+import Screen from "../UI/page/Screen";
 import Section from "../UI/Section";
 import BackupSection from "./BackupSection";
 

@@ -2,7 +2,7 @@ import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
-import OverlayHost from "../UI/OverlayHost";
+import OverlayHost from "../UI/overlay/OverlayHost";
 
 // The screens, which draw their own headers, under the overlays.
 const AppStack = () => {

@@ -1,9 +1,9 @@
 import { reloadAppAsync } from "expo";
 import { useTranslation } from "react-i18next";
 import { Database } from "../../constants/icons";
-import EmptyState from "../UI/EmptyState";
-import PageScroll from "../UI/PageScroll";
-import Screen from "../UI/Screen";
+import EmptyState from "../UI/page/EmptyState";
+import PageScroll from "../UI/page/PageScroll";
+import Screen from "../UI/page/Screen";
 
 const causeOf = (error) => {
   if (error.code === "newerDatabase") return "newer";

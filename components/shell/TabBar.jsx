@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { BAR_TEXT_SCALE, colors, radius, space } from "../../constants/tokens";
 import AppText from "../UI/AppText";
-import Glyph from "../UI/Glyph";
+import Icon from "../UI/Icon";
 import Tappable from "../UI/Tappable";
 
 // The three tabs. Unlike the navigator's own bar, it grows with large text.
@@ -20,7 +20,7 @@ const TabBar = ({ state, descriptors, navigation, insets }) => (
           style={styles.tab}
         >
           <View style={[styles.halo, selected && styles.selected]}>
-            <Glyph icon={icon} size={22} color={color} />
+            <Icon icon={icon} size={22} color={color} />
           </View>
           <AppText
             variant="caption"

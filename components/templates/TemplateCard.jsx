@@ -11,7 +11,7 @@ import { duplicateTemplate } from "../../store/templates";
 import ActionArea from "../UI/ActionArea";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
-import DangerDialog from "../UI/DangerDialog";
+import DangerDialog from "../UI/overlay/DangerDialog";
 import IconAction from "../UI/IconAction";
 
 // A template in the list. It opens the editor, and has buttons to duplicate and delete it.

@@ -13,10 +13,10 @@ import { saveTemplate } from "../../store/templates";
 import AddItemButtons from "../items/AddItemButtons";
 import ItemList from "../items/ItemList";
 import Card from "../UI/Card";
-import ChoiceField from "../UI/ChoiceField";
-import FormRoute from "../UI/FormRoute";
+import ChoiceField from "../UI/form/ChoiceField";
+import FormRoute from "../UI/form/FormRoute";
 import Section from "../UI/Section";
-import TextField from "../UI/TextField";
+import TextField from "../UI/form/TextField";
 import { useDraftItems } from "./useDraftItems";
 
 const NEW_TEMPLATE = { name: "", phase: "pre", items: [] };

@@ -6,10 +6,10 @@ import { ListChecks } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { useList } from "../../hooks/useList";
 import { makeId } from "../../store";
-import EmptyState from "../UI/EmptyState";
-import FloatingButton from "../UI/FloatingButton";
-import Pending from "../UI/Pending";
-import TabScreen from "../UI/TabScreen";
+import EmptyState from "../UI/page/EmptyState";
+import FloatingButton from "../UI/page/FloatingButton";
+import LoadingOrFailed from "../UI/page/LoadingOrFailed";
+import TabScreen from "../UI/page/TabScreen";
 import TemplateCard from "./TemplateCard";
 
 // The reusable checklists.
@@ -25,7 +25,7 @@ const TemplateList = () => {
   return (
     <TabScreen title={t("table.templates")}>
       {!rows || failed ? (
-        <Pending failed={failed} retry={retry} />
+        <LoadingOrFailed failed={failed} retry={retry} />
       ) : (
         <FlatList
           data={rows}

@@ -9,7 +9,7 @@ import { withoutRow, withRow } from "../../rules/rows";
 import { makeId } from "../../store";
 import { draftEdited } from "../../store/drafts";
 import ItemForm from "../items/ItemForm";
-import DangerDialog from "../UI/DangerDialog";
+import DangerDialog from "../UI/overlay/DangerDialog";
 
 // The checklist actions of the template editor, which change its draft until Save.
 export const useDraftItems = (key, initial) => {

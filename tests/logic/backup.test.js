@@ -1,7 +1,7 @@
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createI18n } from "../../locales";
 import { deleteRecord } from "../../store/records";
-import { readBackup } from "../../util/backupReader";
+import { readBackup } from "../../util/backup/reader";
 import { faultText } from "../../util/faultText";
 import { createDriver, fileOf, itemOf } from "../support/driver";
 import { sampleData } from "../support/sampleData";

@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { parsePastedItems } from "../../util/pastedItems";
+import { parsePastedItems } from "../../util/paste/items";
 
 const titlesOf = (text) => parsePastedItems(text).map(({ title }) => title);
 const checklist = readFileSync("tests/fixtures/checklist.md", "utf8");

@@ -3,8 +3,8 @@ import { createI18n } from "../../locales";
 import { createAppStore } from "../../store";
 import { addRelease, changeRelease } from "../../store/releases";
 import { saveTemplate } from "../../store/templates";
-import { readBackup } from "../../util/backupReader";
-import { writeBackup } from "../../util/backupWriter";
+import { readBackup } from "../../util/backup/reader";
+import { writeBackup } from "../../util/backup/writer";
 
 export const RELEASE = {
   title: "Spring release",

@@ -8,7 +8,7 @@ import { saveSetting } from "../../../store/settings";
 import { ALL_FACTS, factsOf } from "../../../util/wording";
 import Card from "../../UI/Card";
 import Disclosure from "../../UI/Disclosure";
-import Facts from "../../UI/Facts";
+import FactList from "../../UI/FactList";
 
 // The header and the notices show these already, unless they are too long for its two lines.
 const SHOWN_ABOVE = ["title", "serviceName", "version", "risk", "completedAt"];
@@ -36,7 +36,7 @@ const Overview = ({ releaseId }) => {
       <Disclosure label={t("release.details")} open={!hidden} onToggle={toggle} />
       {!hidden && (
         <View style={styles.facts}>
-          <Facts facts={facts} />
+          <FactList facts={facts} />
         </View>
       )}
     </Card>

@@ -4,7 +4,7 @@ import { shallowEqual, useSelector } from "react-redux";
 import { space, tones } from "../../../constants/tokens";
 import { progressOf } from "../../../rules/checklist";
 import AppText from "../../UI/AppText";
-import Meter from "../../UI/Meter";
+import ProgressBar from "../../UI/ProgressBar";
 import Section from "../../UI/Section";
 
 // The title and the progress of one phase.
@@ -25,7 +25,7 @@ const PhaseHeader = ({ phase, selectItems }) => {
         </Section>
       ) : (
         <Section title={title} aside={t("item.progress", { settled, total })}>
-          <Meter
+          <ProgressBar
             label={title}
             value={settled}
             max={total}

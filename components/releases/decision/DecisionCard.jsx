@@ -6,7 +6,7 @@ import { colors } from "../../../constants/tokens";
 import { useAsk } from "../../../hooks/useAsk";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
-import Glyph from "../../UI/Glyph";
+import Icon from "../../UI/Icon";
 import DecisionFacts from "./DecisionFacts";
 import PastDecision from "./PastDecision";
 
@@ -21,7 +21,7 @@ const DecisionCard = ({ decision }) => {
         <AppText variant="label" color={colors.primary} style={layout.fill}>
           {t("past.open")}
         </AppText>
-        <Glyph icon={ChevronRight} color={colors.primary} />
+        <Icon icon={ChevronRight} color={colors.primary} />
       </View>
     </Card>
   );

@@ -11,7 +11,7 @@ import IconLine from "../../UI/IconLine";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
 import Section from "../../UI/Section";
-import TextField from "../../UI/TextField";
+import TextField from "../../UI/form/TextField";
 import { useReleaseAction } from "../useReleaseAction";
 
 // Who decides and why, with Go and No-Go. The draft survives a trip to the checklist.

@@ -11,7 +11,7 @@ import {
 } from "../../../rules/gate";
 import { isComplete } from "../../../rules/stages";
 import Card from "../../UI/Card";
-import PageScroll from "../../UI/PageScroll";
+import PageScroll from "../../UI/page/PageScroll";
 import Section from "../../UI/Section";
 import ChangeList from "../ChangeList";
 import MoveButtons from "../MoveButtons";

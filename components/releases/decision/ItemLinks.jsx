@@ -4,9 +4,9 @@ import { layout } from "../../../constants/layout";
 import { space, tones } from "../../../constants/tokens";
 import ActionArea from "../../UI/ActionArea";
 import AppText from "../../UI/AppText";
-import Capped from "../../UI/Capped";
+import ShowMore from "../../UI/ShowMore";
 import Card from "../../UI/Card";
-import Glyph from "../../UI/Glyph";
+import Icon from "../../UI/Icon";
 import Section from "../../UI/Section";
 
 // A titled list of open items, each of which leads to its place in the checklist.
@@ -14,15 +14,15 @@ const ItemLinks = ({ title, icon, tone, items, onShowItem }) => {
   if (items.length === 0) return null;
   const link = (item) => (
     <ActionArea key={item.id} onPress={() => onShowItem(item.id)} style={[layout.row, styles.link]}>
-      <Glyph icon={icon} color={tones[tone].ink} />
+      <Icon icon={icon} color={tones[tone].ink} />
       <AppText style={layout.fill}>{item.title}</AppText>
-      <Glyph icon={ChevronRight} />
+      <Icon icon={ChevronRight} />
     </ActionArea>
   );
   return (
     <Section title={title} aside={items.length}>
       <Card style={styles.card}>
-        <Capped rows={items}>{(rows) => rows.map(link)}</Capped>
+        <ShowMore rows={items}>{(rows) => rows.map(link)}</ShowMore>
       </Card>
     </Section>
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
-import PageOverlay from "../../UI/PageOverlay";
-import PageScroll from "../../UI/PageScroll";
-import Screen from "../../UI/Screen";
+import PageOverlay from "../../UI/overlay/PageOverlay";
+import PageScroll from "../../UI/page/PageScroll";
+import Screen from "../../UI/page/Screen";
 import DecisionFacts from "./DecisionFacts";
 import Snapshot from "./Snapshot";
 

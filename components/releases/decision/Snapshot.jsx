@@ -6,9 +6,9 @@ import { recordAsItStood, unmetBlockers, warningsOf } from "../../../rules/gate"
 import { ALL_FACTS, factsOf } from "../../../util/wording";
 import ItemBadges from "../../items/ItemBadges";
 import AppText from "../../UI/AppText";
-import Bullets from "../../UI/Bullets";
+import BulletList from "../../UI/BulletList";
 import Card from "../../UI/Card";
-import Facts from "../../UI/Facts";
+import FactList from "../../UI/FactList";
 import Section from "../../UI/Section";
 import Findings from "../Findings";
 import RemovedBlockers from "./RemovedBlockers";
@@ -37,10 +37,13 @@ const Snapshot = ({ snapshot }) => {
   );
   return (
     <>
-      {unmet.length > 0 && part("decision.unmetBlockers", <Bullets lines={unmet} />)}
+      {unmet.length > 0 && part("decision.unmetBlockers", <BulletList lines={unmet} />)}
       {warnings.length > 0 && part("past.warnings", <Findings of="warning" findings={warnings} />)}
       <RemovedBlockers record={record} />
-      {part("past.details", <Facts facts={factsOf(t, record.release, [...ALL_FACTS, "stage"])} />)}
+      {part(
+        "past.details",
+        <FactList facts={factsOf(t, record.release, [...ALL_FACTS, "stage"])} />,
+      )}
       {part("past.checklist", checklist)}
     </>
   );

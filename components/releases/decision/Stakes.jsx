@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { tones } from "../../../constants/tokens";
 import { factsOf } from "../../../util/wording";
 import Card from "../../UI/Card";
-import Facts from "../../UI/Facts";
+import FactList from "../../UI/FactList";
 import Section from "../../UI/Section";
 import WayBack from "./WayBack";
 
@@ -15,7 +15,7 @@ const Stakes = ({ release }) => {
   return (
     <Section title={t("decision.stakes")}>
       <Card>
-        <Facts facts={facts} />
+        <FactList facts={facts} />
         <WayBack release={release} />
       </Card>
     </Section>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Warning } from "../../../constants/icons";
 import { factsOf } from "../../../util/wording";
-import Facts from "../../UI/Facts";
+import FactList from "../../UI/FactList";
 import IconLine from "../../UI/IconLine";
 
 // The rollback criteria and plan. Missing criteria are a warning, never a blank.
@@ -13,7 +13,7 @@ const WayBack = ({ release }) => {
       {!release.rollbackCriteria && (
         <IconLine icon={Warning} tone="orange" text={t("warning.noRollbackCriteria")} />
       )}
-      {facts.length > 0 && <Facts facts={facts} />}
+      {facts.length > 0 && <FactList facts={facts} />}
     </>
   );
 };

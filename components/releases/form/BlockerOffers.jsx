@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Card from "../../UI/Card";
-import CheckField from "../../UI/CheckField";
-import Labelled from "../../UI/Labelled";
+import CheckField from "../../UI/form/CheckField";
+import LabelledField from "../../UI/form/LabelledField";
 
 // The blockers that were removed from the original. They come back unless they are declined.
 const BlockerOffers = ({ form, blockers }) => {
@@ -12,7 +12,7 @@ const BlockerOffers = ({ form, blockers }) => {
     form.set("declined", restore ? declined.filter((other) => other !== id) : [...declined, id]);
   return (
     <Card>
-      <Labelled label={t("form.restoreBlockers")} hint={t("form.restoreHint")}>
+      <LabelledField label={t("form.restoreBlockers")} hint={t("form.restoreHint")}>
         {blockers.map(({ itemId, title, reason }) => (
           <CheckField
             key={itemId}
@@ -22,7 +22,7 @@ const BlockerOffers = ({ form, blockers }) => {
             onChange={(restore) => choose(itemId, restore)}
           />
         ))}
-      </Labelled>
+      </LabelledField>
     </Card>
   );
 };

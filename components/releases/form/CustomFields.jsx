@@ -4,10 +4,10 @@ import { Plus, Trash } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { colors, radius, space } from "../../../constants/tokens";
 import IconAction from "../../UI/IconAction";
-import Labelled from "../../UI/Labelled";
+import LabelledField from "../../UI/form/LabelledField";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
-import TextField from "../../UI/TextField";
+import TextField from "../../UI/form/TextField";
 
 const OFFERED_LABELS = ["changeType", "downtime", "databaseChange"];
 
@@ -29,7 +29,7 @@ const CustomFields = ({ form }) => {
     ...form.errorProps(`customFields.${index}.${part}`),
   });
   return (
-    <Labelled label={t("form.ownFields")}>
+    <LabelledField label={t("form.ownFields")}>
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
           <View style={[layout.fill, layout.stack]}>
@@ -49,7 +49,7 @@ const CustomFields = ({ form }) => {
         ))}
         <Pill icon={Plus} label={t("form.otherField")} onPress={() => add("")} />
       </PillRow>
-    </Labelled>
+    </LabelledField>
   );
 };
 

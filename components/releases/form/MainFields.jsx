@@ -3,9 +3,9 @@ import { layout } from "../../../constants/layout";
 import { useList } from "../../../hooks/useList";
 import { RISKS } from "../../../rules/values";
 import Card from "../../UI/Card";
-import ChoiceField from "../../UI/ChoiceField";
-import DateTimeField from "../../UI/DateTimeField";
-import TextField from "../../UI/TextField";
+import ChoiceField from "../../UI/form/ChoiceField";
+import DateTimeField from "../../UI/form/DateTimeField";
+import TextField from "../../UI/form/TextField";
 import SuggestingField from "./SuggestingField";
 
 // The fields that most releases fill. `children` stand between the required ones and the rest.

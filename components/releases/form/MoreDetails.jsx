@@ -5,8 +5,8 @@ import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
 import Card from "../../UI/Card";
 import Disclosure from "../../UI/Disclosure";
-import NumberField from "../../UI/NumberField";
-import TextField from "../../UI/TextField";
+import NumberField from "../../UI/form/NumberField";
+import TextField from "../../UI/form/TextField";
 import CustomFields from "./CustomFields";
 
 const FIELDS = [

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { foldForSearch, shorten } from "../../../rules/text";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
-import TextField from "../../UI/TextField";
+import TextField from "../../UI/form/TextField";
 
 const MOST_SUGGESTIONS = 3;
 const LABEL_LENGTH = 40;

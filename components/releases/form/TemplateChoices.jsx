@@ -3,7 +3,7 @@ import { layout } from "../../../constants/layout";
 import { useList } from "../../../hooks/useList";
 import { PHASES } from "../../../rules/values";
 import Card from "../../UI/Card";
-import ChoiceField from "../../UI/ChoiceField";
+import ChoiceField from "../../UI/form/ChoiceField";
 
 // A template for each phase that has any. Its items are copied into the new release.
 const TemplateChoices = ({ form }) => {

@@ -2,9 +2,9 @@ import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
 import { useForm } from "../../../hooks/useForm";
 import Card from "../../UI/Card";
-import FormOverlay from "../../UI/FormOverlay";
-import NumberField from "../../UI/NumberField";
-import TextField from "../../UI/TextField";
+import FormOverlay from "../../UI/form/FormOverlay";
+import NumberField from "../../UI/form/NumberField";
+import TextField from "../../UI/form/TextField";
 
 const NEW_CHECKPOINT = { label: "", dueOffsetMin: "15", status: "pending", note: "" };
 

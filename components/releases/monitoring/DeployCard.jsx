@@ -5,7 +5,7 @@ import { layout } from "../../../constants/layout";
 import { useAsk } from "../../../hooks/useAsk";
 import { formatTime } from "../../../util/time";
 import Card from "../../UI/Card";
-import Facts from "../../UI/Facts";
+import FactList from "../../UI/FactList";
 import IconAction from "../../UI/IconAction";
 import WayBack from "../decision/WayBack";
 import TimeForm from "../TimeForm";
@@ -28,7 +28,7 @@ const DeployCard = ({ release, perform, children }) => {
     <Card>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <Facts facts={[{ label: t("field.deployedAt"), text }]} />
+          <FactList facts={[{ label: t("field.deployedAt"), text }]} />
         </View>
         {stage === "monitoring" && <IconAction icon={Pencil} label={title} onPress={correct} />}
       </View>

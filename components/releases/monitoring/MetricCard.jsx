@@ -3,7 +3,7 @@ import { Plus } from "../../../constants/icons";
 import { useAsk } from "../../../hooks/useAsk";
 import { thresholdText } from "../../../util/wording";
 import AppButton from "../../UI/AppButton";
-import Capped from "../../UI/Capped";
+import ShowMore from "../../UI/ShowMore";
 import Card from "../../UI/Card";
 import CardTitle from "../../UI/CardTitle";
 import MetricForm from "./MetricForm";
@@ -34,7 +34,7 @@ const MetricCard = ({ metric, readings, perform, readOnly }) => {
         onEdit={open(MetricForm, { type: "saveMetric", id })}
         onDelete={() => perform({ type: "deleteMetric", id })}
       />
-      <Capped rows={readings}>{(rows) => rows.map(row)}</Capped>
+      <ShowMore rows={readings}>{(rows) => rows.map(row)}</ShowMore>
       {!readOnly && (
         <AppButton
           look="plain"

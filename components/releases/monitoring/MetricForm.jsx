@@ -3,10 +3,10 @@ import { layout } from "../../../constants/layout";
 import { useForm } from "../../../hooks/useForm";
 import { DIRECTIONS } from "../../../rules/values";
 import Card from "../../UI/Card";
-import ChoiceField from "../../UI/ChoiceField";
-import FormOverlay from "../../UI/FormOverlay";
-import NumberField from "../../UI/NumberField";
-import TextField from "../../UI/TextField";
+import ChoiceField from "../../UI/form/ChoiceField";
+import FormOverlay from "../../UI/form/FormOverlay";
+import NumberField from "../../UI/form/NumberField";
+import TextField from "../../UI/form/TextField";
 
 const NEW_METRIC = { name: "", unit: "", threshold: "", direction: null };
 

@@ -6,7 +6,7 @@ import { byDueTime, readingsOf } from "../../../rules/monitoring";
 import { isComplete } from "../../../rules/stages";
 import AppButton from "../../UI/AppButton";
 import AppText from "../../UI/AppText";
-import PageScroll from "../../UI/PageScroll";
+import PageScroll from "../../UI/page/PageScroll";
 import Section from "../../UI/Section";
 import MoveButtons from "../MoveButtons";
 import ReleaseNotices from "../ReleaseNotices";

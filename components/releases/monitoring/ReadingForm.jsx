@@ -5,10 +5,10 @@ import { useForm } from "../../../hooks/useForm";
 import { thresholdText } from "../../../util/wording";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
-import DateTimeField from "../../UI/DateTimeField";
-import FormOverlay from "../../UI/FormOverlay";
-import NumberField from "../../UI/NumberField";
-import TextField from "../../UI/TextField";
+import DateTimeField from "../../UI/form/DateTimeField";
+import FormOverlay from "../../UI/form/FormOverlay";
+import NumberField from "../../UI/form/NumberField";
+import TextField from "../../UI/form/TextField";
 
 // Enters one reading of a metric, taken now unless the user says otherwise.
 const ReadingForm = ({ metric, ...overlay }) => {

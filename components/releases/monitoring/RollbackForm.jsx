@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
 import { useForm } from "../../../hooks/useForm";
 import Card from "../../UI/Card";
-import FormOverlay from "../../UI/FormOverlay";
-import TextField from "../../UI/TextField";
+import FormOverlay from "../../UI/form/FormOverlay";
+import TextField from "../../UI/form/TextField";
 import WayBack from "../decision/WayBack";
 
 // Asks why the release was rolled back, with its criteria in view.

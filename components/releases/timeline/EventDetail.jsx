@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { Scale, Warning } from "../../../constants/icons";
 import { useAsk } from "../../../hooks/useAsk";
 import { eventChanges } from "../../../util/wording";
-import Bullets from "../../UI/Bullets";
-import Capped from "../../UI/Capped";
+import BulletList from "../../UI/BulletList";
+import ShowMore from "../../UI/ShowMore";
 import IconLine from "../../UI/IconLine";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
@@ -21,7 +21,9 @@ const EventDetail = ({ detail, decision }) => {
     <>
       <ChangeList changes={why} arrows={false} />
       <ChangeList changes={eventChanges(detail)} arrows={/edited$/i.test(kind)} />
-      {titles.length > 0 && <Capped rows={titles}>{(rows) => <Bullets lines={rows} />}</Capped>}
+      {titles.length > 0 && (
+        <ShowMore rows={titles}>{(rows) => <BulletList lines={rows} />}</ShowMore>
+      )}
       <Findings of="issue" findings={issues} />
       {outdatesGo && <IconLine icon={Warning} tone="orange" text={t("timeline.outdatesGo")} />}
       {decision && (

@@ -7,7 +7,7 @@ import { colors, space, tones } from "../../../constants/tokens";
 import { formatTime } from "../../../util/time";
 import { eventHeadline } from "../../../util/wording";
 import AppText from "../../UI/AppText";
-import Glyph from "../../UI/Glyph";
+import Icon from "../../UI/Icon";
 import EventDetail from "./EventDetail";
 
 // By the event's kind where that stands out, and otherwise by its type.
@@ -41,7 +41,7 @@ const EventRow = ({ event, opensDay, decision }) => {
       <View style={styles.row}>
         <View style={styles.rail}>
           <View style={[styles.disc, { backgroundColor: tones[tone].fill }]}>
-            <Glyph icon={icon} size={16} color={tones[tone].ink} />
+            <Icon icon={icon} size={16} color={tones[tone].ink} />
           </View>
           <View style={styles.line} />
         </View>

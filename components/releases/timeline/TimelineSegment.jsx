@@ -7,7 +7,7 @@ import { space } from "../../../constants/tokens";
 import { useList } from "../../../hooks/useList";
 import { isSameDay } from "../../../util/time";
 import AppText from "../../UI/AppText";
-import Pending from "../../UI/Pending";
+import LoadingOrFailed from "../../UI/page/LoadingOrFailed";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
 import EventRow from "./EventRow";
@@ -38,7 +38,7 @@ const TimelineSegment = ({ releaseId, decisions }) => {
   return (
     <View style={layout.fill}>
       {!rows || load.failed ? (
-        <Pending {...load} />
+        <LoadingOrFailed {...load} />
       ) : (
         <FlatList
           data={rows}

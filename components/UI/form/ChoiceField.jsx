@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import LabelledField from "./LabelledField";
+import Pill from "../Pill";
+import PillRow from "../PillRow";
+
+// One choice among `options`, worded by the locale group `of` or by `labelOf`.
+const ChoiceField = ({ label, value, onChange, error, hint, options, of, labelOf }) => {
+  const { t } = useTranslation();
+  return (
+    <LabelledField label={label} error={error} hint={hint}>
+      <PillRow role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Pill
+            key={option}
+            label={labelOf ? labelOf(option) : t(`${of}.${option}`)}
+            selected={option === value}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </PillRow>
+    </LabelledField>
+  );
+};
+
+export default ChoiceField;

@@ -1,0 +1,11 @@
+import DateTimeInput from "./DateTimeInput";
+import LabelledField from "./LabelledField";
+
+// A labelled date and time. Its value is a UTC ISO string, shown and picked in local time.
+const DateTimeField = ({ label, value, onChange, error }) => (
+  <LabelledField label={label} error={error}>
+    <DateTimeInput label={label} value={value} onChange={onChange} />
+  </LabelledField>
+);
+
+export default DateTimeField;

@@ -1,0 +1,59 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import dayjs from "dayjs";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Calendar } from "../../../constants/icons";
+import { layout } from "../../../constants/layout";
+import { colors, radius, space } from "../../../constants/tokens";
+import { formatTime } from "../../../util/time";
+import ActionArea from "../ActionArea";
+import AppText from "../AppText";
+import Icon from "../Icon";
+
+// Resolves to null when the dialog is dismissed.
+const pick = (options) =>
+  new Promise((resolve, reject) =>
+    DateTimePickerAndroid.open({
+      ...options,
+      onValueChange: (event, date) => resolve(date),
+      onDismiss: () => resolve(null),
+      onError: reject,
+    }),
+  );
+
+// Android has no combined picker, so the date opens first and then the time.
+const DateTimeInput = ({ label, value, onChange }) => {
+  const { t, i18n } = useTranslation();
+  const shown = formatTime(t, value);
+
+  const pickBoth = async () => {
+    const day = await pick({ mode: "date", value: new Date(value) });
+    const time =
+      day && (await pick({ mode: "time", value: day, is24Hour: i18n.language === "ja" }));
+    if (!time) return;
+    const picked = dayjs(day).hour(time.getHours()).minute(time.getMinutes());
+    onChange(picked.startOf("minute").toISOString());
+  };
+
+  return (
+    <ActionArea
+      aria-label={`${label}, ${shown}`}
+      onPress={pickBoth}
+      style={[layout.row, styles.box]}
+    >
+      <AppText style={layout.fill}>{shown}</AppText>
+      <Icon icon={Calendar} />
+    </ActionArea>
+  );
+};
+
+export default DateTimeInput;
+
+const styles = StyleSheet.create({
+  box: {
+    paddingHorizontal: space.lg,
+    borderColor: colors.border,
+    borderRadius: radius.tile,
+    borderWidth: 1,
+  },
+});

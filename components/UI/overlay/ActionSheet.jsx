@@ -1,0 +1,80 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { layout } from "../../../constants/layout";
+import { colors, radius, space } from "../../../constants/tokens";
+import { useBackButton } from "../../../hooks/useBackButton";
+import AppText from "../AppText";
+import MenuRow from "../MenuRow";
+
+// The library's own background and handle announce themselves as sliders, in English.
+const Background = ({ style }) => <View style={[style, styles.background]} />;
+const Handle = () => <View style={styles.handle} />;
+
+// A bottom sheet of { icon, label, danger, run } choices. Closes with the one that was chosen.
+const ActionSheet = ({ title, choices, close }) => {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const dismiss = () => close(null);
+  useBackButton(dismiss);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={dismiss}
+      style={layout.fill}
+    >
+      <Pressable
+        role="button"
+        aria-label={t("common.dismiss")}
+        onPress={dismiss}
+        style={styles.scrim}
+      />
+      <BottomSheet
+        enablePanDownToClose
+        topInset={top + space.xl}
+        onClose={dismiss}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+      >
+        <BottomSheetScrollView>
+          <View style={[styles.content, { paddingBottom: bottom + space.lg }]}>
+            <AppText variant="heading" role="heading" aria-level={1} style={styles.title}>
+              {title}
+            </AppText>
+            {choices.map(({ run, ...choice }) => (
+              <MenuRow key={choice.label} {...choice} onPress={() => close(run)} />
+            ))}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+};
+
+export default ActionSheet;
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  background: {
+    pointerEvents: "none",
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.search,
+    borderTopRightRadius: radius.search,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    margin: space.md,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  content: { paddingHorizontal: space.lg },
+  title: { marginBottom: space.sm },
+});

@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { Modal } from "react-native-paper";
+import { layout } from "../../../constants/layout";
+import { BAR_TEXT_SCALE, colors, radius, space } from "../../../constants/tokens";
+import AppButton from "../AppButton";
+import AppText from "../AppText";
+
+// Asks one question, with buttons that name the action. `field` stays in view above them.
+const AppDialog = ({ title, text, confirm, cancelLabel, onCancel, field, children }) => {
+  const { t } = useTranslation();
+  const shared = { style: layout.share, textScale: BAR_TEXT_SCALE };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <View style={layout.fill}>
+        <Modal
+          visible
+          onDismiss={onCancel}
+          overlayAccessibilityLabel={t("common.dismiss")}
+          contentContainerStyle={styles.surface}
+        >
+          <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={styles.body}
+              keyboardShouldPersistTaps="handled"
+            >
+              <AppText variant="heading" role="heading" aria-level={1}>
+                {title}
+              </AppText>
+              {text && <AppText muted>{text}</AppText>}
+              {children}
+            </ScrollView>
+            {field}
+            <View style={layout.wrap}>
+              <AppButton
+                look="outlined"
+                label={cancelLabel ?? t("common.cancel")}
+                onPress={onCancel}
+                {...shared}
+              />
+              <AppButton {...confirm} {...shared} />
+            </View>
+          </View>
+        </Modal>
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+export default AppDialog;
+
+const styles = StyleSheet.create({
+  surface: {
+    alignSelf: "center",
+    width: "90%",
+    maxWidth: 440,
+    maxHeight: "94%",
+    borderRadius: radius.search,
+    backgroundColor: colors.card,
+  },
+  dialog: { flexShrink: 1, gap: space.lg, padding: 20 },
+  body: { gap: space.md },
+});
