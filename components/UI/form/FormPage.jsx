@@ -9,8 +9,17 @@ import PageScroll from "../page/PageScroll";
 import Screen from "../page/Screen";
 
 // A full-page form whose Cancel and Save ride above the keyboard.
-// `ownScroll` is for content that is a list itself.
-const FormPage = ({ title, saveLabel, saveLook, onSave, onCancel, ownScroll, children }) => {
+// `ownScroll` is for content that is a list itself. `footerNote` stands with the buttons.
+const FormPage = ({
+  title,
+  saveLabel,
+  saveLook,
+  onSave,
+  onCancel,
+  ownScroll,
+  footerNote,
+  children,
+}) => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const shared = { style: layout.share, textScale: BAR_TEXT_SCALE };
@@ -19,6 +28,7 @@ const FormPage = ({ title, saveLabel, saveLook, onSave, onCancel, ownScroll, chi
       {ownScroll ? children : <PageScroll>{children}</PageScroll>}
       <KeyboardStickyView offset={{ opened: bottom }}>
         <Footer>
+          {footerNote}
           <AppButton look="outlined" label={t("common.cancel")} onPress={onCancel} {...shared} />
           <AppButton
             look={saveLook}
