@@ -1,18 +1,11 @@
 // Rows travel as one JSON parameter, so that any number of them costs one statement.
-import { TABLES } from "../rules/records";
-import { searchTextOf } from "../rules/text";
-
-const QUERIED_COLUMNS = {
-  releases: ["stage", "scheduledAt", "serviceName", "owner", "searchText"],
-  releaseItems: ["status"],
-  decisions: ["verdict"],
-};
-
-const cellOf = (row, column) => (column === "searchText" ? searchTextOf(row) : row[column]);
+import { TABLE_NAMES, TABLES } from "../rules/records";
+import { cellOf, columnsOf } from "./columns";
+import { inTransaction } from "./database";
 
 // An upsert keeps `seq` and the row's children; INSERT OR REPLACE would delete them.
 export const putRows = (db, table, rows, { insertOnly = TABLES[table]?.appendOnly } = {}) => {
-  const changeable = QUERIED_COLUMNS[table] ?? [];
+  const changeable = columnsOf(table);
   const columns = ["id"].concat(TABLES[table]?.parent?.key ?? [], changeable);
   const cells = columns.map((_, index) => `value ->> ${index}`);
   const updates = [...changeable, "body"].map((column) => `${column} = excluded.${column}`);
@@ -32,9 +25,18 @@ export const removeRows = (db, table, ids) =>
 const CLEAR_BATCH_ROWS = 2000;
 
 // In batches, because SQLite keeps in memory all that a single statement could have to undo.
-export const clearTable = async (db, table) => {
+const clearTable = async (db, table) => {
   const sql = `DELETE FROM ${table} WHERE seq IN (SELECT seq FROM ${table} ORDER BY seq LIMIT ?)`;
   let result;
   do result = await db.runAsync(sql, [CLEAR_BATCH_ROWS]);
   while (result.changes === CLEAR_BATCH_ROWS);
 };
+
+// Replaces all data with what `fill(insert)` inserts, or changes nothing.
+export const replaceAllRows = (db, fill) =>
+  inTransaction(db, async () => {
+    for (const table of [...TABLE_NAMES].reverse()) await clearTable(db, table);
+    // A backup may list children before their parents.
+    await db.execAsync("PRAGMA defer_foreign_keys = ON");
+    await fill((table, rows) => putRows(db, table, rows, { insertOnly: true }));
+  });

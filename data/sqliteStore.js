@@ -3,7 +3,7 @@ import { TABLE_NAMES } from "../rules/records";
 import { inTransaction, prepareDatabase } from "./database";
 import { PARTS, planSave } from "./savePlan";
 import { exportPageSql, GETS, LISTS } from "./sqlReads";
-import { clearTable, putRows, removeRows } from "./sqlWrites";
+import { putRows, removeRows, replaceAllRows } from "./sqlWrites";
 
 const EXPORT_PAGE_ROWS = 250;
 
@@ -52,14 +52,6 @@ export const openSqliteStore = async (db) => {
         }
       }),
 
-    replaceAll: (fill) =>
-      queue(() =>
-        inTransaction(db, async () => {
-          for (const table of [...TABLE_NAMES].reverse()) await clearTable(db, table);
-          // A backup may list children before their parents.
-          await db.execAsync("PRAGMA defer_foreign_keys = ON");
-          await fill((table, rows) => putRows(db, table, rows, { insertOnly: true }));
-        }),
-      ),
+    replaceAll: (fill) => queue(() => replaceAllRows(db, fill)),
   };
 };

@@ -1,7 +1,7 @@
 // Backups and Markdown, between the store and the phone's files.
 import { Refusal } from "../rules/refusals";
 import { LIMITS } from "../rules/values";
-import { exceedsBackupLimit, readBackup } from "../util/backup/reader";
+import { checkBackup, exceedsBackupLimit, restoreBackup } from "../util/backup/restore";
 import { writeBackup } from "../util/backup/writer";
 import { backupFileName, markdownFileName } from "../util/fileNames";
 import { releaseMarkdown } from "../util/markdown/release";
@@ -61,7 +61,6 @@ export const exportBackup =
     }
   };
 
-// The file is read twice, to check it and then to store it, so that it is never held whole.
 // `approve(preview)` asks the user. Resolves to whether the data was replaced.
 export const importBackup =
   (approve) =>
@@ -69,13 +68,14 @@ export const importBackup =
     const file = await device.pickFile();
     if (!file) return false;
     try {
-      const { exportedAt, counts } = await withProgress(dispatch, "checking", (onProgress) =>
-        readBackup(file, { onProgress }),
+      const checked = await withProgress(dispatch, "checking", (onProgress) =>
+        checkBackup(file, onProgress),
       );
+      const { exportedAt, counts } = checked;
       const present = await releaseStore.list("counts");
       if (!(await approve({ exportedAt, present, incoming: counts }))) return false;
       await withProgress(dispatch, "importing", (onProgress) =>
-        releaseStore.replaceAll((onRows) => readBackup(file, { onRows, onProgress })),
+        restoreBackup(releaseStore, file, checked, onProgress),
       );
       dispatch(allReplaced());
       return true;

@@ -3,7 +3,7 @@ import { createI18n } from "../../locales";
 import { createAppStore } from "../../store";
 import { addRelease, changeRelease } from "../../store/releases";
 import { saveTemplate } from "../../store/templates";
-import { readBackup } from "../../util/backup/reader";
+import { checkBackup, restoreBackup } from "../../util/backup/restore";
 import { writeBackup } from "../../util/backup/writer";
 
 export const RELEASE = {
@@ -109,7 +109,9 @@ export const createDriver = (releaseStore, overrides) => {
         }),
       ),
     events: (id) => releaseStore.list("events", { releaseId: id, oldestFirst: true }),
-    importText: (content) =>
-      releaseStore.replaceAll((onRows) => readBackup(fileOf(content), { onRows })),
+    importText: async (content) => {
+      const file = fileOf(content);
+      await restoreBackup(releaseStore, file, await checkBackup(file));
+    },
   };
 };
