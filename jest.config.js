@@ -1,4 +1,5 @@
 const expoPreset = require("jest-expo/jest-preset");
+const { expo } = require("./app.json");
 
 const ES_MODULES = ["react-redux", "@reduxjs", "immer", "@streamparser", "entities", "marked"];
 const [skipped, ...alsoSkipped] = expoPreset.transformIgnorePatterns;
@@ -7,10 +8,19 @@ const transformIgnorePatterns = [
   ...alsoSkipped,
 ];
 
+// As Metro does, so that the tests run the compiled components that ship.
+const withReactCompiler = (platform) => {
+  const sources = "\\.[jt]sx?$";
+  const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[sources];
+  const caller = { ...options.caller, supportsReactCompiler: expo.experiments.reactCompiler };
+  return { [`^(?!.*node_modules).*${sources}`]: [babel, { ...options, caller }] };
+};
+
 const screens = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/screens/*.test.js"],
+  transform: withReactCompiler(platform),
   transformIgnorePatterns,
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: [

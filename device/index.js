@@ -1,6 +1,7 @@
+import { setStringAsync } from "expo-clipboard";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import { openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 import { timeOrderedId } from "../util/ids";
@@ -13,12 +14,21 @@ const openDatabase = async () => {
   return db;
 };
 
+// In a browser, a refusal resolves to false.
+const copyText = async (text) => {
+  if (!(await setStringAsync(text))) throw new Error("The clipboard refused the text");
+};
+
 // All that the app asks of the phone.
 export const device = {
   appVersion: Constants.expoConfig?.version,
   now: () => new Date().toISOString(),
   newId: () => timeOrderedId(Date.now(), randomUUID()),
   preferredLanguages: () => getLocales().map(({ languageCode }) => languageCode),
+  // Null when a browser does not say.
+  uses24HourClock: () => getCalendars()[0]?.uses24hourClock ?? null,
+  logError: (error) => console.error(error),
+  copyText,
   openDatabase,
   exportFile,
   pickFile,

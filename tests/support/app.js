@@ -1,19 +1,24 @@
 // Runs the real routes on real SQLite, and works them by their accessible names.
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
-import { getLocales } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import { renderRouter } from "expo-router/testing-library";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { openDatabaseAsync } from "expo-sqlite";
-import { BackHandler } from "react-native";
+import { BackHandler, Platform } from "react-native";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createDriver } from "./driver";
 import { disk } from "./fileSystemStandIn";
+import { openSharedDatabase, startRuntime } from "./runtime";
 import { openTestDatabase } from "./sqlite";
 import "./timeZone";
 
 // `db` is the phone's database, and `data` seeds and reads it behind the screens' back.
+// `clipboard` is the text last copied, and `loggedErrors` is what the app has logged.
 export const phone = {};
+
+const launch = () => startRuntime((error) => void phone.loggedErrors.push(error));
 
 const backListeners = new Set();
 
@@ -21,7 +26,15 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date("2027-01-10T09:20:00Z") });
   phone.db = openTestDatabase();
   phone.data = createDriver(await openSqliteStore(phone.db));
-  openDatabaseAsync.mockImplementation(async () => phone.db);
+  phone.clipboard = null;
+  phone.loggedErrors = [];
+  launch();
+  openDatabaseAsync.mockReset().mockImplementation(async () => openSharedDatabase(phone.db));
+  setStringAsync.mockReset().mockImplementation(async (text) => {
+    phone.clipboard = text;
+    return true;
+  });
+  getCalendars.mockReturnValue([{ uses24hourClock: false }]);
   getLocales.mockReturnValue([{ languageCode: "en" }]);
   isAvailableAsync.mockResolvedValue(true);
   shareAsync.mockReset();
@@ -46,8 +59,16 @@ export const open = async (initialUrl = "/") => {
   await settle();
 };
 
+// The root is mounted again in the same runtime, as when Android makes its Activity anew.
+export const remount = async (url) => {
+  screen.unmount();
+  await open(url);
+};
+
+// The app is ended and launched again, in a new JavaScript runtime.
 export const restart = async (url) => {
   screen.unmount();
+  launch();
   await open(url);
 };
 
@@ -64,6 +85,18 @@ export const button = (name) => {
   expect(others).toHaveLength(0);
   return only;
 };
+
+const startingWith = (name) =>
+  name instanceof RegExp ? name : new RegExp(`^${name.replace(/[^\p{L}\d]/gu, "\\$&")}`);
+
+// iOS has no trait for a tab, so there it is a button that is selected or not.
+export const tabNamed = (name) => {
+  const [only, ...others] = screen
+    .getAllByRole(Platform.OS === "ios" ? /^(button|tab)$/ : "tab", { name: startingWith(name) })
+    .filter(({ props }) => props.accessibilityState?.selected !== undefined);
+  if (!only || others.length > 0) throw new Error(`Expected exactly one tab named ${name}`);
+  return only;
+};
 export const field = (name) => screen.getByLabelText(name);
 export const item = (title) => screen.getByRole("checkbox", { name: new RegExp(`^${title},`) });
 export const itemTitles = () =>
@@ -77,7 +110,7 @@ export const press = (element) => fire(element, "press");
 export const tap = async (...names) => {
   for (const name of names) await press(button(name));
 };
-export const tab = (name) => press(screen.getByRole("tab", { name }));
+export const tab = (name) => press(tabNamed(name));
 export const pick = (name) => press(screen.getByRole("radio", { name }));
 export const toggle = (name) => press(screen.getByRole("checkbox", { name }));
 export const tick = (title) => press(item(title));

@@ -14,7 +14,13 @@ jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   default: { expoConfig: require("../../app.json").expo },
 }));
-jest.mock("expo-localization", () => ({ getLocales: jest.fn() }));
+jest.mock("expo-localization", () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
+jest.mock("../../device", () => ({
+  get device() {
+    return require("./runtime").runtime.device;
+  },
+}));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-file-system", () => require("./fileSystemStandIn"));
 jest.mock("expo-sharing", () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));

@@ -5,15 +5,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../../../constants/layout";
 import { colors, radius, space } from "../../../constants/tokens";
 import { useBackButton } from "../../../hooks/useBackButton";
-import AppText from "../AppText";
 import MenuRow from "../MenuRow";
+import OverlayTitle from "./OverlayTitle";
 
 // The library's own background and handle announce themselves as sliders, in English.
 const Background = ({ style }) => <View style={[style, styles.background]} />;
 const Handle = () => <View style={styles.handle} />;
 
 // A bottom sheet of { icon, label, danger, run } choices. Closes with the one that was chosen.
-const ActionSheet = ({ title, choices, close }) => {
+// `header` stands under the title. All of it scrolls, since a title can take 200 characters.
+const ActionSheet = ({ title, header, choices, close }) => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const dismiss = () => close(null);
@@ -44,9 +45,10 @@ const ActionSheet = ({ title, choices, close }) => {
       >
         <BottomSheetScrollView>
           <View style={[styles.content, { paddingBottom: bottom + space.lg }]}>
-            <AppText variant="heading" role="heading" aria-level={1} style={styles.title}>
-              {title}
-            </AppText>
+            <View style={styles.top}>
+              <OverlayTitle>{title}</OverlayTitle>
+              {header}
+            </View>
             {choices.map(({ run, ...choice }) => (
               <MenuRow key={choice.label} {...choice} onPress={() => close(run)} />
             ))}
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   content: { paddingHorizontal: space.lg },
-  title: { marginBottom: space.sm },
+  top: { gap: space.sm, marginBottom: space.sm },
 });

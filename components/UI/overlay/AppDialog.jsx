@@ -6,9 +6,20 @@ import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE, colors, radius, space } from "../../../constants/tokens";
 import AppButton from "../AppButton";
 import AppText from "../AppText";
+import OverlayTitle from "./OverlayTitle";
 
 // Asks one question, with buttons that name the action. `field` stays in view above them.
-const AppDialog = ({ title, text, confirm, cancelLabel, onCancel, field, children }) => {
+// `confirm` and the optional `alternative` are { label, look, onPress }.
+const AppDialog = ({
+  title,
+  text,
+  confirm,
+  alternative,
+  cancelLabel,
+  onCancel,
+  field,
+  children,
+}) => {
   const { t } = useTranslation();
   const shared = { style: layout.share, textScale: BAR_TEXT_SCALE };
   return (
@@ -18,6 +29,7 @@ const AppDialog = ({ title, text, confirm, cancelLabel, onCancel, field, childre
           visible
           onDismiss={onCancel}
           overlayAccessibilityLabel={t("common.dismiss")}
+          style={styles.margins}
           contentContainerStyle={styles.surface}
         >
           <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
@@ -26,9 +38,7 @@ const AppDialog = ({ title, text, confirm, cancelLabel, onCancel, field, childre
               contentContainerStyle={styles.body}
               keyboardShouldPersistTaps="handled"
             >
-              <AppText variant="heading" role="heading" aria-level={1}>
-                {title}
-              </AppText>
+              <OverlayTitle>{title}</OverlayTitle>
               {text && <AppText muted>{text}</AppText>}
               {children}
             </ScrollView>
@@ -40,6 +50,7 @@ const AppDialog = ({ title, text, confirm, cancelLabel, onCancel, field, childre
                 onPress={onCancel}
                 {...shared}
               />
+              {alternative && <AppButton look="outlined" {...alternative} {...shared} />}
               <AppButton {...confirm} {...shared} />
             </View>
           </View>
@@ -52,11 +63,13 @@ const AppDialog = ({ title, text, confirm, cancelLabel, onCancel, field, childre
 export default AppDialog;
 
 const styles = StyleSheet.create({
+  margins: { paddingVertical: space.lg },
   surface: {
     alignSelf: "center",
     width: "90%",
     maxWidth: 440,
-    maxHeight: "94%",
+    // On iOS, Paper applies this inside the dialog, so any less would cut off its end.
+    maxHeight: "100%",
     borderRadius: radius.search,
     backgroundColor: colors.card,
   },
