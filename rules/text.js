@@ -1,12 +1,14 @@
 const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+const NEEDS_MENDING = /[\0\r\uFEFF\uD800-\uDFFF]/;
 
 // NUL, byte-order marks and half emoji do not survive SQLite or a UTF-8 file.
-export const cleanText = (text) =>
+const mended = (text) =>
   text
     .replace(/[\0\uFEFF]/g, "")
     .replace(SURROGATES, (match) => (match.length === 2 ? match : "\uFFFD"))
-    .replace(/\r\n?/g, "\n")
-    .trim();
+    .replace(/\r\n?/g, "\n");
+
+export const cleanText = (text) => (NEEDS_MENDING.test(text) ? mended(text) : text).trim();
 
 // Counts code points only when the cheap UTF-16 length leaves the answer open.
 export const fitsIn = (text, max) =>
