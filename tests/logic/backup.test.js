@@ -1,7 +1,9 @@
+import { readFileSync } from "node:fs";
+import { makeBackup } from "../../bench/makeData";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createI18n } from "../../locales";
 import { deleteRecord } from "../../store/records";
-import { readBackup } from "../../util/backup/reader";
+import { checkBackup, restoreBackup } from "../../util/backup/restore";
 import { faultText } from "../../util/faultText";
 import { createDriver, fileOf, itemOf } from "../support/driver";
 import { sampleData } from "../support/sampleData";
@@ -38,7 +40,7 @@ test("an export with no data is a valid file of nine empty arrays", async () => 
   expect(await app.exportText()).toBe(empty);
 });
 
-test("row 15: a release whose template was deleted imports", async () => {
+test("a release whose template was deleted imports", async () => {
   const template = await app.addTemplate("Gone", "pre", [itemOf("A")]);
   const id = await app.create({}, [], { templates: [template] });
   await app.dispatch(deleteRecord("template", template.template.id));
@@ -46,7 +48,7 @@ test("row 15: a release whose template was deleted imports", async () => {
   expect((await app.get(id)).items[0].sourceTemplateId).toBe(template.template.id);
 });
 
-test("row 16: deleting everything and importing twice gives the same file", async () => {
+test("deleting everything and importing twice gives the same file", async () => {
   await app.releaseStore.replaceAll(() => {});
   await app.importText(clean);
   await app.importText(clean);
@@ -93,7 +95,7 @@ test.each([
     () => clean.replace(/[^\0-~]/g, (c) => `\\u${c.charCodeAt(0).toString(16).padStart(4, "0")}`),
   ],
   ["keys of its own", edited((data) => Object.assign(data, { comment: { releases: [1] } }))],
-])("row 17: a backup with %s gives the same data", async (name, resave) => {
+])("a backup with %s gives the same data", async (name, resave) => {
   await app.importText(resave());
   expect(await app.exportText()).toBe(clean);
 });
@@ -105,13 +107,21 @@ test.each([
   ["the file is not UTF-8 text.", () => Buffer.from(`\uFEFF${clean}`, "utf16le")],
   ["the file is not UTF-8 text.", () => Buffer.from('{"note":"caf\xE9 au lait"}', "latin1")],
   ["the file is not valid JSON.", () => `${clean}{}`],
+  ["the file is not valid JSON.", () => clean.replace("}\n]", "},\n]")],
+  ["the file is not valid JSON.", () => clean.replace("},\n{", "}\n{")],
   ["the file is not a backup from this app.", () => "[]"],
+  ["the file is not a backup from this app.", () => "{}"],
+  ["the file is not a backup from this app.", () => readFileSync("package.json")],
+  ["the file is not a backup from this app.", () => '{"releases":[{"tag":"v1"}],"events":{}}'],
   ["the file is not a backup from this app.", () => `{"a":${"[".repeat(100_000)}`],
   [
     "unknown formatVersion 2. This app reads version 1.",
     edited((data) => (data.formatVersion = 2)),
   ],
-  ["formatVersion is missing or empty.", () => "{}"],
+  ["unknown formatVersion 2. This app reads version 1.", () => '{"events":1,"formatVersion":2}'],
+  ["events must be an array.", () => '{"events":1,"releases":[{}],"formatVersion":1}'],
+  ["formatVersion must be a number.", edited((data) => (data.formatVersion = "1"))],
+  ["formatVersion is missing or empty.", edited((data) => delete data.formatVersion)],
   ["metrics is missing or empty.", edited((data) => delete data.metrics)],
   ["events must be an array.", edited((data) => (data.events = {}))],
   ["events appears twice.", () => clean.replace('"metrics":', '"events":[],"metrics":')],
@@ -144,16 +154,63 @@ test.each([
     `releases[0].scheduledAt must be an ISO time with its offset, not "${time}".`,
     edited((data) => (data.releases[0].scheduledAt = time)),
   ]),
-])("row 18: refuses, because %s", async (reason, damage) => {
+])("refuses, because %s", async (reason, damage) => {
   const message = await app.importText(damage()).catch((error) => faultText(t, error));
   expect(message).toBe(`Backup could not be read: ${reason}`);
   expect(await app.exportText()).toBe(clean);
 });
 
 test("a file over 200 MB is refused unread, and a bad one after its first piece", async () => {
-  const read = jest.fn(fileOf(`{"releases":[${"{},".repeat(100_000)}`).read);
-  await expect(readBackup({ size: 200 * 2 ** 20 + 1, read })).rejects.toThrow("tooLarge");
+  const read = jest.fn(fileOf(`{"formatVersion":1,"releases":[${"{},".repeat(100_000)}`).read);
+  await expect(checkBackup({ size: 200 * 2 ** 20 + 1, read })).rejects.toThrow("tooLarge");
   expect(read).not.toHaveBeenCalled();
-  await expect(readBackup({ size: 200 * 2 ** 20, read })).rejects.toThrow("releases[0].id");
+  await expect(checkBackup({ size: 200 * 2 ** 20, read })).rejects.toThrow("releases[0].id");
   expect(read).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ["unknownValue", edited((data) => (data.events[5].type = "party"))],
+  ["cutShort", () => clean.slice(0, -20)],
+  ["changed", edited((data) => data.events.pop())],
+])("a file that changes after its check is refused as %s", async (code, change) => {
+  const checked = await checkBackup(fileOf(clean));
+  await app.create();
+  const before = await app.exportText();
+  await expect(restoreBackup(app.releaseStore, fileOf(change()), checked)).rejects.toThrow(code);
+  expect(await app.exportText()).toBe(before);
+});
+
+describe("a backup of many pieces", () => {
+  let large;
+  beforeAll(async () => {
+    large = await makeBackup(3, 1);
+  });
+
+  test.each([
+    ["as exported", (text) => text],
+    ["on one line", (text) => JSON.stringify(JSON.parse(text))],
+    ["indented", (text) => JSON.stringify(JSON.parse(text), null, 2)],
+  ])("imports whole, %s", async (name, resave) => {
+    await app.importText(resave(large));
+    expect((await app.exportText()) === large).toBe(true);
+  });
+
+  test("is not rolled back until the batch on its way has been stored", async () => {
+    const db = openTestDatabase();
+    const store = await openSqliteStore(db);
+    const whole = fileOf(large);
+    const checked = await checkBackup(whole);
+    const verbs = [];
+    db.beforeStatement = async (sql) => {
+      if (sql.startsWith("INSERT")) await new Promise(setImmediate);
+      verbs.push(sql.split(" ")[0]);
+    };
+    const read = (offset, length) =>
+      offset > 0 ? Promise.reject(new Error("The file is gone")) : whole.read(offset, length);
+
+    await expect(restoreBackup(store, { ...whole, read }, checked)).rejects.toThrow("is gone");
+    await new Promise(setImmediate);
+    expect(verbs.lastIndexOf("INSERT")).toBe(verbs.indexOf("ROLLBACK") - 1);
+    expect(await store.list("counts")).toMatchObject({ releases: 0, events: 0 });
+  });
 });
