@@ -19,7 +19,8 @@ const TabBar = ({ state, descriptors, navigation, insets }) => (
           onPress={() => navigation.navigate(route.name)}
           style={styles.tab}
         >
-          <View style={[styles.halo, selected && styles.selected]}>
+          {/* If Android flattens this view while it has no colour, it comes back square. */}
+          <View collapsable={false} style={[styles.halo, selected && styles.selected]}>
             <Icon icon={icon} size={22} color={color} />
           </View>
           <AppText
