@@ -1,4 +1,4 @@
-// Installs the dependencies when any is absent or at the wrong version.
+// Installs the dependencies when any is absent or at the wrong version, and patches them.
 const { spawnSync } = require("node:child_process");
 const { existsSync } = require("node:fs");
 
@@ -7,5 +7,9 @@ const npm = (command, stdio) => spawnSync(`npm ${command}`, { shell: true, stdio
 if (npm("ls --depth=0 --include=dev", "ignore") !== 0) {
   // An `npm pack` tarball has no lockfile.
   const install = existsSync("package-lock.json") ? "ci" : "install";
-  process.exit(npm(`${install} --include=dev`, "inherit"));
+  const status = npm(`${install} --include=dev`, "inherit");
+  if (status !== 0) process.exit(status);
 }
+
+// An install may have skipped its scripts, or be older than a patch. Patching twice does no harm.
+process.exit(npm("run --silent postinstall", "inherit"));

@@ -1,10 +1,20 @@
-// One list for several sections: each section's header, then its ids.
+// One list for several sections: each section's header, if it has one, then its ids.
 export const flattenSections = (sections) =>
   sections.flatMap(({ key, ids, header }) => [
-    { key: `${key}:header`, view: header },
+    ...(header ? [{ key: `${key}:header`, header }] : []),
     ...ids.map((id) => ({ key: id, section: key })),
   ]);
 
-// Where a dropped row now stands in its own section. Past either end, it stays at that end.
-export const dropIndex = (rows, to) =>
-  rows.slice(0, to).filter(({ section }) => section === rows[to].section).length;
+// Drops the row at `from` on `to`, or on the nearer end of its section when `to` lies outside it.
+// Gives the new rows and the row's index in its section, or null when it stays where it was.
+export const dropInSection = (rows, from, to) => {
+  if (from === to) return null;
+  const row = rows[from];
+  const sections = rows.map(({ section }) => section);
+  const first = sections.indexOf(row.section);
+  const place = Math.min(Math.max(to, first), sections.lastIndexOf(row.section));
+  if (place === from) return null;
+  const moved = rows.filter((other) => other !== row);
+  moved.splice(place, 0, row);
+  return { rows: moved, id: row.key, index: place - first };
+};
