@@ -25,6 +25,7 @@ const screens = (platform) => ({
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: [
     "<rootDir>/tests/support/withoutModernBuiltIns.js",
+    "<rootDir>/tests/support/hermesDate.js",
     "<rootDir>/tests/support/nativeModules.js",
   ],
   moduleNameMapper: {

@@ -6,6 +6,14 @@ const grouped = ({ max, ...detail }) => ({ ...detail, max: max?.toLocaleString("
 
 export const fieldFaultText = (t, { code, ...limits }) => t(`fault.${code}`, grouped(limits));
 
+// expo-sqlite passes on no usable code. This text is a constant of SQLite, and is never translated.
+const SQLITE_FULL = "database or disk is full";
+
+const isDiskFull = (error) =>
+  error?.code === "diskFull" ||
+  error?.name === "QuotaExceededError" ||
+  String(error?.message).includes(SQLITE_FULL);
+
 // What to tell the user about anything that was thrown.
 export const faultText = (t, error) => {
   if (error instanceof Refusal) return t(`refusal.${error.code}`, grouped(error.detail));
@@ -15,9 +23,5 @@ export const faultText = (t, error) => {
       reason: t(`backupFault.${error.code}`, grouped(error.detail)),
     });
   }
-  return t(
-    /disk is full|(no|enough|out of) space|quota/i.test(error?.message)
-      ? "error.diskFull"
-      : "error.failed",
-  );
+  return t(isDiskFull(error) ? "error.diskFull" : "error.failed");
 };

@@ -1,7 +1,6 @@
 // Runs the real routes on real SQLite, and works them by their accessible names.
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { getDocumentAsync } from "expo-document-picker";
 import { getCalendars, getLocales } from "expo-localization";
 import { renderRouter } from "expo-router/testing-library";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
@@ -9,7 +8,8 @@ import { openDatabaseAsync } from "expo-sqlite";
 import { BackHandler, Platform } from "react-native";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createDriver } from "./driver";
-import { disk } from "./fileSystemStandIn";
+import { willPick } from "./filePicker";
+import { disk, resetDisk } from "./fileSystemStandIn";
 import { openSharedDatabase, startRuntime } from "./runtime";
 import { openTestDatabase } from "./sqlite";
 import "./timeZone";
@@ -29,7 +29,9 @@ beforeEach(async () => {
   phone.clipboard = null;
   phone.loggedErrors = [];
   launch();
-  openDatabaseAsync.mockReset().mockImplementation(async () => openSharedDatabase(phone.db));
+  openDatabaseAsync
+    .mockReset()
+    .mockImplementation(async (name, options) => openSharedDatabase(phone.db, options));
   setStringAsync.mockReset().mockImplementation(async (text) => {
     phone.clipboard = text;
     return true;
@@ -38,7 +40,7 @@ beforeEach(async () => {
   getLocales.mockReturnValue([{ languageCode: "en" }]);
   isAvailableAsync.mockResolvedValue(true);
   shareAsync.mockReset();
-  Object.assign(disk, { files: new Map(), full: false, largestPiece: 0 });
+  resetDisk();
   jest.spyOn(BackHandler, "addEventListener").mockImplementation((name, listener) => {
     backListeners.add(listener);
     return { remove: () => backListeners.delete(listener) };
@@ -145,11 +147,8 @@ export const lastShared = () => {
   return { name: uri.split("/").pop(), text: disk.files.get(uri).toString(), options };
 };
 
-export const PICKED_COPY = "file:///cache/DocumentPicker/copy.txt";
-
 export const importFile = async (content) => {
-  disk.files.set(PICKED_COPY, Buffer.from(content));
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: PICKED_COPY }] });
+  willPick(Buffer.from(content));
   await tap("Import backup");
 };
 

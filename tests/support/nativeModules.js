@@ -23,10 +23,15 @@ jest.mock("../../device", () => ({
 }));
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo-file-system", () => require("./fileSystemStandIn"));
+jest.mock("expo-file-system/legacy", () => require("./fileSystemStandIn"));
 jest.mock("expo-sharing", () => ({ isAvailableAsync: jest.fn(), shareAsync: jest.fn() }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
-jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({
+  open: jest.fn(),
+}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({
+  open: jest.fn(),
+}));
 jest.mock(
   "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
   () => ({}),

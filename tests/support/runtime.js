@@ -1,4 +1,6 @@
 // What lives as long as one JavaScript runtime: the `device` object, and the open database.
+import { Platform } from "react-native";
+
 export const runtime = {};
 
 export const startRuntime = (logError) => {
@@ -6,14 +8,19 @@ export const startRuntime = (logError) => {
   runtime.databaseOpens = 0;
 };
 
-// On Android, all handles to one file share a native connection, which closes when the first of
-// them is collected. That can be at any time after a second open, so here it is at once.
-export const openSharedDatabase = (db) => {
+const openedBefore = new WeakSet();
+
+// On Android, handles to one file share a native connection, which closes when the first of them
+// is collected. Here that happens at once: on a second open, and at the end of a runtime.
+export const openSharedDatabase = (db, { useNewConnection } = {}) => {
+  const inherited = Platform.OS === "android" && openedBefore.has(db) && !useNewConnection;
+  openedBefore.add(db);
   runtime.databaseOpens += 1;
   const guarded =
     (method) =>
     async (...args) => {
-      if (runtime.databaseOpens > 1) throw new Error("A second open closed the shared connection");
+      if (inherited || runtime.databaseOpens > 1)
+        throw new Error("The shared connection is closed");
       return db[method](...args);
     };
   const methods = Object.keys(db).filter((name) => name.endsWith("Async"));

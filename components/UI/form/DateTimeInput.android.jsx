@@ -22,14 +22,15 @@ const pick = (options) =>
   );
 
 // Android has no combined picker, so the date opens first and then the time.
+// The dialogs take their 12 or 24 hours, and the calendar's language, from the phone.
 const DateTimeInput = ({ label, value, onChange }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const shown = formatTime(t, value);
 
   const pickBoth = async () => {
-    const day = await pick({ mode: "date", value: new Date(value) });
-    const time =
-      day && (await pick({ mode: "time", value: day, is24Hour: i18n.language === "ja" }));
+    const negativeButton = { label: t("common.cancel") };
+    const day = await pick({ mode: "date", value: new Date(value), negativeButton });
+    const time = day && (await pick({ mode: "time", value: day, negativeButton }));
     if (!time) return;
     const picked = dayjs(day).hour(time.getHours()).minute(time.getMinutes());
     onChange(picked.startOf("minute").toISOString());

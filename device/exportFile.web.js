@@ -1,5 +1,3 @@
-import { getDocumentAsync } from "expo-document-picker";
-
 let latestUrl;
 
 // In a browser, a file is offered by downloading it.
@@ -14,16 +12,4 @@ export const exportFile = async ({ name, mimeType }, fill) => {
     return true;
   };
   return { size: blob.size, offer };
-};
-
-export const pickFile = async () => {
-  const { canceled, assets } = await getDocumentAsync({ type: "*/*" });
-  if (canceled) return null;
-  const [{ file, uri }] = assets;
-  return {
-    size: file.size,
-    read: async (offset, length) =>
-      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
-    discard: () => URL.revokeObjectURL(uri),
-  };
 };
