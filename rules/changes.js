@@ -1,5 +1,20 @@
 export const pick = (source, keys) => Object.fromEntries(keys.map((key) => [key, source[key]]));
 
+// Hermes has no Map.groupBy.
+export const groupedBy = (rows, keyOf) => {
+  const groups = new Map();
+  for (const row of rows) {
+    const key = keyOf(row);
+    if (groups.has(key)) groups.get(key).push(row);
+    else groups.set(key, [row]);
+  }
+  return groups;
+};
+
+// Each distinct value with the number of times that it occurs.
+export const tally = (values) =>
+  [...groupedBy(values, (value) => value)].map(([value, all]) => [value, all.length]);
+
 // Either side may be null, for something added or deleted.
 export const changesBetween = (before, after, fields) =>
   fields

@@ -1,6 +1,7 @@
 // What each form may send: the stored fields, with numbers accepted as typed text.
 import * as v from "valibot";
-import { faultOf, group, oneOf, time, typedNumber } from "./fields";
+import { faultOf, group, time, typedNumber } from "./fields";
+import { isLaterMinute } from "./monitoring";
 import {
   checkpointFields,
   decisionFields,
@@ -8,10 +9,10 @@ import {
   metricFields,
   readingFields,
   releaseFields,
+  releaseItemFields,
   templateFields,
 } from "./records";
 import { InvalidInput, Question } from "./refusals";
-import { PHASES } from "./values";
 
 const form = (fields, ...numberKeys) =>
   group({
@@ -20,7 +21,7 @@ const form = (fields, ...numberKeys) =>
   });
 
 export const releaseInput = form(releaseFields, "expectedDurationMin");
-export const itemInput = form({ ...itemFields, phase: oneOf(PHASES) });
+export const itemInput = form(releaseItemFields);
 export const templateItemInput = form(itemFields);
 export const templateInput = form(templateFields);
 export const decisionInput = form(decisionFields);
@@ -42,6 +43,10 @@ export const readInput = (schema, input) => {
   throw new InvalidInput(
     Object.fromEntries(result.issues.map((issue) => [v.getDotPath(issue), faultOf(issue)])),
   );
+};
+
+export const requirePast = (fields, field, now) => {
+  if (isLaterMinute(fields[field], now)) throw new InvalidInput({ [field]: { code: "inFuture" } });
 };
 
 // Stops an action until the user has answered. Returns the reason, where one is needed.

@@ -1,30 +1,63 @@
 import dayjs from "dayjs";
+import { groupedBy } from "./changes";
+import { remembered } from "./remembered";
 
 export const dueAt = (checkpoint, { deployedAt }) =>
   deployedAt ? dayjs(deployedAt).add(checkpoint.dueOffsetMin, "minute") : null;
 
 export const isCheckpointOverdue = (checkpoint, release, now) =>
-  checkpoint.status === "pending" && !!dueAt(checkpoint, release)?.isBefore(now);
+  checkpoint.status === "pending" &&
+  release.stage !== "complete" &&
+  !!dueAt(checkpoint, release)?.isBefore(now);
 
-export const breaches = ({ threshold, direction }, { value }) =>
-  threshold !== null &&
-  ((direction === "below" && value > threshold) || (direction === "above" && value < threshold));
-
-// Newest first by the time of measurement. Of two at one time, the later entry comes first.
-export const readingsOf = (readings, metric) =>
-  readings
-    .filter((reading) => reading.metricId === metric.id)
-    .sort((a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt))
-    .reverse();
-
-export const breachedMetrics = ({ metrics, readings }) =>
-  metrics.filter((metric) => {
-    const [latest] = readingsOf(readings, metric);
-    return !!latest && breaches(metric, latest);
-  });
+export const overdueCheckpoints = ({ release, checkpoints }, now) =>
+  checkpoints.filter((checkpoint) => isCheckpointOverdue(checkpoint, release, now));
 
 export const checkpointsWith = ({ checkpoints }, status) =>
   checkpoints.filter((checkpoint) => checkpoint.status === status);
 
 export const byDueTime = (checkpoints) =>
   [...checkpoints].sort((a, b) => a.dueOffsetMin - b.dueOffsetMin);
+
+export const breaches = ({ threshold, direction }, { value }) =>
+  threshold !== null &&
+  ((direction === "below" && value > threshold) || (direction === "above" && value < threshold));
+
+// A picked time has no seconds, so times are compared by their minute.
+const minuteOf = (time) => time.slice(0, 16);
+export const isLaterMinute = (time, other) => time > other && minuteOf(time) !== minuteOf(other);
+
+// Only stored data holds such a reading. The mark outlasts the moment that the clock catches up.
+export const isPostdated = (reading, now) =>
+  reading.postdated || isLaterMinute(reading.recordedAt, now);
+
+const NONE = [];
+const byMetric = remembered((readings) => groupedBy(readings, ({ metricId }) => metricId));
+const enteredFor = (readings, metric) => byMetric(readings).get(metric.id) ?? NONE;
+
+const newestFirst = remembered((entered) => {
+  const byMinute = groupedBy(entered, ({ recordedAt }) => minuteOf(recordedAt));
+  return [...byMinute.keys()]
+    .sort()
+    .flatMap((minute) => byMinute.get(minute))
+    .reverse();
+});
+
+// Newest first by the time of measurement. Within one minute, the later entry comes first.
+export const readingsOf = (readings, metric) => newestFirst(enteredFor(readings, metric));
+
+// The reading that a metric stands on. A postdated one can show a breach, but never ends one.
+export const latestReading = (readings, metric, now) => {
+  const entered = enteredFor(readings, metric);
+  const dated = newestFirst(entered).find((reading) => !isPostdated(reading, now));
+  const alarming = entered
+    .slice(entered.lastIndexOf(dated) + 1)
+    .findLast((reading) => isPostdated(reading, now) && breaches(metric, reading));
+  return alarming ?? dated ?? entered.at(-1);
+};
+
+export const breachedMetrics = ({ metrics, readings }, now) =>
+  metrics.filter((metric) => {
+    const latest = latestReading(readings, metric, now);
+    return !!latest && breaches(metric, latest);
+  });

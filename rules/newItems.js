@@ -1,18 +1,21 @@
 import { pick } from "./changes";
-import { nextPosition } from "./checklist";
-import { ITEM_FIELDS } from "./templates";
+import { itemsOfPhase } from "./checklist";
+import { releaseItemFields } from "./records";
 import { PHASES } from "./values";
+
+const FIELDS = Object.keys(releaseItemFields);
 
 // Makes open items from `sources`, placed in order after the `existing` ones of their phase.
 export const newItems = (releaseId, existing, sources, { newId }) => {
-  const next = Object.fromEntries(PHASES.map((phase) => [phase, nextPosition(existing, phase)]));
+  const last = Object.fromEntries(
+    PHASES.map((phase) => [phase, itemsOfPhase(existing, phase).at(-1)?.position ?? -1]),
+  );
   return sources.map((source) => ({
     id: newId(),
     releaseId,
-    phase: source.phase,
-    ...pick(source, ITEM_FIELDS),
+    ...pick(source, FIELDS),
     status: "open",
-    position: next[source.phase]++,
+    position: ++last[source.phase],
     sourceTemplateId: source.sourceTemplateId ?? null,
     doneAt: null,
   }));

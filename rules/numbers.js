@@ -2,6 +2,15 @@ const PLAIN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const GROUPED = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 const ONE_COMMA = /^[+-]?\d*,\d+$/;
 
+// A number as people write it: 0.0000005, not 5e-7.
+export const plainNumber = (value) => {
+  const [, sign, first, rest = "", power] = /^(-?)(\d)(?:\.(\d+))?e(.+)$/.exec(value) ?? [];
+  if (!power) return String(value);
+  return power < 0
+    ? `${sign}0.${"0".repeat(-power - 1)}${first}${rest}`
+    : `${sign}${first}${rest.padEnd(Number(power), "0")}`;
+};
+
 // Reads a number as people type it. Returns { value } or { fault }.
 export const readNumber = (typed) => {
   // Japanese keyboards give a long-vowel mark for the minus key and 。 for the point.

@@ -1,5 +1,6 @@
 // The shape of every stored row. Forms, writes and import all use these.
 import * as v from "valibot";
+import { CONCERN_KINDS } from "./concernTable";
 import {
   anyText,
   flag,
@@ -18,10 +19,9 @@ import {
 } from "./fields";
 import {
   CHECKPOINT_STATUSES,
-  CLOSING_ISSUES,
   DIRECTIONS,
-  EVENT_TYPE_OF_KIND,
   EVENT_TYPES,
+  isKnownEventKind,
   ITEM_STATUSES,
   LEVELS,
   LIMITS,
@@ -39,6 +39,8 @@ const optionalName = optionalText(LIMITS.name);
 const note = optionalText(LIMITS.note);
 const longText = optionalText(LIMITS.longText);
 const reason = requiredText(LIMITS.longText);
+// An item's name away from its list can hold its section and its parent too.
+const subject = note;
 const count = wholeNumber(0, Number.MAX_SAFE_INTEGER);
 const position = wholeNumber(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 
@@ -61,6 +63,7 @@ export const releaseFields = {
   customFields: listOf(group({ label: name, value: note })),
 };
 
+// What a template's item and a release's item share, and a copy takes along.
 export const itemFields = {
   title: name,
   description: longText,
@@ -69,6 +72,8 @@ export const itemFields = {
   section: optionalName,
   indent: v.nullish(wholeNumber(0, LIMITS.indent), 0),
 };
+
+export const releaseItemFields = { phase: oneOf(PHASES), ...itemFields, note };
 
 export const templateFields = { name, phase: oneOf(PHASES) };
 export const decisionFields = { reason, decider: note };
@@ -89,41 +94,65 @@ export const metricFields = {
 
 export const readingFields = { value: number, recordedAt: time, note: longText };
 
+const status = oneOf(ITEM_STATUSES);
+const phaseOrPre = v.nullish(oneOf(PHASES), "pre");
+const without = (key, { [key]: dropped, ...fields }) => fields;
+
+export const removedItemFields = {
+  phase: phaseOrPre,
+  ...without("blocking", itemFields),
+  status,
+  sourceTemplateId: orNull(id),
+};
+
+export const snapshotItemFields = {
+  id,
+  ...without("description", releaseItemFields),
+  phase: phaseOrPre,
+  status,
+  doneAt: orNull(time),
+};
+
 const removedBlocker = group({
   itemId: id,
-  title: name,
-  description: longText,
-  level: oneOf(LEVELS),
-  status: oneOf(ITEM_STATUSES),
+  name: subject,
+  ...removedItemFields,
   how: oneOf(REMOVALS),
   reason: longText,
   at: time,
 });
 
-const closingIssues = listOf(group({ kind: oneOf(CLOSING_ISSUES), subject: optionalName }));
-
 const snapshot = group({
   release: group({ ...releaseFields, stage: oneOf(STAGES) }),
-  items: listOf(
-    group({ id, title: name, level: oneOf(LEVELS), blocking: flag, status: oneOf(ITEM_STATUSES) }),
-  ),
+  items: listOf(group(snapshotItemFields)),
   removedBlockers: listOf(removedBlocker),
+  bothPhases: orFalse,
 });
 
 const changedValue = orNull(v.union([anyText, number, flag], "unknownValue"));
+const change = group({ field: name, label: subject, from: changedValue, to: changedValue });
 
-const eventDetail = group({
-  kind: oneOf(Object.keys(EVENT_TYPE_OF_KIND)),
-  subject: optionalName,
-  changes: listOf(
-    group({ field: name, label: optionalName, from: changedValue, to: changedValue }),
-  ),
-  titles: listOf(name),
-  issues: closingIssues,
+const acceptedConcerns = listOf(
+  group({ kind: oneOf(CONCERN_KINDS), subject, change: orNull(change), reason: longText }),
+);
+
+const knownDetail = group({
+  kind: anyText,
+  subject,
+  changes: listOf(change),
+  titles: listOf(requiredText(LIMITS.note)),
+  issues: acceptedConcerns,
   reason: longText,
   decisionId: orNull(id),
   outdatesGo: orFalse,
+  notable: orFalse,
 });
+
+// A later version may know more kinds. Their detail is kept as it came, and never read.
+const foreignDetail = v.unknown();
+const eventDetail = v.lazy(({ kind }) =>
+  typeof kind === "string" && !isKnownEventKind(kind) ? foreignDetail : knownDetail,
+);
 
 // In the order of a backup's arrays. `parent` names the key and the table that a row hangs from.
 const ofRelease = { key: "releaseId", table: "releases" };
@@ -134,16 +163,17 @@ export const TABLES = {
       ...releaseFields,
       stage: oneOf(STAGES),
       outcome: oneOf(OUTCOMES),
+      deployStartedAt: orNull(time),
       deployedAt: orNull(time),
       completedAt: orNull(time),
       createdAt: time,
       updatedAt: time,
       reachedDecision: orFalse,
       enteredDeploy: orFalse,
-      goOutdatedBy: listOf(group({ kind: oneOf(OUTDATED_CAUSES), subject: optionalName })),
+      goOutdatedBy: listOf(group({ kind: oneOf(OUTDATED_CAUSES), subject })),
       removedBlockers: listOf(removedBlocker),
       rollback: orNull(group({ reason, criteria: longText, at: time })),
-      closing: orNull(group({ reason: longText, issues: closingIssues })),
+      closing: orNull(group({ reason: longText, issues: acceptedConcerns })),
     }),
   },
   templates: { schema: group({ id, ...templateFields, createdAt: time, updatedAt: time }) },
@@ -156,9 +186,8 @@ export const TABLES = {
     schema: group({
       id,
       releaseId: id,
-      phase: oneOf(PHASES),
-      ...itemFields,
-      status: oneOf(ITEM_STATUSES),
+      ...releaseItemFields,
+      status,
       position,
       sourceTemplateId: orNull(id),
       doneAt: orNull(time),
@@ -184,7 +213,7 @@ export const TABLES = {
   metrics: { parent: ofRelease, schema: group({ id, releaseId: id, ...metricFields }) },
   readings: {
     parent: { key: "metricId", table: "metrics" },
-    schema: group({ id, metricId: id, ...readingFields }),
+    schema: group({ id, metricId: id, ...readingFields, postdated: orFalse }),
   },
   events: {
     parent: ofRelease,

@@ -11,4 +11,9 @@ export const withRow = (rows, row) =>
     ? rows.map((old) => (old.id === row.id ? row : old))
     : [...rows, row];
 
+export const withRows = (rows, replacements) => {
+  const byId = new Map(replacements.map((row) => [row.id, row]));
+  return rows.map((row) => byId.get(row.id) ?? row);
+};
+
 export const withoutRow = (rows, id) => rows.filter((row) => row.id !== id);

@@ -1,49 +1,51 @@
-import { isOutstanding } from "./checklist";
-import { isOutdated, isRolledBack, latestVerdict, unmetBlockers } from "./gate";
-import { breachedMetrics, checkpointsWith } from "./monitoring";
+// What a release can do at its stage. Views and actions both ask here.
+import { refusalAt } from "./concerns";
+import { hasStandingGo, isOutdated, isRolledBack, latestVerdict } from "./gate";
 import { STAGES } from "./values";
 
 export const isComplete = ({ release }) => release.stage === "complete";
 export const isBeforeDeploy = ({ release }) => ["prep", "decision"].includes(release.stage);
-export const stageAfter = (stage) => STAGES[STAGES.indexOf(stage) + 1];
+export const isMonitored = ({ release }) => release.stage === "monitoring";
+export const isDeploying = (record) => record.release.stage === "deploy" && !isRolledBack(record);
+export const hasEnded = (record) => isComplete(record) || isRolledBack(record);
 
-// Why the release cannot move to its next stage, or null if it can.
-export const advanceObstacle = (record) => {
+// An imported release has no mark until its first change.
+export const hasEnteredDeploy = ({ release }) =>
+  release.enteredDeploy || ["deploy", "monitoring"].includes(release.stage);
+
+export const phaseOfNewItems = (record) => (isBeforeDeploy(record) ? "pre" : "post");
+
+export const canEverGoAgain = (record) => !hasEnded(record) && !isMonitored(record);
+
+// Why a Go cannot be recorded now, or null if it can.
+export const goObstacle = (record) => {
   if (isComplete(record)) return "readOnly";
-  if (record.release.stage !== "decision") return null;
-  if (isOutdated(record)) return "outdatedGo";
-  if (unmetBlockers(record).length > 0) return "unmetBlockers";
-  if (latestVerdict(record) === "nogo") return "standingNoGo";
-  return latestVerdict(record) === "go" ? null : "needsGo";
+  if (isRolledBack(record)) return "rolledBack";
+  if (isMonitored(record)) return "alreadyDeployed";
+  return refusalAt("go", record) ?? (record.release.stage === "prep" ? "notInDecision" : null);
 };
 
-export const canRollBack = (record) =>
-  ["deploy", "monitoring"].includes(record.release.stage) && !isRolledBack(record);
+const STEP_FROM = {
+  prep: "startDeciding",
+  decision: "startDeploy",
+  deploy: "markDeployed",
+  monitoring: "close",
+};
+
+// What Next stage does on a release that is not complete.
+export const nextStep = (record) =>
+  isRolledBack(record) ? "close" : STEP_FROM[record.release.stage];
+
+export const deployObstacle = (record) =>
+  refusalAt("startDeploy", record) ?? (latestVerdict(record) ? null : "needsGo");
+
+export const isDeciding = (record) => nextStep(record) === "startDeploy";
+export const isDecisionDue = (record) => isDeciding(record) && !hasStandingGo(record);
+
+export const canRollBack = (record) => hasEnteredDeploy(record) && !hasEnded(record);
 
 export const canCloseUndeployed = (record) =>
-  isBeforeDeploy(record) && latestVerdict(record) === "nogo";
-
-export const canCloseRolledBack = (record) => isRolledBack(record) && !isComplete(record);
-
-export const closingIssues = (record) => {
-  const issues = (kind, subjects) => subjects.map((subject) => ({ kind, subject }));
-  const labels = (status) => checkpointsWith(record, status).map(({ label }) => label);
-  const openBlocking = record.items.filter((item) => item.blocking && isOutstanding(item));
-  return [
-    ...issues("standingNoGo", latestVerdict(record) === "nogo" ? [null] : []),
-    ...issues("outdatedGo", isOutdated(record) ? [null] : []),
-    ...issues(
-      "openBlocking",
-      openBlocking.map(({ title }) => title),
-    ),
-    ...issues("failedCheckpoint", labels("failed")),
-    ...issues("pendingCheckpoint", labels("pending")),
-    ...issues(
-      "breach",
-      breachedMetrics(record).map(({ name }) => name),
-    ),
-  ];
-};
+  isBeforeDeploy(record) && latestVerdict(record) === "nogo" && !isRolledBack(record);
 
 // The outcome as it is shown, which says more than the stored one.
 export const shownOutcome = (record) => {
@@ -58,9 +60,19 @@ export const shownOutcome = (record) => {
   return outcome;
 };
 
-// A release that was closed early never saw some of the stages before complete.
-export const hasPassed = (release, stage) => {
-  if (STAGES.indexOf(stage) >= STAGES.indexOf(release.stage)) return false;
-  if (release.stage !== "complete" || release.deployedAt || stage === "prep") return true;
-  return { decision: release.reachedDecision, deploy: release.enteredDeploy }[stage] ?? false;
+// How far a release got with a stage: "passed", "current", "stopped" in it, or "unseen".
+export const stageProgress = (release, stage) => {
+  const place = STAGES.indexOf(stage);
+  const current = STAGES.indexOf(release.stage);
+  if (release.stage !== "complete") {
+    if (place === current) return release.outcome === "rolledBack" ? "stopped" : "current";
+    if (place < current) return "passed";
+    return stage === "deploy" && release.enteredDeploy ? "stopped" : "unseen";
+  }
+  if (place === current) return "current";
+  if (release.outcome === "succeeded") return "passed";
+  const reached = [true, release.reachedDecision, release.enteredDeploy, !!release.deployedAt];
+  const last = reached.lastIndexOf(true);
+  if (place === last) return "stopped";
+  return place < last ? "passed" : "unseen";
 };

@@ -1,11 +1,11 @@
-import { changesBetween, pick } from "./changes";
+import { changesBetween, groupedBy, pick } from "./changes";
 import { byPosition } from "./checklist";
 import { readInput, templateInput, templateItemInput } from "./inputs";
 import { itemFields } from "./records";
 import { shorten } from "./text";
 import { LIMITS } from "./values";
 
-export const ITEM_FIELDS = Object.keys(itemFields);
+const ITEM_FIELDS = Object.keys(itemFields);
 
 // Turns the editor's draft, whose items are in order, into the stored template.
 export const savedTemplate = (stored, id, draft, { now }) => {
@@ -24,6 +24,16 @@ export const draftOfTemplate = ({ template, items }) => ({
   ...pick(template, ["name", "phase"]),
   items: byPosition(items).map((item) => pick(item, ["id", ...ITEM_FIELDS])),
 });
+
+// Numbers the templates that share a name, in the order in which they were made.
+export const withDistinctLabels = (templates) => {
+  const byName = groupedBy(templates, ({ name }) => name);
+  return templates.map((template) => {
+    const namesakes = byName.get(template.name);
+    const number = namesakes.length > 1 ? ` (${namesakes.indexOf(template) + 1})` : "";
+    return { ...template, label: template.name + number };
+  });
+};
 
 // `nameCopy` words the new name; the old name is shortened so that the result fits.
 export const draftOfCopy = (source, nameCopy, { newId }) => {

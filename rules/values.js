@@ -7,7 +7,7 @@ export const ITEM_STATUSES = ["open", "done", "na"];
 export const VERDICTS = ["go", "nogo"];
 export const CHECKPOINT_STATUSES = ["pending", "ok", "failed"];
 export const DIRECTIONS = ["below", "above"];
-export const REMOVALS = ["deleted", "unflagged", "movedToPost"];
+export const REMOVALS = ["deleted", "unflagged", "movedToPost", "leftOut"];
 export const OUTDATED_CAUSES = [
   "reopened",
   "added",
@@ -15,14 +15,6 @@ export const OUTDATED_CAUSES = [
   "movedToPre",
   "unmet",
   "backToPrep",
-];
-export const CLOSING_ISSUES = [
-  "openBlocking",
-  "outdatedGo",
-  "standingNoGo",
-  "failedCheckpoint",
-  "pendingCheckpoint",
-  "breach",
 ];
 
 // Each kind of structured event, and the timeline type that it is filed under.
@@ -35,7 +27,10 @@ export const EVENT_TYPE_OF_KIND = {
   itemsPasted: "itemChanged",
   itemMarked: "itemChanged",
   itemEdited: "itemChanged",
+  itemNoted: "itemChanged",
   itemMoved: "itemChanged",
+  itemsEdited: "itemChanged",
+  itemsDeleted: "itemChanged",
   itemDeleted: "itemChanged",
   blockerRemoved: "itemChanged",
   go: "decision",
@@ -51,6 +46,7 @@ export const EVENT_TYPE_OF_KIND = {
   rolledBack: "rollback",
   closed: "completed",
 };
+export const isKnownEventKind = (kind) => Object.hasOwn(EVENT_TYPE_OF_KIND, kind);
 export const EVENT_TYPES = [...new Set(Object.values(EVENT_TYPE_OF_KIND))];
 
 // Text limits are in code points.

@@ -1,17 +1,28 @@
 import { outdatedCauses } from "../gate";
+import { isPostdated } from "../monitoring";
+import { hasEnteredDeploy } from "../stages";
 import { EVENT_TYPE_OF_KIND } from "../values";
+
+const withPostdatedMarks = (readings, now) => {
+  const needsMark = (reading) => !reading.postdated && isPostdated(reading, now);
+  if (!readings.some(needsMark)) return readings;
+  return readings.map((reading) =>
+    needsMark(reading) ? { ...reading, postdated: true } : reading,
+  );
+};
 
 // Writes down what can be seen now but must outlast the present state. An imported record
 // arrives without these marks, so they are set before every action as well as after it.
-export const withHistoryMarks = (record) => {
+export const withHistoryMarks = (record, now) => {
   const { release, decisions } = record;
   const hadGo = decisions.some(({ verdict }) => verdict === "go");
   return {
     ...record,
+    readings: withPostdatedMarks(record.readings, now),
     release: {
       ...release,
       reachedDecision: release.reachedDecision || release.stage !== "prep" || hadGo,
-      enteredDeploy: release.enteredDeploy || ["deploy", "monitoring"].includes(release.stage),
+      enteredDeploy: hasEnteredDeploy(record),
       goOutdatedBy: outdatedCauses(record),
     },
   };
@@ -24,11 +35,14 @@ export const commit = (record, { detail, release, outdatedBy = [], ...lists }, c
   const patched = { ...record.release, ...release, updatedAt: now };
   const known = new Set(patched.goOutdatedBy.map(({ kind, subject }) => `${kind} ${subject}`));
   const fresh = outdatedBy.filter(({ kind, subject }) => !known.has(`${kind} ${subject}`));
-  const next = withHistoryMarks({
-    ...record,
-    ...lists,
-    release: { ...patched, goOutdatedBy: [...patched.goOutdatedBy, ...fresh] },
-  });
+  const next = withHistoryMarks(
+    {
+      ...record,
+      ...lists,
+      release: { ...patched, goOutdatedBy: [...patched.goOutdatedBy, ...fresh] },
+    },
+    now,
+  );
   const outdatesGo =
     record.release.goOutdatedBy.length === 0 && next.release.goOutdatedBy.length > 0;
   const event = {

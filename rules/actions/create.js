@@ -1,8 +1,10 @@
 import { changesBetween } from "../changes";
-import { byPosition } from "../checklist";
-import { removedBlockersOf } from "../gate";
+import { byPosition, inListOrder } from "../checklist";
+import { offeredBlockers } from "../copies";
 import { readInput, releaseInput } from "../inputs";
 import { newItems } from "../newItems";
+import { gatheredInSections } from "../sections";
+import { PHASES } from "../values";
 import { commit } from "./commit";
 
 const blankRecord = (id, fields, now) => ({
@@ -11,6 +13,7 @@ const blankRecord = (id, fields, now) => ({
     ...readInput(releaseInput, fields),
     stage: "prep",
     outcome: "none",
+    deployStartedAt: null,
     deployedAt: null,
     completedAt: null,
     createdAt: now,
@@ -24,6 +27,7 @@ const blankRecord = (id, fields, now) => ({
   },
   items: [],
   decisions: [],
+  lastSnapshot: null,
   checkpoints: [],
   metrics: [],
   readings: [],
@@ -49,35 +53,35 @@ export const createRelease = ({ id, fields, templates = [] }, context) => {
   return commit(record, { items: newItems(id, [], sources, context), detail }, context);
 };
 
-// The blockers that a copy can take back: the last removal of each that is still out.
-export const restorableBlockers = (source) => [
-  ...new Map(
-    removedBlockersOf(source)
-      .filter(({ restored }) => !restored)
-      .map((entry) => [entry.itemId, entry]),
-  ).values(),
-];
+// The source's items in order, with the `restored` removals blocking again in their old phase.
+const itemsToCopy = (source, restored) => {
+  const items = new Map(inListOrder(source.items).map((item) => [item.id, item]));
+  const returning = new Set();
+  for (const { itemId: id, ...entry } of restored) {
+    const item = items.get(id);
+    if (item?.phase !== entry.phase) returning.add(id);
+    items.set(id, { ...(item ?? entry), id, phase: entry.phase, blocking: true });
+  }
+  const all = [...items.values()].map((item) => ({ ...item, note: null }));
+  const ofPhase = (phase) => all.filter((item) => item.phase === phase);
+  return PHASES.flatMap((phase) => gatheredInSections(ofPhase(phase), returning));
+};
 
-const AS_BLOCKER = { phase: "pre", blocking: true };
-
-// Removed blockers come back unless their item ids are in `declined`.
+// The offered blockers come back unless their item ids are in `declined`.
 export const duplicateRelease = ({ id, fields, source, declined = [] }, context) => {
   const { now, newId } = context;
   const record = blankRecord(id, fields, now);
-  const offered = restorableBlockers(source);
-  const restored = offered.filter(({ itemId }) => !declined.includes(itemId));
-  const restoredIds = new Set(restored.map(({ itemId }) => itemId));
-  const keptIds = new Set(source.items.map((item) => item.id));
-  const sources = [
-    ...byPosition(source.items),
-    ...restored.filter(({ itemId }) => !keptIds.has(itemId)).map((e) => ({ ...e, id: e.itemId })),
-  ].map((item) => (restoredIds.has(item.id) ? { ...item, ...AS_BLOCKER } : item));
+  const offered = offeredBlockers(source);
+  const isDeclined = ({ itemId }) => declined.includes(itemId);
+  const restored = offered.filter((entry) => !isDeclined(entry));
+  const sources = itemsToCopy(source, restored);
 
   const items = newItems(id, [], sources, context);
   const copyIds = new Map(sources.map((item, index) => [item.id, items[index].id]));
+  const leftOut = { how: "leftOut", status: "open", reason: null, at: now };
   const removedBlockers = offered
-    .filter(({ itemId }) => !restoredIds.has(itemId))
-    .map((entry) => ({ ...entry, itemId: copyIds.get(entry.itemId) ?? newId() }));
+    .filter(isDeclined)
+    .map((entry) => ({ ...entry, ...leftOut, itemId: copyIds.get(entry.itemId) ?? newId() }));
   const copy = (row) => ({ ...row, id: newId(), releaseId: id });
   const unchecked = { status: "pending", note: null, updatedAt: now };
   const result = {

@@ -1,7 +1,10 @@
 import { changesBetween } from "../changes";
-import { goObstacle, isRolledBack, openRequired, snapshotOf, warningsOf } from "../gate";
+import { concernsAt } from "../concerns";
+import { isRolledBack, openRequired } from "../gate";
 import { decisionInput, readInput, requireAnswer } from "../inputs";
 import { Refusal } from "../refusals";
+import { briefOf, snapshotOf } from "../snapshots";
+import { goObstacle, isDeploying } from "../stages";
 
 export const decide = (record, action, { now, newId }) => {
   const { release } = record;
@@ -9,22 +12,20 @@ export const decide = (record, action, { now, newId }) => {
   const obstacle = verdict === "go" && goObstacle(record);
   if (obstacle) throw new Refusal(obstacle);
   const fields = readInput(decisionInput, action.fields);
-  const warnings = warningsOf(record);
-  if (verdict === "go" && warnings.length > 0)
-    requireAnswer(action, "goWithWarnings", { warnings });
+  const issues = verdict === "go" ? concernsAt("go", record, { now, ...fields }) : [];
+  if (issues.length > 0) requireAnswer(action, "go", { concerns: issues });
 
   const decision = {
     id: newId(),
     releaseId: release.id,
     verdict,
     ...fields,
-    openRequiredCount: openRequired(record).length,
+    openRequiredCount: openRequired(record, "pre").length,
     decidedAt: now,
     snapshot: snapshotOf(record),
   };
-  const stopsDeploy = verdict === "nogo" && release.stage === "deploy" && !isRolledBack(record);
   const patch = {
-    stage: stopsDeploy ? "decision" : release.stage,
+    stage: verdict === "nogo" && isDeploying(record) ? "decision" : release.stage,
     outcome: isRolledBack(record) ? release.outcome : verdict,
     goOutdatedBy: [],
   };
@@ -34,7 +35,9 @@ export const decide = (record, action, { now, newId }) => {
   ];
   return {
     release: patch,
-    decisions: [...record.decisions, decision],
-    detail: { kind: verdict, reason: fields.reason, decisionId: decision.id, changes },
+    newDecisions: [decision],
+    decisions: [...record.decisions, briefOf(decision)],
+    lastSnapshot: decision.snapshot,
+    detail: { kind: verdict, reason: fields.reason, decisionId: decision.id, changes, issues },
   };
 };

@@ -1,9 +1,9 @@
-import dayjs from "dayjs";
 import { changesBetween, customFieldChanges } from "../changes";
-import { deployTimeInput, readInput, releaseInput } from "../inputs";
+import { deployTimeInput, readInput, releaseInput, requireAnswer, requirePast } from "../inputs";
+import { isLaterMinute } from "../monitoring";
 import { releaseFields } from "../records";
-import { InvalidInput, Refusal } from "../refusals";
-import { isComplete } from "../stages";
+import { Refusal } from "../refusals";
+import { isComplete, isMonitored } from "../stages";
 
 const PLAIN_FIELDS = Object.keys(releaseFields).filter((field) => field !== "customFields");
 
@@ -20,13 +20,16 @@ export const editDetails = (record, action) => {
   return { release: { notes: fields.notes }, detail: { kind: "edited", changes } };
 };
 
-export const correctDeployTime = ({ release }, action, { now }) => {
-  if (release.stage !== "monitoring") throw new Refusal("wrongStage");
+export const correctDeployTime = (record, action, { now }) => {
+  const { release, decisions } = record;
+  if (!isMonitored(record)) throw new Refusal("wrongStage");
   const fields = readInput(deployTimeInput, action.fields);
   const changes = changesBetween(release, fields, ["deployedAt"]);
   if (changes.length === 0) return null;
-  if (dayjs(fields.deployedAt).isAfter(now)) {
-    throw new InvalidInput({ deployedAt: { code: "inFuture" } });
+  requirePast(fields, "deployedAt", now);
+  const go = decisions.findLast(({ verdict }) => verdict === "go");
+  if (go && isLaterMinute(go.decidedAt, fields.deployedAt)) {
+    requireAnswer(action, "deployedBeforeGo", { at: go.decidedAt });
   }
   return { release: fields, detail: { kind: "edited", changes } };
 };

@@ -1,5 +1,14 @@
 import { changesBetween } from "../changes";
-import { checkpointInput, metricInput, readingInput, readInput, requireAnswer } from "../inputs";
+import {
+  checkpointInput,
+  metricInput,
+  readingInput,
+  readInput,
+  requireAnswer,
+  requirePast,
+} from "../inputs";
+import { breaches, readingsOf } from "../monitoring";
+import { plainNumber } from "../numbers";
 import { checkpointFields, metricFields, readingFields } from "../records";
 import { rowById, withoutRow, withRow } from "../rows";
 
@@ -40,6 +49,9 @@ export const deleteCheckpoint = ({ checkpoints }, action) => {
 export const saveMetric = (record, action, context) => {
   const { row, changes } = savedRow(record, "metrics", metricInput, action, context);
   if (changes.length === 0) return null;
+  const count = readingsOf(record.readings, row).length;
+  const unit = changes.find(({ field }) => field === "unit");
+  if (unit && count > 0) requireAnswer(action, "changeUnit", { count, changes: [unit] });
   return {
     metrics: withRow(record.metrics, row),
     detail: { kind: action.id ? "metricEdited" : "metricAdded", subject: row.name, changes },
@@ -57,20 +69,21 @@ export const deleteMetric = ({ metrics, readings }, action) => {
   };
 };
 
-export const addReading = ({ metrics, readings }, action, { newId }) => {
+export const addReading = ({ metrics, readings }, action, { now, newId }) => {
   const metric = rowById(metrics, action.metricId);
   const row = { id: newId(), metricId: metric.id, ...readInput(readingInput, action.fields) };
+  requirePast(row, "recordedAt", now);
   const changes = changesBetween(null, { ...row, unit: metric.unit }, [...READING_FIELDS, "unit"]);
   return {
     readings: [...readings, row],
-    detail: { kind: "readingAdded", subject: metric.name, changes },
+    detail: { kind: "readingAdded", subject: metric.name, changes, notable: breaches(metric, row) },
   };
 };
 
 export const deleteReading = ({ metrics, readings }, action) => {
   const row = rowById(readings, action.id);
   const { name } = rowById(metrics, row.metricId);
-  requireAnswer(action, "deleteReading", { subject: `${name}: ${row.value}` });
+  requireAnswer(action, "deleteReading", { subject: `${name}: ${plainNumber(row.value)}` });
   const changes = changesBetween(row, null, READING_FIELDS);
   return {
     readings: withoutRow(readings, row.id),

@@ -1,0 +1,30 @@
+// What Duplicate takes from a release.
+import { pick } from "./changes";
+import { releaseFields } from "./records";
+import {
+  blocksAgain,
+  isSameCheck,
+  isStillMissed,
+  lastOfEachItem,
+  removedBlockersOf,
+} from "./removals";
+
+// These say something of one release only.
+const LEFT_OUT = ["scheduledAt", "version", "changeSummary", "notes"];
+const COPIED = Object.keys(releaseFields).filter((field) => !LEFT_OUT.includes(field));
+
+export const copiedFields = ({ release }) => pick(release, COPIED);
+
+// The removed blockers that a copy can take back. One that left both phases comes back to pre.
+export const offeredBlockers = (source) => {
+  const missed = removedBlockersOf(source).filter(
+    (entry) =>
+      entry.how !== "leftOut" &&
+      isStillMissed(entry) &&
+      !source.items.some((item) => blocksAgain(entry, item) && isSameCheck(entry, item)),
+  );
+  const of = (phase) => missed.filter((entry) => entry.phase === phase);
+  return lastOfEachItem([...of("post"), ...of("pre")]).filter(
+    (entry, index, all) => all.findLastIndex((other) => isSameCheck(entry, other)) === index,
+  );
+};

@@ -1,0 +1,67 @@
+// No blocking item leaves silently: each removal stays listed on its release.
+import { pick } from "./changes";
+import { isBlocker, isDone } from "./checklist";
+import { removedItemFields } from "./records";
+import { nameOf } from "./sections";
+
+// How `item` stops blocking by becoming `next`, which is null for a deletion. Null if it does not.
+export const removalOf = (item, next) => {
+  if (!item.blocking) return null;
+  if (!next) return "deleted";
+  if (!next.blocking) return "unflagged";
+  return isBlocker(item) && !isBlocker(next) ? "movedToPost" : null;
+};
+
+export const removalEntry = (items, item, circumstances) => ({
+  itemId: item.id,
+  name: nameOf(items, item),
+  ...pick(item, Object.keys(removedItemFields)),
+  ...circumstances,
+});
+
+export const blocksAgain = (entry, item) =>
+  !!item && (entry.phase === "pre" ? isBlocker(item) : item.blocking);
+
+// The same title in two sections is two checks.
+export const isSameCheck = (a, b) =>
+  a.title === b.title && (!a.section || !b.section || a.section === b.section);
+
+export const removedBlockersOf = ({ release, items }) => {
+  if (release.removedBlockers.length === 0) return [];
+  const blocking = new Map(items.filter((item) => item.blocking).map((item) => [item.id, item]));
+  return release.removedBlockers.map((entry) => ({
+    ...entry,
+    name: entry.name ?? entry.title,
+    restored: blocksAgain(entry, blocking.get(entry.itemId)),
+  }));
+};
+
+// A removal has a reason exactly when deciding had begun. Any other was only drafting the list,
+// unless a template had asked for the item.
+export const isStillMissed = (entry) =>
+  !entry.restored && !!(entry.reason || entry.sourceTemplateId);
+
+export const lastOfEachItem = (entries) => [
+  ...new Map(entries.map((entry) => [entry.itemId, entry])).values(),
+];
+
+export const waivedBlockers = (record) =>
+  lastOfEachItem(removedBlockersOf(record).filter(({ phase }) => phase === "pre")).filter(
+    (entry) => isStillMissed(entry) && !isDone(entry),
+  );
+
+// A deleted blocker that is typed in again is the same check, so its entries follow the new item.
+// An item that was there all along, or is renamed, never stands in for it.
+export const relinked = ({ release, items }, added) => {
+  const present = new Set(items.map(({ id }) => id));
+  const free = new Set(added);
+  const successors = new Map();
+  for (const entry of lastOfEachItem(release.removedBlockers)) {
+    const item = !present.has(entry.itemId) && [...free].find((one) => isSameCheck(entry, one));
+    if (free.delete(item)) successors.set(entry.itemId, item.id);
+  }
+  return release.removedBlockers.map((entry) => ({
+    ...entry,
+    itemId: successors.get(entry.itemId) ?? entry.itemId,
+  }));
+};
