@@ -1,12 +1,24 @@
 import pLimit from "p-limit";
-import { isDone } from "../rules/checklist";
+import { isCardItem } from "../rules/cards";
 import { TABLE_NAMES, TABLES } from "../rules/records";
-import { foldForSearch, searchTextOf } from "../rules/text";
-import { PARTS, planSave } from "./savePlan";
+import { searchTextOf, searchWords } from "../rules/search";
+import { briefOf } from "../rules/snapshots";
+import { ROUTINE_EVENTS } from "../rules/timeline";
+import { draftPrefix, PARTS, planSave } from "./savePlan";
 
-const emptyTables = () => Object.fromEntries(TABLE_NAMES.map((table) => [table, new Map()]));
+const emptyTables = () =>
+  Object.fromEntries([...TABLE_NAMES, "drafts"].map((table) => [table, new Map()]));
 const copyOf = (value) => JSON.parse(JSON.stringify(value));
 const page = (rows, { offset = 0, limit = Infinity }) => rows.slice(offset, offset + limit);
+
+const isRoutine = ({ detail }, keySubjects) =>
+  ROUTINE_EVENTS.includes(detail?.kind) &&
+  !(detail.notable || detail.outdatesGo || keySubjects.includes(detail.subject));
+
+const insert = (rows, row, table) => {
+  if (rows.has(row.id)) throw new Error(`A row of ${table} is repeated`);
+  rows.set(row.id, copyOf(row));
+};
 
 const orphansOf = (tables, table) => {
   const { parent } = TABLES[table];
@@ -25,36 +37,40 @@ export const createMemoryStore = () => {
     all(table).filter((row) => ids.includes(row[TABLES[table].parent.key]));
 
   const transact = async (work) => {
-    const draft = Object.fromEntries(Object.entries(tables).map(([k, rows]) => [k, new Map(rows)]));
-    await work(draft);
-    const broken = TABLE_NAMES.find((table) => orphansOf(draft, table).length > 0);
+    const next = Object.fromEntries(Object.entries(tables).map(([k, rows]) => [k, new Map(rows)]));
+    await work(next);
+    const broken = TABLE_NAMES.find((table) => orphansOf(next, table).length > 0);
     if (broken) throw new Error(`A row of ${broken} has no parent`);
-    tables = draft;
+    tables = next;
   };
 
-  const monitoringOf = ({ id }) => {
+  const monitoringOf = (id) => {
     const metrics = under("metrics", id);
     const readings = under("readings", ...metrics.map((metric) => metric.id));
     return { checkpoints: under("checkpoints", id), metrics, readings };
   };
 
-  const cardOf = (release) => ({
+  const briefsOf = ({ id }) => under("decisions", id).map(briefOf);
+
+  const outlineOf = (release) => ({
     release,
-    items: under("releaseItems", release.id).filter((item) => !isDone(item)),
-    decisions: under("decisions", release.id)
-      .slice(-1)
-      .map(({ verdict }) => ({ verdict })),
+    cardItems: under("releaseItems", release.id).filter(isCardItem),
+    lastDecision: briefsOf(release).at(-1) ?? null,
+    ...monitoringOf(release.stage === "complete" ? null : release.id),
   });
 
   const recordOf = {
     release: (release) => ({
       release,
       items: under("releaseItems", release.id),
-      decisions: under("decisions", release.id),
-      ...monitoringOf(release),
+      decisions: briefsOf(release),
+      lastSnapshot: under("decisions", release.id).at(-1)?.snapshot ?? null,
+      ...monitoringOf(release.id),
     }),
     template: (template) => ({ template, items: under("templateItems", template.id) }),
+    decision: (decision) => decision,
     setting: (setting) => ({ setting }),
+    draft: (draft) => ({ draft }),
   };
 
   const bySchedule = () =>
@@ -72,24 +88,31 @@ export const createMemoryStore = () => {
       const matches = bySchedule()
         .reverse()
         .filter((release) => !stage || release.stage === stage)
-        .filter((release) => searchTextOf(release).includes(foldForSearch(search)));
-      return page(matches, range).map(cardOf);
+        .filter((release) =>
+          searchWords(search).every((word) => searchTextOf(release).includes(word)),
+        );
+      return page(matches, range).map(outlineOf);
     },
     active: () =>
       bySchedule()
         .filter(({ stage }) => stage !== "complete")
-        .map((release) => ({ ...cardOf(release), ...monitoringOf(release) })),
-    events: ({ releaseId, oldestFirst, ...range }) => {
-      const events = under("events", releaseId);
+        .map(outlineOf),
+    events: ({ releaseId, oldestFirst, keySubjects, ...range }) => {
+      const events = under("events", releaseId).filter(
+        (event) => !keySubjects || !isRoutine(event, keySubjects),
+      );
       return page(oldestFirst ? events : events.reverse(), range);
     },
-    templates: () => all("templates").map(recordOf.template),
+    decisions: ({ releaseId }) => under("decisions", releaseId),
+    templates: () =>
+      all("templates").map((row) => ({ ...row, itemCount: under("templateItems", row.id).length })),
+    drafts: () => all("drafts"),
     suggestions: () => ({ serviceName: usedValues("serviceName"), owner: usedValues("owner") }),
     counts: () => Object.fromEntries(TABLE_NAMES.map((table) => [table, tables[table].size])),
   };
 
   const read = (kind, id) => {
-    const row = tables[PARTS[kind][kind]].get(id);
+    const row = tables[`${kind}s`].get(id);
     return row ? copyOf(recordOf[kind](row)) : null;
   };
 
@@ -104,10 +127,13 @@ export const createMemoryStore = () => {
         const after = change(before);
         if (after === before) return before;
         const { record, steps } = planSave(kind, before, after);
-        await transact((draft) => {
+        await transact((next) => {
           for (const { table, put, remove } of steps) {
-            remove.forEach((rowId) => draft[table].delete(rowId));
-            put.forEach((row) => draft[table].set(row.id, copyOf(row)));
+            remove.forEach((rowId) => next[table].delete(rowId));
+            for (const row of put) {
+              if (TABLES[table]?.appendOnly) insert(next[table], row, table);
+              else next[table].set(row.id, copyOf(row));
+            }
           }
         });
         return record;
@@ -115,10 +141,13 @@ export const createMemoryStore = () => {
 
     delete: (kind, id) =>
       queue(() =>
-        transact((draft) => {
-          draft[PARTS[kind][kind]].delete(id);
+        transact((next) => {
+          next[PARTS[kind][kind]].delete(id);
+          for (const key of next.drafts.keys()) {
+            if (key.startsWith(draftPrefix(kind, id))) next.drafts.delete(key);
+          }
           for (const table of TABLE_NAMES) {
-            orphansOf(draft, table).forEach((row) => draft[table].delete(row.id));
+            orphansOf(next, table).forEach((row) => next[table].delete(row.id));
           }
         }),
       ),
@@ -133,14 +162,9 @@ export const createMemoryStore = () => {
 
     replaceAll: (fill) =>
       queue(() =>
-        transact((draft) => {
-          Object.assign(draft, emptyTables());
-          return fill((table, rows) => {
-            for (const row of rows) {
-              if (draft[table].has(row.id)) throw new Error(`A row of ${table} is repeated`);
-              draft[table].set(row.id, copyOf(row));
-            }
-          });
+        transact((next) => {
+          Object.assign(next, emptyTables());
+          return fill((table, rows) => rows.forEach((row) => insert(next[table], row, table)));
         }),
       ),
   };

@@ -6,7 +6,7 @@ export const PARTS = {
   release: {
     release: "releases",
     items: "releaseItems",
-    decisions: "decisions",
+    newDecisions: "decisions",
     checkpoints: "checkpoints",
     metrics: "metrics",
     readings: "readings",
@@ -14,7 +14,11 @@ export const PARTS = {
   },
   template: { template: "templates", items: "templateItems" },
   setting: { setting: "settings" },
+  draft: { draft: "drafts" },
 };
+
+// A draft whose id starts with this belongs to that record, and goes with it.
+export const draftPrefix = (kind, id) => `${kind}/${id}/`;
 
 const checked = (table, row) => (TABLES[table] ? v.parse(TABLES[table].schema, row) : row);
 
@@ -22,9 +26,8 @@ const checked = (table, row) => (TABLES[table] ? v.parse(TABLES[table].schema, r
 // alone, so nothing is compared in depth. `record` is what a later read will return.
 export const planSave = (kind, before, after) => {
   const steps = [];
-  const record = {};
+  const record = { ...after };
   for (const [part, table] of Object.entries(PARTS[kind])) {
-    record[part] = after[part];
     if (after[part] === before?.[part]) continue;
 
     const old = new Map([].concat(before?.[part] ?? []).map((row) => [row.id, row]));
@@ -33,15 +36,15 @@ export const planSave = (kind, before, after) => {
       const previous = old.get(row.id);
       old.delete(row.id);
       if (previous === row) return row;
-      if (previous && TABLES[table]?.appendOnly) throw new Error(`${table} cannot be changed`);
+
       put.push(checked(table, row));
       return put[put.length - 1];
     });
-    if (old.size > 0 && TABLES[table].appendOnly) throw new Error(`${table} cannot be removed`);
+
     steps.push({ table, put, remove: [...old.keys()] });
-    record[part] = part === kind ? rows[0] : rows;
+    // Events and whole decisions are only ever added, and are read apart from their record.
+    if (TABLES[table]?.appendOnly) delete record[part];
+    else record[part] = part === kind ? rows[0] : rows;
   }
-  // Events are read a page at a time, never with their record.
-  delete record.events;
   return { record, steps };
 };

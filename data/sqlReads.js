@@ -1,7 +1,8 @@
 // Each read is one statement that returns one JSON text, because every call and every row
 // crosses a thread boundary.
 import { TABLE_NAMES } from "../rules/records";
-import { foldForSearch } from "../rules/text";
+import { searchWords } from "../rules/search";
+import { ROUTINE_EVENTS } from "../rules/timeline";
 import { STAGES } from "../rules/values";
 
 const array = (value, source, order) =>
@@ -15,30 +16,41 @@ const object = (parts) => {
 const children = (table, filter = "") =>
   array("body", `${table} WHERE releaseId = r.id ${filter}`, "seq");
 
-const MONITORING = {
-  checkpoints: children("checkpoints"),
-  metrics: children("metrics"),
+const monitoring = (filter = "") => ({
+  checkpoints: children("checkpoints", filter),
+  metrics: children("metrics", filter),
   readings: array(
     "d.body",
-    "metrics m JOIN readings d ON d.metricId = m.id WHERE m.releaseId = r.id",
+    `metrics m JOIN readings d ON d.metricId = m.id WHERE m.releaseId = r.id ${filter}`,
     "d.seq",
   ),
-};
+});
 
-// What a card needs: the items that are not done, and the latest verdict.
-const CARD = {
+const ofLastDecision = (value) =>
+  `coalesce((SELECT ${value} FROM decisions WHERE releaseId = r.id ORDER BY seq DESC LIMIT 1), 'null')`;
+
+// See rules/cards.js.
+const OUTLINE = object({
   release: "r.body",
-  items: children("releaseItems", "AND status IN ('open', 'na')"),
-  decisions: `coalesce((SELECT json_array(json_object('verdict', verdict)) FROM decisions
-    WHERE releaseId = r.id ORDER BY seq DESC LIMIT 1), '[]')`,
-};
+  cardItems: children("releaseItems", "AND onCard = 1"),
+  lastDecision: ofLastDecision("brief"),
+  ...monitoring("AND r.stage != 'complete'"),
+});
 
 const RELEASE = object({
   release: "r.body",
   items: children("releaseItems"),
-  decisions: children("decisions"),
-  ...MONITORING,
+  decisions: array("brief", "decisions WHERE releaseId = r.id", "seq"),
+  lastSnapshot: ofLastDecision("body -> '$.snapshot'"),
+  ...monitoring(),
 });
+
+const TEMPLATE_WITH_COUNT = `json_set(t.body, '$.itemCount',
+  (SELECT count(*) FROM templateItems WHERE templateId = t.id))`;
+
+const IS_ROUTINE = `body ->> '$.detail.kind' IN (${ROUTINE_EVENTS.map((kind) => `'${kind}'`)})
+  AND NOT body ->> '$.detail.notable' AND NOT body ->> '$.detail.outdatesGo'
+  AND body ->> '$.detail.subject' NOT IN (SELECT value FROM json_each(?))`;
 
 const TEMPLATE = object({
   template: "t.body",
@@ -59,36 +71,42 @@ const usedValues = (column) =>
 export const GETS = {
   release: (id) => [`(SELECT ${RELEASE} FROM releases r WHERE id = ?)`, id],
   template: (id) => [`(SELECT ${TEMPLATE} FROM templates t WHERE id = ?)`, id],
+  decision: (id) => ["(SELECT body FROM decisions WHERE id = ?)", id],
+  draft: (id) => [`(SELECT ${object({ draft: "body" })} FROM drafts WHERE id = ?)`, id],
   setting: (id) => [`(SELECT ${object({ setting: "body" })} FROM settings WHERE id = ?)`, id],
 };
 
 export const LISTS = {
   releases: ({ stage = null, search = "", offset = 0, limit }) => [
     array(
-      object(CARD),
+      OUTLINE,
       `releases r WHERE seq IN (SELECT seq FROM releases
         WHERE ${stage ? "stage = ?" : "? IS NULL"} AND instr(searchText, ?) > 0
+          AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchText, value) = 0)
         ORDER BY scheduledAt DESC, seq DESC LIMIT ? OFFSET ?)`,
       "r.scheduledAt DESC, r.seq DESC",
     ),
     stage,
-    foldForSearch(search),
+    searchWords(search)[0],
+    JSON.stringify(searchWords(search)),
     limit,
     offset,
   ],
   active: () => [
-    array(
-      object({ ...CARD, ...MONITORING }),
-      `releases r WHERE stage IN (${ACTIVE_STAGES})`,
-      "r.scheduledAt, r.seq",
-    ),
+    array(OUTLINE, `releases r WHERE stage IN (${ACTIVE_STAGES})`, "r.scheduledAt, r.seq"),
   ],
-  events: ({ releaseId, oldestFirst = false, offset = 0, limit = -1 }) => {
+  // `keySubjects` asks for the key events, which include every event about one of them.
+  events: ({ releaseId, oldestFirst = false, keySubjects, offset = 0, limit = -1 }) => {
     const order = oldestFirst ? "seq" : "seq DESC";
-    const page = `(SELECT seq, body FROM events WHERE releaseId = ? ORDER BY ${order} LIMIT ? OFFSET ?)`;
-    return [array("body", page, order), releaseId, limit, offset];
+    const page = `(SELECT seq, body FROM events WHERE releaseId = ?
+      AND ${keySubjects ? `(${IS_ROUTINE}) IS NOT TRUE` : "? IS NULL"}
+      ORDER BY ${order} LIMIT ? OFFSET ?)`;
+    const subjects = keySubjects ? JSON.stringify(keySubjects) : null;
+    return [array("body", page, order), releaseId, subjects, limit, offset];
   },
-  templates: () => [array(TEMPLATE, "templates t", "t.seq")],
+  decisions: ({ releaseId }) => [array("body", "decisions WHERE releaseId = ?", "seq"), releaseId],
+  templates: () => [array(TEMPLATE_WITH_COUNT, "templates t", "t.seq")],
+  drafts: () => [array("body", "drafts", "id")],
   suggestions: () => [
     object({ serviceName: usedValues("serviceName"), owner: usedValues("owner") }),
   ],
@@ -97,6 +115,21 @@ export const LISTS = {
   ],
 };
 
-export const exportPageSql = (table) =>
+export const readJson = async (db, [expression, ...params]) => {
+  const { json } = await db.getFirstAsync(`SELECT ${expression} AS json`, params);
+  return JSON.parse(json);
+};
+
+const PAGE_ROWS = 250;
+const pageSql = (table) =>
   `SELECT group_concat(body, ',' || char(10) ORDER BY seq) AS json, count(*) AS count,
     max(seq) AS last FROM (SELECT seq, body FROM ${table} WHERE seq > ? ORDER BY seq LIMIT ?)`;
+
+// Hands over a whole table in order, as pages of JSON rows joined by commas.
+export const forEachPage = async (db, table, onPage) => {
+  let page = { last: 0 };
+  do {
+    page = await db.getFirstAsync(pageSql(table), [page.last, PAGE_ROWS]);
+    await onPage({ table, json: page.json ?? "", count: page.count });
+  } while (page.count === PAGE_ROWS);
+};

@@ -1,9 +1,6 @@
-// MIGRATIONS[n] takes a database from version n to n + 1. Add to the list; never edit an entry.
-//
 // A row's record is its JSON `body`, in the form that a backup holds. The other columns repeat
 // only what queries join, filter or sort on. `seq` is the order of insertion.
-export const MIGRATIONS = [
-  `
+const SCHEMA = `
   CREATE TABLE settings (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
 
   CREATE TABLE releases (
@@ -84,5 +81,6 @@ export const MIGRATIONS = [
     body TEXT NOT NULL
   ) STRICT;
   CREATE INDEX eventsByRelease ON events (releaseId);
-  `,
-];
+  `;
+
+export const version1 = (db) => db.execAsync(SCHEMA);
