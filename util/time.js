@@ -1,11 +1,11 @@
 import dayjs from "dayjs";
 import "dayjs/locale/ja";
 
-// `pattern` names one of the locale's formats: dateTime, zoned, day or clock.
+// `pattern` names one of the locale's formats, in which LT stands for the phone's clock.
 export const formatTime = (t, time, pattern = "dateTime") =>
-  dayjs(time)
-    .locale(t("formats.locale"))
-    .format(t(`formats.${pattern}`));
+  dayjs(time, { locale: t("formats.locale") }).format(
+    t(`formats.${pattern}`).replace("LT", t("phone:clock")),
+  );
 
 // Counted in elapsed time, which stays right in the hour that a clock change repeats.
 export const nextFullHour = (now) => {
@@ -14,4 +14,14 @@ export const nextFullHour = (now) => {
   return local.add(3_600_000 - intoHour, "millisecond").toISOString();
 };
 
-export const isSameDay = (a, b) => dayjs(a).isSame(b, "day");
+// At the same local time, across a clock change too.
+export const oneWeekAfter = (time) => dayjs(time).add(1, "week").toISOString();
+
+export const localDayOf = (time) => new Date(time).toDateString();
+
+// As short as stays clear: no date on the day `today`, and the year only if it differs.
+export const briefTime = (t, time, today, patternToday = "clock") => {
+  const day = localDayOf(time);
+  if (day === today) return formatTime(t, time, patternToday);
+  return formatTime(t, time, day.slice(-4) === today.slice(-4) ? "inYear" : "dateTime");
+};

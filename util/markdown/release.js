@@ -1,140 +1,95 @@
-import { isDone, itemsOfPhase } from "../../rules/checklist";
-import {
-  changesSinceGo,
-  latestDecision,
-  outdatedCauses,
-  removedBlockersOf,
-} from "../../rules/gate";
-import { breaches, byDueTime, dueAt, readingsOf } from "../../rules/monitoring";
-import { shownOutcome } from "../../rules/stages";
+import { isBlocker, itemsOfPhase, progressOf } from "../../rules/checklist";
+import { concernsOf } from "../../rules/concerns";
+import { latestDecision, outdatedCauses } from "../../rules/gate";
+import { byDueTime, latestReading } from "../../rules/monitoring";
+import { removedBlockersOf } from "../../rules/removals";
+import { depthsOf, sectionsOf } from "../../rules/sections";
+import { isComplete, shownOutcome } from "../../rules/stages";
 import { PHASES } from "../../rules/values";
-import { bullet, heading, subBullet } from "./syntax";
-import { formatTime } from "../time";
+import { causeText } from "../wording/gate";
+import { ALL_FACTS, factsOf, labelled } from "../wording/values";
 import {
-  ALL_FACTS,
-  describeChange,
-  eventChanges,
-  eventHeadline,
-  factsOf,
-  findingText,
-  measureText,
-  removalText,
-  thresholdText,
-} from "../wording";
+  checkpointLines,
+  concernLines,
+  decisionLines,
+  decisionText,
+  entry,
+  eventLines,
+  itemLines,
+  metricLines,
+  removalLines,
+  when,
+} from "./entries";
+import { bullet, bullets, heading } from "./syntax";
 
-const dotted = (...parts) => parts.filter(Boolean).join(" · ");
-const when = (t, time) => formatTime(t, time, "zoned");
-const labelled = (t, field, text) => `${t(`field.${field}`)}: ${text}`;
-const noted = (t, field, text) => (text ? [subBullet(labelled(t, field, text))] : []);
-const issueLines = (t, issues) => issues.map((issue) => subBullet(findingText(t, "issue", issue)));
+// A complete release has its closing issues instead of the other kinds.
+const SHOWN_WHEN_COMPLETE = ["otherVersion", "waivedBlocker", "changedSinceGo"];
 
-const changeText = (t, change) => {
-  const { label, from, to } = describeChange(t, change, "zoned");
-  return from === null ? `${label}: ${to}` : `${label}: ${from} → ${to ?? t("common.none")}`;
-};
-
-const decisionText = (t, { verdict, decider, decidedAt, snapshot }) =>
-  dotted(t(`outcome.${verdict}`), decider, when(t, decidedAt), snapshot?.release.version);
-
-const statusLines = (t, record) => {
+const statusLines = (t, record, now) => {
   const { stage, rollback, closing } = record.release;
   const decision = latestDecision(record);
-  const lines = [
-    bullet(labelled(t, "verdict", decision ? decisionText(t, decision) : t("outcome.none"))),
-    bullet(labelled(t, "outcome", t(`outcome.${shownOutcome(record)}`))),
-    ...outdatedCauses(record).map((cause) =>
-      bullet(`${t("decision.outdated")}: ${findingText(t, "cause", cause)}`),
-    ),
-    bullet(labelled(t, "stage", t(`stage.${stage}`))),
-  ];
-  if (rollback) {
-    lines.push(
-      bullet(labelled(t, "rollbackReason", rollback.reason)),
-      subBullet(when(t, rollback.at)),
-      ...noted(t, "criteriaThen", rollback.criteria),
-    );
-  }
-  if (closing?.reason) {
-    lines.push(
-      bullet(labelled(t, "closingReason", closing.reason)),
-      ...issueLines(t, closing.issues),
-    );
-  }
-  return lines;
-};
-
-const itemLines = (t, item) => {
-  const marks = dotted(
-    t(`level.${item.level}`),
-    item.blocking && t("field.blocking"),
-    item.status === "na" && "N/A",
-  );
+  const verdict = decision ? decisionText(t, decision) : t("outcome.none");
   return [
-    bullet(`${item.title} (${marks})`, { checked: isDone(item) }),
-    ...(item.description ? [subBullet(item.description)] : []),
-  ];
-};
-
-const decisionLines = (t, decision) => [
-  bullet(decisionText(t, decision)),
-  ...noted(t, "reason", decision.reason),
-  subBullet(t("decision.openRequired", { count: decision.openRequiredCount })),
-];
-
-const removalLines = (t, entry) => [
-  bullet(dotted(entry.title, removalText(t, entry), when(t, entry.at))),
-  ...noted(t, "reason", entry.reason),
-];
-
-const checkpointLines = (t, checkpoint, release) => {
-  const due = dueAt(checkpoint, release);
-  const offset = t("monitoring.afterDeploy", { count: checkpoint.dueOffsetMin });
-  return [
-    bullet(dotted(checkpoint.label, t(`status.${checkpoint.status}`), offset, due && when(t, due))),
-    ...noted(t, "note", checkpoint.note),
-  ];
-};
-
-const metricLines = (t, metric, readings) => {
-  const [latest] = readingsOf(readings, metric);
-  const value = latest ? measureText(latest.value, metric.unit) : t("monitoring.noReadings");
-  const breach = latest && breaches(metric, latest) && t("monitoring.breach");
-  const at = latest && when(t, latest.recordedAt);
-  return [
-    bullet(dotted(`${metric.name}: ${value}`, breach, thresholdText(t, metric), at)),
-    ...noted(t, "note", latest?.note),
-  ];
-};
-
-const eventLines = (t, { at, summary, detail }) => {
-  if (!detail) return [bullet(dotted(when(t, at), summary))];
-  return [
-    bullet(dotted(when(t, at), eventHeadline(t, detail))),
-    ...eventChanges(detail).map((change) => subBullet(changeText(t, change))),
-    ...noted(t, "reason", detail.reason),
-    ...issueLines(t, detail.issues),
-  ];
-};
-
-// `events` are oldest first. A section with nothing in it is left out.
-export const releaseMarkdown = (t, record, events) => {
-  const { release, items, decisions, checkpoints, metrics, readings } = record;
-  const facts = factsOf(t, release, ALL_FACTS, "zoned").filter(({ field }) => field !== "title");
-  const sections = [
-    ["release.details", facts.map(({ label, text }) => bullet(`${label}: ${text}`))],
-    ["decision.changedSinceGo", changesSinceGo(record).map((c) => bullet(changeText(t, c)))],
-    ...PHASES.map((phase) => [
-      `phase.${phase}`,
-      itemsOfPhase(items, phase).flatMap((item) => itemLines(t, item)),
+    ...entry(labelled(t, "verdict", verdict), [labelled(t, "reason", decision?.reason)]),
+    ...entry(labelled(t, "outcome", t(`outcome.${shownOutcome(record)}`)), [
+      labelled(t, "rollbackReason", rollback?.reason),
+      labelled(t, "rolledBackAt", when(t, rollback?.at)),
+      labelled(t, "criteriaThen", rollback?.criteria),
+      labelled(t, "closingReason", closing?.reason),
     ]),
-    ["decision.removedBlockers", removedBlockersOf(record).flatMap((e) => removalLines(t, e))],
-    ["table.decisions", decisions.flatMap((decision) => decisionLines(t, decision))],
-    ["table.checkpoints", byDueTime(checkpoints).flatMap((c) => checkpointLines(t, c, release))],
-    ["table.metrics", metrics.flatMap((metric) => metricLines(t, metric, readings))],
-    ["segment.timeline", events.flatMap((event) => eventLines(t, event))],
+    ...concernLines(t, closing?.issues ?? [], 1),
+    ...bullets([
+      ...outdatedCauses(record).map((cause) => `${t("decision.outdated")}: ${causeText(t, cause)}`),
+      labelled(t, "stage", t(`stage.${stage}`)),
+      !record.items.some(isBlocker) && t("gate.noBlockers"),
+      labelled(t, "sharedAt", when(t, now)),
+    ]),
   ];
-  const blocks = sections
-    .filter(([, lines]) => lines.length > 0)
-    .flatMap(([title, lines]) => [heading(2, t(title)), lines.join("\n")]);
-  return `${[heading(1, release.title), statusLines(t, record).join("\n"), ...blocks].join("\n\n")}\n`;
+};
+
+// A part with nothing in it is left out.
+const part = (title, lines) => (lines.length > 0 ? [heading(2, title), lines.join("\n")] : []);
+
+const phaseBlocks = (t, items, phase) => {
+  const withProgress = (title, own) => `${title} (${t("item.progress", progressOf(own))})`;
+  const ordered = itemsOfPhase(items, phase);
+  const blocks = sectionsOf(ordered).flatMap((section, place) => {
+    const title = section.label ?? (place > 0 && t("item.noSection"));
+    const depths = depthsOf(section.items);
+    const list = section.items.flatMap((item, index) => itemLines(t, item, depths[index]));
+    return [...(title ? [heading(3, withProgress(title, section.items))] : []), list.join("\n")];
+  });
+  return blocks.length > 0
+    ? [heading(2, withProgress(t(`phase.${phase}`), ordered)), ...blocks]
+    : [];
+};
+
+// `decisions` are whole, with their snapshots, and `events` are oldest first.
+export const releaseMarkdown = (t, record, { decisions, events, now }) => {
+  const { release, items, checkpoints, metrics, readings } = record;
+  const facts = factsOf(t, release, ALL_FACTS, "zoned").filter(({ field }) => field !== "title");
+  const concerns = concernsOf(
+    record,
+    { now },
+    isComplete(record) ? SHOWN_WHEN_COMPLETE : undefined,
+  );
+  const outcome = shownOutcome(record);
+  const listOf = (key, rows, linesOf) => part(t(key), rows.flatMap(linesOf));
+  const blocks = [
+    heading(1, release.title),
+    statusLines(t, record, now).join("\n"),
+    ...listOf("release.details", facts, ({ label, text }) => bullet(`${label}: ${text}`)),
+    ...part(t("decision.concerns"), concernLines(t, concerns, 0)),
+    ...PHASES.flatMap((phase) => phaseBlocks(t, items, phase)),
+    ...listOf("decision.removedBlockers", removedBlockersOf(record), (row) => removalLines(t, row)),
+    ...listOf("table.decisions", decisions, (row) => decisionLines(t, row)),
+    ...listOf("table.checkpoints", byDueTime(checkpoints), (row) =>
+      checkpointLines(t, row, release, now),
+    ),
+    ...listOf("table.metrics", metrics, (row) =>
+      metricLines(t, row, latestReading(readings, row, now), now),
+    ),
+    ...listOf("segment.timeline", events, (row) => eventLines(t, row, outcome)),
+  ];
+  return `${blocks.join("\n\n")}\n`;
 };
