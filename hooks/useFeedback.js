@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import Toast from "react-native-toast-message";
 import { faultText } from "../util/faultText";
+import { logUnexpected } from "../util/log";
 
 // An error shows at the top, where no keyboard can cover it.
 const MANNER = {
@@ -9,7 +10,25 @@ const MANNER = {
   error: { position: "top", visibilityTime: 10_000 },
 };
 
-const show = (type, text1) => Toast.show({ type, text1, ...MANNER[type] });
+let lastShown = null;
+const show = (type, text1) => {
+  lastShown = type;
+  Toast.show({ type, text1, ...MANNER[type] });
+};
+
+const attempt = async (t, work) => {
+  // An old error would read as the result of this attempt.
+  if (lastShown === "error") Toast.hide();
+  lastShown = null;
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    logUnexpected(error);
+    show("error", faultText(t, error));
+    return false;
+  }
+};
 
 // The one place that shows toasts.
 // `report` runs some work, tells the user if it fails, and resolves to whether it succeeded.
@@ -17,16 +36,8 @@ export const useFeedback = () => {
   const { t } = useTranslation();
   return useMemo(
     () => ({
-      announce: (key) => show("success", t(key)),
-      report: async (work) => {
-        try {
-          await work();
-          return true;
-        } catch (error) {
-          show("error", faultText(t, error));
-          return false;
-        }
-      },
+      announce: (key, values) => show("success", t(key, values)),
+      report: (work) => attempt(t, work),
     }),
     [t],
   );

@@ -1,62 +1,87 @@
-import { useEffect, useId, useState } from "react";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 import { InvalidInput } from "../rules/refusals";
-import { draftDropped, draftEdited } from "../store/drafts";
+import { draftEdited, dropDrafts } from "../store/drafts";
 import { fieldFaultText } from "../util/faultText";
 
-const UNTOUCHED = {};
-const same = (a, b) => JSON.stringify(a ?? "") === JSON.stringify(b ?? "");
+const NONE = {};
+const asTyped = (value) =>
+  value && typeof value === "object" ? JSON.stringify(value) : String(value ?? "");
 
-// A form's values and errors. With `keptAs`, its draft outlives the view.
-export const useForm = (initial, keptAs) => {
+const withoutErrorsOf = (field) => (errors) => {
+  const others = Object.entries(errors).filter(([path]) => path.split(".")[0] !== field);
+  return others.length < Object.keys(errors).length ? Object.fromEntries(others) : errors;
+};
+
+// A form's values and errors. What differs from `initial` is its draft, kept under `key`.
+// While `initial` is the same object, so is each field's handler, and a key redraws one field.
+export const useForm = (initial, key) => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const ownKey = useId();
-  const key = keptAs ?? ownKey;
-  const edits = useSelector((state) => state.drafts[key] ?? UNTOUCHED);
-  const [errors, setErrors] = useState(UNTOUCHED);
+  const store = useStore();
+  const draft = useSelector((state) => state.drafts[key]);
+  const [restored, setRestored] = useState(!!draft);
+  const [lastEdits, setLastEdits] = useState(null);
+  const [errors, setErrors] = useState(NONE);
   const [focusRequest, setFocusRequest] = useState(null);
+  if (restored && !draft) setRestored(false);
+  const edits = lastEdits ?? draft ?? NONE;
   const values = { ...initial, ...edits };
 
-  useEffect(() => () => dispatch(draftDropped(ownKey)), [dispatch, ownKey]);
+  // `next` is the new value, or a function of the present one.
+  const set = useCallback(
+    (field, next) => {
+      const present = () => store.getState().drafts[key]?.[field] ?? initial[field];
+      const value = typeof next === "function" ? next(present()) : next;
+      const changed = asTyped(value) !== asTyped(initial[field]);
+      store.dispatch(draftEdited({ key, field, value: changed ? value : undefined }));
+      setErrors(withoutErrorsOf(field));
+    },
+    [store, initial, key],
+  );
+  const setterOf = useMemo(() => weakMapMemoize((field) => (value) => set(field, value)), [set]);
 
-  const set = (field, value) => {
-    dispatch(draftEdited({ key, field, value }));
-    const others = Object.entries(errors).filter(([path]) => path.split(".")[0] !== field);
-    if (others.length < Object.keys(errors).length) setErrors(Object.fromEntries(others));
+  const focus = (path) => setFocusRequest({ path });
+  const reset = () => {
+    store.dispatch(dropDrafts((other) => other.startsWith(key)));
+    setErrors(NONE);
   };
-
-  const errorProps = (path) => ({
-    error: errors[path] && fieldFaultText(t, errors[path]),
-    focusRequest: focusRequest?.path === path ? focusRequest : null,
-  });
 
   // The rules judge the values where they are written; their faults come back to the fields.
-  const submit = async (save) => {
-    try {
-      return await save(values);
-    } catch (error) {
-      if (!(error instanceof InvalidInput)) throw error;
-      setErrors(error.errors);
-      setFocusRequest({ path: Object.keys(error.errors)[0] });
-      return false;
-    }
+  const showFaults = (error) => {
+    if (!(error instanceof InvalidInput)) throw error;
+    setErrors(error.errors);
+    focus(Object.keys(error.errors)[0]);
+    return false;
   };
+  const errorProps = useCallback(
+    (path) => ({
+      error: errors[path] && fieldFaultText(t, errors[path]),
+      focusRequest: focusRequest?.path === path ? focusRequest : null,
+    }),
+    [errors, focusRequest, t],
+  );
 
   return {
-    key,
     values,
     errors,
-    dirty: Object.keys(edits).some((field) => !same(edits[field], initial[field])),
+    restored,
+    dirty: !!draft,
     set,
-    submit,
+    focus,
+    reset,
     errorProps,
-    reset: () => dispatch(draftDropped(key)),
+    submit: (save) => (async () => save(values, edits))().catch(showFaults),
+    // Drops the draft, but keeps its text on show while the form slides away.
+    finish: () => {
+      setLastEdits(edits);
+      reset();
+    },
     field: (name) => ({
       label: t(`field.${name}`),
       value: values[name],
-      onChange: (value) => set(name, value),
+      onChange: setterOf(name),
       ...errorProps(name),
     }),
   };

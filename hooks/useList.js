@@ -1,27 +1,21 @@
-import { useIsFocused } from "expo-router";
-import { useEffect, useId, useMemo } from "react";
-import { useDispatch, useSelector } from "react-redux";
-import { listDropped, loadList } from "../store/lists";
-import { useFeedback } from "./useFeedback";
-import { useLoad } from "./useLoad";
+import { useMemo } from "react";
+import { api } from "../store/api";
+import { useReturn } from "./useReturn";
 
-const EVERYTHING = {};
+const FRESH = { refetchOnMountOrArgChange: true };
 
-// One of the store's lists, kept fresh while its screen is in front. `query` must be memoized.
-export const useList = (view, query = EVERYTHING) => {
-  const dispatch = useDispatch();
-  const { report } = useFeedback();
-  const isFocused = useIsFocused();
-  const key = useId();
-  const list = useSelector((state) => state.lists.loaded[key]);
-  const revision = useSelector((state) => (isFocused ? state.lists.revision : null));
-  const read = useMemo(
-    () => (isFocused ? loadList(key, view, query) : null),
-    [isFocused, key, view, query],
-  );
-  useEffect(() => () => dispatch(listDropped(key)), [dispatch, key]);
+// One of the store's lists, read again whenever its screen comes back into view.
+export const useList = (view) => {
+  const { data, isError, refetch } = api.useListQuery(view, FRESH);
+  useReturn(refetch);
+  return { rows: data, failed: isError, retry: refetch };
+};
 
-  const loadMore = () =>
-    list?.hasMore && report(() => dispatch(loadList(key, view, query, { more: true })));
-  return { rows: list?.rows, loadMore, ...useLoad(read, revision) };
+// The same, a page at a time. While `paused`, it keeps its rows and reads nothing.
+export const usePagedList = (view, query, paused = false) => {
+  const list = api.usePagesInfiniteQuery({ view, ...query }, { ...FRESH, skip: paused });
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = list;
+  useReturn(() => !paused && refetch());
+  const rows = useMemo(() => data?.pages.flat(), [data]);
+  return { rows, failed: isError, retry: refetch, loadMore: () => hasNextPage && fetchNextPage() };
 };

@@ -1,12 +1,9 @@
-import { useMemo } from "react";
-import { useSelector } from "react-redux";
-import { loadRecord, selectRecord } from "../store/records";
-import { useLoad } from "./useLoad";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { api } from "../store/api";
 
 // `record` is undefined while it loads, and null if there is none.
 export const useRecord = (kind, id) => {
-  const record = useSelector((state) => (id ? selectRecord(state, kind, id) : null));
-  const isMissing = record === undefined;
-  const read = useMemo(() => (isMissing ? loadRecord(kind, id) : null), [isMissing, kind, id]);
-  return { record, ...useLoad(read) };
+  const { currentData, isError, refetch } = api.useRecordQuery(id ? { kind, id } : skipToken);
+  const record = isError ? undefined : currentData;
+  return { record: id ? record : null, failed: isError, retry: refetch };
 };

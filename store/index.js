@@ -1,26 +1,29 @@
 import { configureStore } from "@reduxjs/toolkit";
+import { api } from "./api";
+import { backupSlice } from "./backup";
+import { draftKeeper } from "./draftKeeper";
 import { draftsSlice } from "./drafts";
-import { listsSlice } from "./lists";
-import { recordsSlice } from "./records";
-import { settingsSlice } from "./settings";
+import { filterSlice } from "./filter";
 
 // `services` is { releaseStore, device, i18n }, which every thunk receives.
-export const createAppStore = (services, settings) =>
+export const createAppStore = (services, drafts = {}) =>
   configureStore({
     reducer: {
+      [api.reducerPath]: api.reducer,
+      backup: backupSlice.reducer,
       drafts: draftsSlice.reducer,
-      lists: listsSlice.reducer,
-      records: recordsSlice.reducer,
-      settings: settingsSlice.reducer,
+      filter: filterSlice.reducer,
     },
-    preloadedState: { settings: { ...settingsSlice.getInitialState(), ...settings } },
+    preloadedState: { drafts },
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: services },
         // These walk the whole state on every keystroke of a development build.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(api.middleware, draftKeeper(services.releaseStore)),
+    // By default, what was read would wait for the next frame before it is drawn.
+    enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
   });
 
 export const makeId =

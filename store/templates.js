@@ -5,8 +5,9 @@ export const saveTemplate = (id, draft) =>
   writeRecord("template", id, (stored, context) => savedTemplate(stored, id, draft, context));
 
 export const duplicateTemplate =
-  (source) =>
-  (dispatch, getState, { device, i18n }) => {
+  (id) =>
+  async (dispatch, getState, { releaseStore, device, i18n }) => {
+    const source = await releaseStore.get("template", id);
     const nameCopy = (name) => i18n.t("templates.copyName", { name });
     return dispatch(saveTemplate(device.newId(), draftOfCopy(source, nameCopy, device)));
   };

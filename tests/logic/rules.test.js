@@ -19,7 +19,7 @@ beforeEach(async () => {
   id = await app.create({}, ITEMS);
 });
 
-const edit = (title, fields, answer) => app.onItem(id, "editItem", title, { fields, ...answer });
+const edit = (title, fields, answer) => app.onItem(id, "editItems", title, { fields, ...answer });
 const giveGo = async () => {
   await app.tick(id, "Blocker");
   await app.advance(id);
@@ -69,7 +69,7 @@ test("other changes after a Go are listed, and need a confirmation to deploy", a
   await app.act(id, "editDetails", { fields: { risk: "high", owner: "Ops" } });
   await app.tick(id, "Optional");
   await edit("Blocker", { title: "Renamed" });
-  const record = await app.onItem(id, "deleteItem", "Required", SURE);
+  const record = await app.onItem(id, "deleteItems", "Required", SURE);
   expect(changesSinceGo(record)).toEqual([
     { field: "risk", from: "medium", to: "high" },
     { field: "title", label: "Renamed", from: "Blocker", to: "Renamed" },

@@ -1,10 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { createI18n } from "../../locales";
+import { isDeciding } from "../../rules/stages";
 import { createAppStore } from "../../store";
 import { addRelease, changeRelease } from "../../store/releases";
 import { saveTemplate } from "../../store/templates";
 import { checkBackup, restoreBackup } from "../../util/backup/restore";
 import { writeBackup } from "../../util/backup/writer";
+import { releaseMarkdown } from "../../util/markdown/release";
 
 export const RELEASE = {
   title: "Spring release",
@@ -40,16 +42,19 @@ export const createDriver = (releaseStore, overrides) => {
   const get = (id) => releaseStore.get("release", id);
   const act = (id, type, rest) => dispatch(changeRelease(id, { type, ...rest }));
   const idOf = async (id, title) => (await get(id)).items.find((item) => item.title === title).id;
-  const onItem = async (id, type, title, rest) =>
-    act(id, type, { itemId: await idOf(id, title), ...rest });
+  const onItem = async (id, type, titles, rest) => {
+    const itemIds = await Promise.all([titles].flat().map((title) => idOf(id, title)));
+    return act(id, type, { itemId: itemIds[0], itemIds, ...rest });
+  };
   const advance = async (id, rest) =>
     act(id, "advance", { from: (await get(id)).release.stage, ...rest });
   const decide = (id, verdict, reason = "Checked", decider) =>
     act(id, "decide", { verdict, fields: { reason, decider }, confirmed: true });
 
-  const create = async (fields, items = [], request) => {
+  const create = async (fields, items = [], { templates = [], ...request } = {}) => {
     const id = device.newId();
-    await dispatch(addRelease({ id, fields: { ...RELEASE, ...fields }, ...request }));
+    const templateIds = templates.map(({ template }) => template.id);
+    await dispatch(addRelease({ id, fields: { ...RELEASE, ...fields }, templateIds, ...request }));
     if (items.length > 0) await act(id, "pasteItems", { items });
     return id;
   };
@@ -57,7 +62,7 @@ export const createDriver = (releaseStore, overrides) => {
   // Takes the ordinary path, ticking every blocker on the way.
   const bringTo = async (id, stage) => {
     for (let record = await get(id); record.release.stage !== stage; record = await get(id)) {
-      if (record.release.stage === "decision") {
+      if (isDeciding(record)) {
         const open = record.items.filter((item) => item.blocking && item.status === "open");
         for (const item of open) await act(id, "cycleItem", { itemId: item.id });
         await decide(id, "go");
@@ -77,6 +82,15 @@ export const createDriver = (releaseStore, overrides) => {
     }
     return metric;
   };
+
+  const events = (id) => releaseStore.list("events", { releaseId: id, oldestFirst: true });
+  const decisions = (id) => releaseStore.list("decisions", { releaseId: id });
+  const markdown = async (id, language = "en") =>
+    releaseMarkdown(i18n.getFixedT(language), await get(id), {
+      decisions: await decisions(id),
+      events: await events(id),
+      now: device.now(),
+    });
 
   const exportText = async () => {
     const parts = [];
@@ -108,7 +122,9 @@ export const createDriver = (releaseStore, overrides) => {
           items: items.map((item) => ({ ...item, id: device.newId() })),
         }),
       ),
-    events: (id) => releaseStore.list("events", { releaseId: id, oldestFirst: true }),
+    events,
+    decisions,
+    markdown,
     importText: async (content) => {
       const file = fileOf(content);
       await restoreBackup(releaseStore, file, await checkBackup(file));

@@ -73,7 +73,7 @@ export const sampleData = async (language, releaseStore = createMemoryStore()) =
   });
   await app.tick(waiting, w.migration);
   await app.advance(waiting);
-  await app.onItem(waiting, "deleteItem", w.load, { confirmed: true, reason: w.waived });
+  await app.onItem(waiting, "deleteItems", w.load, { confirmed: true, reason: w.waived });
 
   const watched = await app.bringTo(await release(w.watched, "search", "v2.3.1", -2), "monitoring");
   await app.addCheckpoint(watched, w.logs, 15);

@@ -1,44 +1,36 @@
-// Backups and Markdown, between the store and the phone's files.
+// Backups, between the store and the phone's files.
+import { createSlice } from "@reduxjs/toolkit";
 import { Refusal } from "../rules/refusals";
 import { LIMITS } from "../rules/values";
 import { checkBackup, exceedsBackupLimit, restoreBackup } from "../util/backup/restore";
 import { writeBackup } from "../util/backup/writer";
-import { backupFileName, markdownFileName } from "../util/fileNames";
-import { releaseMarkdown } from "../util/markdown/release";
-import { allReplaced } from "./records";
-import { settingsChanged } from "./settings";
+import { backupFileName } from "../util/fileNames";
+import { ALL_TAGS, api } from "./api";
+import { dropDrafts } from "./drafts";
+import { offer } from "./sharing";
+
+// `task` is { step, percent } while an export or an import runs.
+export const backupSlice = createSlice({
+  name: "backup",
+  initialState: { task: null },
+  reducers: { taskChanged: (state, { payload: task }) => ({ task }) },
+});
+
+const { taskChanged } = backupSlice.actions;
 
 const withProgress = async (dispatch, step, work) => {
   let shown;
   const onProgress = (fraction) => {
     const percent = Math.floor(fraction * 100);
-    if (percent !== shown) dispatch(settingsChanged({ backupTask: { step, percent } }));
+    if (percent !== shown) dispatch(taskChanged({ step, percent }));
     shown = percent;
   };
   onProgress(0);
   try {
     return await work(onProgress);
   } finally {
-    dispatch(settingsChanged({ backupTask: null }));
+    dispatch(taskChanged(null));
   }
-};
-
-const offer = async (file) => {
-  if (!(await file.offer())) throw new Refusal("sharingUnavailable");
-};
-
-export const shareMarkdown = (id) => async (dispatch, getState, services) => {
-  const { releaseStore, device, i18n } = services;
-  const [record, events] = await Promise.all([
-    releaseStore.get("release", id),
-    releaseStore.list("events", { releaseId: id, oldestFirst: true }),
-  ]);
-  const name = markdownFileName(record.release.title);
-  const file = await device.exportFile(
-    { folder: "markdown", name, mimeType: "text/markdown" },
-    (write) => write(releaseMarkdown(i18n.t, record, events)),
-  );
-  await offer(file);
 };
 
 export const exportBackup =
@@ -74,10 +66,11 @@ export const importBackup =
       const { exportedAt, counts } = checked;
       const present = await releaseStore.list("counts");
       if (!(await approve({ exportedAt, present, incoming: counts }))) return false;
-      await withProgress(dispatch, "importing", (onProgress) =>
-        restoreBackup(releaseStore, file, checked, onProgress),
-      );
-      dispatch(allReplaced());
+      await withProgress(dispatch, "importing", async (onProgress) => {
+        await restoreBackup(releaseStore, file, checked, onProgress);
+        dispatch(dropDrafts(() => true));
+        dispatch(api.util.invalidateTags(ALL_TAGS));
+      });
       return true;
     } finally {
       file.discard();
