@@ -1,54 +1,57 @@
 import * as SplashScreen from "expo-splash-screen";
-import { StatusBar } from "expo-status-bar";
-import { useEffect } from "react";
-import { I18nextProvider } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
-import { PaperProvider } from "react-native-paper";
+import { useEffect, useSyncExternalStore } from "react";
 import { Provider } from "react-redux";
+import AppFrame from "../components/shell/AppFrame";
 import AppStack from "../components/shell/AppStack";
+import FailureScreen from "../components/shell/FailureScreen";
+import ProgressCover from "../components/shell/ProgressCover";
 import StartupFailure from "../components/shell/StartupFailure";
-import TapShield from "../components/UI/overlay/TapShield";
-import ToastHost from "../components/UI/overlay/ToastHost";
-import { layout } from "../constants/layout";
-import { paperTheme } from "../constants/paperTheme";
 import { openSqliteStore } from "../data/sqliteStore";
 import { device } from "../device";
-import { useStartup } from "../hooks/useStartup";
+import { startOnce } from "../store/startup";
+import { logUnexpected } from "../util/log";
 
 // A screen opened by its address still has the tabs to go back to.
 export const unstable_settings = { anchor: "(tabs)" };
 
 SplashScreen.preventAutoHideAsync();
 
-// Opens the database, and holds every provider.
-const RootLayout = () => {
-  const startup = useStartup(device, openSqliteStore);
-  useEffect(() => {
-    if (startup) SplashScreen.hideAsync();
-  }, [startup]);
+const useStartup = () => {
+  const { subscribe, getState } = startOnce(device, openSqliteStore);
+  return useSyncExternalStore(subscribe, getState);
+};
 
-  if (!startup) return null;
+// Stands in for a screen that could not be drawn. Data and drafts live outside it, and stay.
+export const ErrorBoundary = ({ error, retry }) => {
+  const { i18n } = useStartup();
+  useEffect(() => logUnexpected(error), [error]);
   return (
-    <GestureHandlerRootView style={layout.page}>
-      <KeyboardProvider>
-        <I18nextProvider i18n={startup.i18n}>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar style="dark" />
-            <TapShield>
-              {startup.store ? (
-                <Provider store={startup.store}>
-                  <AppStack />
-                </Provider>
-              ) : (
-                <StartupFailure error={startup.error} />
-              )}
-            </TapShield>
-          </PaperProvider>
-          <ToastHost />
-        </I18nextProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <AppFrame i18n={i18n}>
+      <FailureScreen cause="crashed" onRetry={retry} />
+    </AppFrame>
+  );
+};
+
+// Opens the database, and hands it and the device to the screens.
+const RootLayout = () => {
+  const { i18n, store, error, percent } = useStartup();
+  const migrating = percent !== undefined;
+  const ready = !!store || !!error || migrating;
+  useEffect(() => {
+    if (ready) SplashScreen.hideAsync();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <AppFrame i18n={i18n}>
+      {migrating && <ProgressCover label="startup.migrating" percent={percent} />}
+      {error && <StartupFailure error={error} />}
+      {store && (
+        <Provider store={store}>
+          <AppStack />
+        </Provider>
+      )}
+    </AppFrame>
   );
 };
 

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { fillOf } from "../../constants/layout";
 import { colors, radius, space, tones } from "../../constants/tokens";
 import ActionArea from "./ActionArea";
 import AppText from "./AppText";
@@ -14,18 +15,34 @@ const LOOKS = {
 };
 
 // The house button. Paper's own cuts its label to one line, which large text does not survive.
-const AppButton = ({ label, icon, look = "primary", disabled, textScale, style, ...props }) => {
+// A `caption` is a second, smaller line.
+const AppButton = ({
+  label,
+  caption,
+  icon,
+  look = "primary",
+  disabled,
+  textScale,
+  style,
+  ...props
+}) => {
   const { ink, fill, line = fill } = disabled ? tones.grey : LOOKS[look];
   return (
     <ActionArea
       disabled={disabled}
-      style={[styles.button, { backgroundColor: fill, borderColor: line }, style]}
+      aria-label={caption && `${label}, ${caption}`}
+      style={[styles.button, caption && styles.twoLines, fillOf(fill, line), style]}
       {...props}
     >
       {icon && <Icon icon={icon} color={ink} />}
       <AppText color={ink} maxFontSizeMultiplier={textScale} style={styles.label}>
         {label}
       </AppText>
+      {caption && (
+        <AppText variant="caption" color={ink} maxFontSizeMultiplier={textScale}>
+          {caption}
+        </AppText>
+      )}
     </ActionArea>
   );
 };
@@ -44,5 +61,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  twoLines: { flexDirection: "column", gap: 0, paddingVertical: space.xs },
   label: { flexShrink: 1, fontWeight: "600", textAlign: "center" },
 });

@@ -1,38 +1,28 @@
-import { StyleSheet, View } from "react-native";
-import { layout } from "../../constants/layout";
-import { radius, space, tones } from "../../constants/tokens";
+import { StyleSheet } from "react-native";
+import { fillOf } from "../../constants/layout";
+import { radius, tones } from "../../constants/tokens";
 import AppText from "./AppText";
-import Icon from "./Icon";
 
 // A pastel chip that states a fact.
-const Badge = ({ label, tone, icon, small, textScale }) => {
-  const { ink, fill } = tones[tone];
-  return (
-    <View style={[styles.chip, small && styles.small, { backgroundColor: fill }]}>
-      {icon && <Icon icon={icon} size={14} color={ink} />}
-      <AppText
-        variant={small ? "caption" : "chip"}
-        color={ink}
-        maxFontSizeMultiplier={textScale}
-        style={layout.shrink}
-      >
-        {label}
-      </AppText>
-    </View>
-  );
-};
+const Badge = ({ label, tone, small }) => (
+  <AppText
+    variant={small ? "caption" : "chip"}
+    color={tones[tone].ink}
+    style={[styles.chip, small && styles.small, fillOf(tones[tone].fill)]}
+  >
+    {label}
+  </AppText>
+);
 
 export default Badge;
 
 const styles = StyleSheet.create({
   chip: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.xs,
     maxWidth: "100%",
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: radius.chip,
+    borderRadius: radius.card,
+    overflow: "hidden",
   },
-  small: { paddingHorizontal: space.sm, paddingVertical: 2 },
+  small: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: radius.tile },
 });

@@ -2,18 +2,15 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/tokens";
 import AppText from "./AppText";
 
-const isShort = ({ label, text }) =>
-  label.length <= 24 && text.length <= 16 && !text.includes("\n");
-
 // Labelled values that can be selected and copied. Short ones share a line.
 const FactList = ({ facts }) => (
   <View style={styles.grid}>
     {facts.map((fact, index) => (
-      <View key={index} style={isShort(fact) ? styles.half : styles.whole}>
+      <View key={index} style={styles.fact}>
         <AppText variant="caption" muted>
           {fact.label}
         </AppText>
-        <AppText selectable color={fact.color}>
+        <AppText variant="item" selectable>
           {fact.text}
         </AppText>
       </View>
@@ -24,7 +21,6 @@ const FactList = ({ facts }) => (
 export default FactList;
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
-  half: { flexBasis: "45%", flexGrow: 1 },
-  whole: { width: "100%" },
+  grid: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg, rowGap: space.sm },
+  fact: { minWidth: "46%", maxWidth: "100%" },
 });

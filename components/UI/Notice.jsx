@@ -10,8 +10,8 @@ const Notice = ({ tone, icon, title, large, children }) => {
   return (
     <View style={[styles.panel, { backgroundColor: fill }]}>
       <View style={layout.row}>
-        <Icon icon={icon} size={large ? 28 : 20} color={ink} />
-        <AppText variant={large ? "section" : "title"} color={ink} style={layout.fill}>
+        <Icon icon={icon} size={large ? 22 : 20} color={ink} />
+        <AppText variant={large ? "heading" : "title"} color={ink} style={layout.fill}>
           {title}
         </AppText>
       </View>
@@ -23,5 +23,10 @@ const Notice = ({ tone, icon, title, large, children }) => {
 export default Notice;
 
 const styles = StyleSheet.create({
-  panel: { gap: 6, paddingHorizontal: space.lg, paddingVertical: 14, borderRadius: radius.card },
+  panel: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { Check } from "../../constants/icons";
-import { layout } from "../../constants/layout";
+import { fillOf, layout } from "../../constants/layout";
 import { colors, radius, space, tones } from "../../constants/tokens";
 import AppText from "./AppText";
 import Icon from "./Icon";
@@ -16,7 +16,7 @@ const Pill = ({ label, selected, tone, icon, ...props }) => {
   const mark = selected ? Check : icon;
   return (
     <Tappable style={styles.target} {...choice} {...props}>
-      <View style={[styles.pill, { backgroundColor: fill, borderColor: line }]}>
+      <View style={[styles.pill, fillOf(fill, line)]}>
         {mark && <Icon icon={mark} size={16} color={ink} />}
         <AppText variant="label" color={ink} style={layout.shrink}>
           {label}

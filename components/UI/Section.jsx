@@ -3,8 +3,8 @@ import { layout } from "../../constants/layout";
 import AppText from "./AppText";
 
 // A titled group of cards, with an optional figure beside the title.
-const Section = ({ title, aside, children }) => (
-  <View style={layout.stack}>
+const Section = ({ title, aside, style, children }) => (
+  <View style={[layout.stack, style]}>
     <View style={layout.row}>
       <AppText variant="title" role="heading" aria-level={2} style={layout.fill}>
         {title}

@@ -1,16 +1,22 @@
-import { StyleSheet } from "react-native";
-import { TouchableRipple } from "react-native-paper";
-import { TAP_TARGET } from "../../constants/tokens";
+import { Platform, Pressable, StyleSheet } from "react-native";
+import { colors, TAP_TARGET } from "../../constants/tokens";
+
+const RIPPLE = Platform.select({ android: { color: colors.ripple, foreground: true } });
 
 // A thumb-sized area that shows its press. Every tap counts; for actions see ActionArea.
-const Tappable = ({ role = "button", style, children, ...props }) => (
-  <TouchableRipple borderless role={role} style={[styles.target, style]} {...props}>
-    <>{children}</>
-  </TouchableRipple>
+const Tappable = ({ role = "button", style, ...props }) => (
+  <Pressable
+    // VoiceOver has no trait for a tab, and would not call it a control.
+    role={role === "tab" && Platform.OS === "ios" ? "button" : role}
+    android_ripple={RIPPLE}
+    style={({ pressed }) => [styles.target, style, pressed && !RIPPLE && styles.pressed]}
+    {...props}
+  />
 );
 
 export default Tappable;
 
 const styles = StyleSheet.create({
-  target: { minHeight: TAP_TARGET, minWidth: TAP_TARGET },
+  target: { minHeight: TAP_TARGET, minWidth: TAP_TARGET, overflow: "hidden" },
+  pressed: { opacity: 0.55 },
 });

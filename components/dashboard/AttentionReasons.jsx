@@ -1,28 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { CrossCircle, Rocket, Rollback, Scale, Timer, Warning } from "../../constants/icons";
-import { colors, space } from "../../constants/tokens";
-import IconLine from "../UI/IconLine";
+import { colors, space, toneOf, tones } from "../../constants/tokens";
+import { tally } from "../../rules/changes";
+import AppText from "../UI/AppText";
 
-const LOOKS = {
-  rolledBack: { icon: Rollback, tone: "red" },
-  breach: { icon: Warning, tone: "red" },
-  failedCheckpoints: { icon: CrossCircle, tone: "red" },
-  overdueCheckpoints: { icon: Timer, tone: "red" },
-  pendingCheckpoints: { icon: Timer, tone: "plum" },
-  overdue: { icon: Timer, tone: "red" },
-  deploying: { icon: Rocket, tone: "blue" },
-  waiting: { icon: Scale, tone: "orange" },
-};
-
-// Every reason why a release is on the dashboard.
+// Every reason why a release is on the dashboard. A concern is worded as it is everywhere else.
 const AttentionReasons = ({ reasons }) => {
   const { t } = useTranslation();
   return (
     <View style={styles.reasons}>
-      {reasons.map(({ kind, count }) => (
-        <IconLine key={kind} text={t(`dashboard.reason.${kind}`, { count })} {...LOOKS[kind]} />
-      ))}
+      {tally(reasons).map(([kind, count]) => {
+        const group = kind in toneOf.concern ? "concern" : "attention";
+        return (
+          <AppText key={kind} variant="label" color={tones[toneOf[group][kind]].ink}>
+            {t(`${group}.${kind}`, { count })}
+          </AppText>
+        );
+      })}
     </View>
   );
 };
@@ -30,10 +24,5 @@ const AttentionReasons = ({ reasons }) => {
 export default AttentionReasons;
 
 const styles = StyleSheet.create({
-  reasons: {
-    gap: space.xs,
-    paddingTop: space.sm,
-    borderTopColor: colors.divider,
-    borderTopWidth: 1,
-  },
+  reasons: { gap: 2, paddingTop: space.sm, borderTopColor: colors.faintLine, borderTopWidth: 1 },
 });

@@ -1,69 +1,85 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { SectionList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { CheckCircle } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { useList } from "../../hooks/useList";
 import { useNow } from "../../hooks/useNow";
-import { attentionGroups } from "../../rules/attention";
-import { newReleaseAction } from "../releases/newRelease";
+import { useScreenful } from "../../hooks/useScreenful";
+import { attentionOf } from "../../rules/attention";
+import { cardOf } from "../../rules/cards";
 import ReleaseCard from "../releases/ReleaseCard";
+import { newReleaseAction } from "../releases/routes";
+import AppButton from "../UI/AppButton";
 import EmptyState from "../UI/page/EmptyState";
 import FloatingButton from "../UI/page/FloatingButton";
 import LoadingOrFailed from "../UI/page/LoadingOrFailed";
-import Section from "../UI/Section";
 import TabScreen from "../UI/page/TabScreen";
+import Section from "../UI/Section";
 import AttentionReasons from "./AttentionReasons";
 
-const keyOf = ({ record }) => record.release.id;
-const renderCard = ({ item: { record, reasons } }) => (
-  <ReleaseCard record={record}>
-    <AttentionReasons reasons={reasons} />
-  </ReleaseCard>
-);
+const CARD_HEIGHT = 180;
+const keyOf = ({ card }) => card.release.id;
 
 // The releases that need attention, most urgent group first.
 const Dashboard = () => {
   const { t } = useTranslation();
   const now = useNow();
-  const { rows, failed, retry } = useList("active");
-  const sections = attentionGroups(rows ?? [], now).map(({ group, entries }) => ({
-    key: group,
-    data: entries,
-  }));
+  const screenful = useScreenful(CARD_HEIGHT);
+  const { rows: outlines, failed, retry } = useList("active");
+  const { groups, otherCount } = attentionOf((outlines ?? []).map((one) => cardOf(one, now)));
+  const rows = groups.flatMap(({ group, cards }) =>
+    cards.map((card, index) => ({ card, opens: index === 0 && group, count: cards.length })),
+  );
 
-  const renderHeading = ({ section }) => (
-    <View style={section.key !== sections[0].key && styles.laterHeading}>
-      <Section title={t(`dashboard.group.${section.key}`)} aside={section.data.length} />
-    </View>
+  const renderRow = ({ item: { card, opens, count }, index }) => {
+    const view = <ReleaseCard card={card} footer={<AttentionReasons reasons={card.reasons} />} />;
+    if (!opens) return view;
+    return (
+      <Section
+        title={t(`dashboard.group.${opens}`)}
+        aside={count}
+        style={index > 0 && styles.laterGroup}
+      >
+        {view}
+      </Section>
+    );
+  };
+  const others = otherCount > 0 && (
+    <AppButton
+      look="plain"
+      label={t(rows.length > 0 ? "dashboard.others" : "dashboard.open", { count: otherCount })}
+      onPress={() => router.navigate("/releases")}
+    />
   );
   return (
     <TabScreen title={t("dashboard.title")}>
-      {!rows || failed ? (
+      {!outlines || failed ? (
         <LoadingOrFailed failed={failed} retry={retry} />
       ) : (
-        <SectionList
-          sections={sections}
+        <FlatList
+          {...screenful}
+          data={rows}
           keyExtractor={keyOf}
-          renderItem={renderCard}
-          renderSectionHeader={renderHeading}
-          stickySectionHeadersEnabled={false}
+          renderItem={renderRow}
           ListEmptyComponent={
             <EmptyState
               icon={CheckCircle}
               title={t("dashboard.emptyTitle")}
-              text={t("dashboard.emptyText")}
+              text={t(otherCount > 0 ? "dashboard.emptyText" : "dashboard.firstText")}
               action={newReleaseAction(t)}
             />
           }
+          ListFooterComponent={others}
           contentContainerStyle={layout.cardList}
         />
       )}
-      {sections.length > 0 && <FloatingButton {...newReleaseAction(t)} />}
+      {rows.length > 0 && <FloatingButton {...newReleaseAction(t)} />}
     </TabScreen>
   );
 };
 
 export default Dashboard;
 
-const styles = StyleSheet.create({ laterHeading: { paddingTop: space.xs } });
+const styles = StyleSheet.create({ laterGroup: { paddingTop: space.sm } });

@@ -1,29 +1,26 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Paste, Plus } from "../../constants/icons";
 import { layout } from "../../constants/layout";
-import { useAsk } from "../../hooks/useAsk";
 import AppButton from "../UI/AppButton";
-import ItemForm from "./ItemForm";
-import PasteForm from "./paste/PasteForm";
 
-// The two ways to add to a checklist.
-const AddItemButtons = ({ fixedPhase, onAdd, onPaste }) => {
+// The two ways to add to a checklist, given the routes of their forms.
+const AddItemButtons = ({ addRoute, pasteRoute }) => {
   const { t } = useTranslation();
-  const ask = useAsk();
-  const button = (icon, label, Form, onSave) => (
+  const button = (icon, label, route) => (
     <AppButton
       look="outlined"
       icon={icon}
       label={label}
-      onPress={() => ask(Form, { fixedPhase, onSave })}
+      onPress={() => router.push(route)}
       style={layout.share}
     />
   );
   return (
     <View style={layout.wrap}>
-      {button(Plus, t("item.add"), ItemForm, onAdd)}
-      {button(Paste, t("paste.title"), PasteForm, onPaste)}
+      {button(Plus, t("item.add"), addRoute)}
+      {button(Paste, t("paste.title"), pasteRoute)}
     </View>
   );
 };

@@ -1,35 +1,44 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { layout } from "../../constants/layout";
 import { useForm } from "../../hooks/useForm";
+import { sectionLabels } from "../../rules/sections";
 import { LEVELS, PHASES } from "../../rules/values";
 import Card from "../UI/Card";
 import CheckField from "../UI/form/CheckField";
 import ChoiceField from "../UI/form/ChoiceField";
-import FormOverlay from "../UI/form/FormOverlay";
+import FormPage from "../UI/form/FormPage";
+import SuggestingField from "../UI/form/SuggestingField";
 import TextField from "../UI/form/TextField";
 
-const NEW_ITEM = { title: "", description: "", level: "required", blocking: false };
+const NEW_ITEM = { level: "required", blocking: false, indent: 0 };
 
-// Adds or edits an item. A template's items take their phase from it, so they pass `fixedPhase`.
-const ItemForm = ({ item, fixedPhase, onSave, close }) => {
+// Adds an item to `items`, or edits one. A template's items cannot leave its phase.
+const ItemForm = ({ item, items, phase, fixedPhase, draft, ...page }) => {
   const { t } = useTranslation();
-  const form = useForm({ ...NEW_ITEM, phase: fixedPhase ?? "pre", ...item });
-  const blockingHint = t(`item.blockingHint.${form.values.phase}`);
+  const [initial] = useState({ ...NEW_ITEM, phase, ...item });
+  const form = useForm(initial, draft);
   return (
-    <FormOverlay
-      title={t(item ? "item.edit" : "item.new")}
-      form={form}
-      onSave={onSave}
-      close={close}
-    >
+    <FormPage title={t(item ? "item.edit" : "item.new")} form={form} {...page}>
       <Card style={layout.fields}>
         <TextField {...form.field("title")} label={t("item.title")} required autoFocus={!item} />
-        <CheckField {...form.field("blocking")} hint={blockingHint} />
+        <CheckField
+          {...form.field("blocking")}
+          hint={t(`item.blockingHint.${form.values.phase}`)}
+        />
         <ChoiceField {...form.field("level")} of="level" options={LEVELS} />
         {!fixedPhase && <ChoiceField {...form.field("phase")} of="phase" options={PHASES} />}
-        <TextField {...form.field("description")} multiline />
+        <TextField {...form.field("description")} hint={t("item.descriptionHint")} multiline />
       </Card>
-    </FormOverlay>
+      <Card>
+        <SuggestingField {...form.field("section")} used={sectionLabels(items)} most={8} />
+        <CheckField
+          label={t("item.indented")}
+          value={form.values.indent > 0}
+          onChange={(indented) => form.set("indent", indented ? initial.indent || 1 : 0)}
+        />
+      </Card>
+    </FormPage>
   );
 };
 

@@ -1,20 +1,21 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { ArrowRight } from "../../constants/icons";
-import { BAR_TEXT_SCALE } from "../../constants/tokens";
-import { advanceObstacle } from "../../rules/stages";
+import { BAR_TEXT_SCALE, tones } from "../../constants/tokens";
+import { unmetBlockers } from "../../rules/gate";
+import { deployObstacle, isDecisionDue, nextStep } from "../../rules/stages";
 import AppButton from "../UI/AppButton";
 import AppText from "../UI/AppText";
 import Footer from "../UI/page/Footer";
 import { useReleaseAction } from "./useReleaseAction";
 
-// "Next stage", beside what it will do or why it cannot.
-const NextStageBar = ({ record, onEntered }) => {
+// The one fixed action, beside what stands in its way: Record decision while one is due, and
+// otherwise Next stage, which names its move.
+const NextStageBar = ({ record, onDecide, onEntered }) => {
   const { t } = useTranslation();
   const { id, stage } = record.release;
   const perform = useReleaseAction(id);
-  const obstacle = advanceObstacle(record);
-  const hint = t(obstacle ? `refusal.${obstacle}` : `next.${stage}`);
+  const count = unmetBlockers(record).length;
+  const due = isDecisionDue(record);
 
   const advance = async () => {
     const saved = await perform({ type: "advance", from: stage });
@@ -22,16 +23,25 @@ const NextStageBar = ({ record, onEntered }) => {
   };
   return (
     <Footer>
-      <AppText variant="secondary" muted maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.hint}>
-        {hint}
-      </AppText>
+      {(count > 0 || due) && (
+        <AppText
+          variant={count > 0 ? "label" : "secondary"}
+          muted
+          color={count > 0 ? tones.red.ink : undefined}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.hint}
+        >
+          {count > 0
+            ? t("concern.unmetBlocker", { count })
+            : t(`refusal.${deployObstacle(record)}`)}
+        </AppText>
+      )}
       <AppButton
-        icon={ArrowRight}
-        label={t("next.label")}
-        accessibilityHint={hint}
+        label={t(due ? "decision.record" : "next.label")}
+        caption={due ? undefined : t(`next.${nextStep(record)}`)}
         textScale={BAR_TEXT_SCALE}
-        disabled={!!obstacle}
-        onPress={advance}
+        onPress={due ? onDecide : advance}
+        style={styles.button}
       />
     </Footer>
   );
@@ -39,4 +49,7 @@ const NextStageBar = ({ record, onEntered }) => {
 
 export default NextStageBar;
 
-const styles = StyleSheet.create({ hint: { flexBasis: 100, flexGrow: 1 } });
+const styles = StyleSheet.create({
+  hint: { flexBasis: 100, flexGrow: 3 },
+  button: { flexGrow: 1, minWidth: "48%" },
+});

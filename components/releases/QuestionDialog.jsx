@@ -1,44 +1,67 @@
 import { useTranslation } from "react-i18next";
 import { useForm } from "../../hooks/useForm";
-import AppDialog from "../UI/overlay/AppDialog";
-import { useCancel } from "../UI/form/useCancel";
+import { formatTime } from "../../util/time";
+import { describeChange } from "../../util/wording/changes";
+import BulletList from "../UI/BulletList";
+import RestoredNotice from "../UI/form/RestoredNotice";
 import TextField from "../UI/form/TextField";
+import { useDialogForm } from "../UI/form/useDialogForm";
+import AppDialog from "../UI/overlay/AppDialog";
 import ChangeList from "./ChangeList";
-import Findings from "./Findings";
+import ConcernList from "./ConcernList";
+import { openReleasePage } from "./routes";
 
-const LOOKS = {
-  goWithWarnings: "go",
-  deployWithChanges: "primary",
-  closeRelease: "primary",
-  backToPrep: "primary",
+const LOOKS = { go: "primary", startDeploy: "primary", markDeployed: "primary", close: "primary" };
+const BLANK = {};
+
+const wordingOf = (t, { code, detail }) => {
+  const { subject, count, total, outcome, at, causes, renewable } = detail;
+  const values = {
+    subject,
+    count,
+    total,
+    outcome: outcome && t(`outcome.${outcome}`),
+    time: at && formatTime(t, at),
+  };
+  const key = causes ? `question.${code}.${causes[0].kind}` : `question.${code}`;
+  return {
+    title: t(`${key}.title`, values),
+    text: t(`question.${code}.${causes && !renewable ? "finalText" : "text"}`, values),
+    label: t(`${key}.confirm`, values),
+  };
 };
 
 // A question from the rules, with all that it names, and a reason where one is needed.
-const QuestionDialog = ({ question: { code, detail }, onAnswer, close }) => {
+const QuestionDialog = ({ releaseId, question, draft, onAnswer, close }) => {
   const { t } = useTranslation();
-  const form = useForm({ reason: "" });
-  const { subject, warnings = [], issues = [], changes = [], needsReason } = detail;
+  const form = useForm(BLANK, draft);
+  const answer = ({ reason }) => onAnswer({ confirmed: true, reason });
+  const { save, cancel } = useDialogForm(form, answer, close);
+  const { concerns = [], changes = [], causes = [], names, ...asks } = question.detail;
+  const { label, ...wording } = wordingOf(t, question);
 
-  const confirm = () =>
-    form.submit(async ({ reason }) => close(await onAnswer({ confirmed: true, reason })));
-  const cancel = useCancel(form, close);
+  const rollBackInstead = async () => (await cancel()) && openReleasePage(releaseId, "rollback");
 
-  const wording = code === "closeRelease" && needsReason ? "textWithIssues" : "text";
+  const reasonField = (
+    <>
+      <RestoredNotice form={form} />
+      <TextField {...form.field("reason")} required multiline />
+    </>
+  );
+  const rollBack = { label: t("move.rollBack"), look: "caution", onPress: rollBackInstead };
   return (
     <AppDialog
-      title={t(`question.${code}.title`)}
-      text={t(`question.${code}.${wording}`, { subject })}
-      confirm={{
-        label: t(`question.${code}.confirm`),
-        look: LOOKS[code] ?? "danger",
-        onPress: confirm,
-      }}
+      {...wording}
+      confirm={{ label, look: LOOKS[question.code] ?? "danger", onPress: save }}
+      alternative={asks.offersRollback && rollBack}
       onCancel={cancel}
-      field={needsReason && <TextField {...form.field("reason")} required multiline />}
+      field={asks.needsReason && reasonField}
     >
-      <Findings of="warning" findings={warnings} />
-      <Findings of="issue" findings={issues} />
-      <ChangeList changes={changes} />
+      <BulletList lines={names ?? causes.flatMap(({ subject }) => subject ?? [])} />
+      <ConcernList concerns={concerns} />
+      <ChangeList
+        changes={changes.map((change) => describeChange(t, change, { showNone: true }))}
+      />
     </AppDialog>
   );
 };

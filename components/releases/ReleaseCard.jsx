@@ -1,54 +1,61 @@
-import { router } from "expo-router";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Blocker, Calendar, ListChecks } from "../../constants/icons";
 import { layout } from "../../constants/layout";
-import { space } from "../../constants/tokens";
-import { openRequired, unmetBlockers } from "../../rules/gate";
+import { space, tones } from "../../constants/tokens";
 import { isComplete } from "../../rules/stages";
 import { formatTime } from "../../util/time";
-import { referenceOf } from "../../util/wording";
+import { referenceOf } from "../../util/wording/values";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
-import IconLine from "../UI/IconLine";
+import { openReleasePage } from "./routes";
 import StatusBadges from "./StatusBadges";
 
-// A release in a list. It opens Release Detail.
-const ReleaseCard = ({ record, children }) => {
+// A release in a list, with the Dashboard's reasons as its `footer`. It opens Release Detail.
+const ReleaseCard = ({ card, footer }) => {
   const { t } = useTranslation();
-  const { release } = record;
-  const blocking = unmetBlockers(record).length;
-  const required = openRequired(record).length;
+  const { release, outcome, alarms } = card;
+  const figure = (key, count, tone) => (
+    <AppText
+      variant={count > 0 ? "label" : "secondary"}
+      muted
+      color={count > 0 ? tone.ink : undefined}
+    >
+      {t(key, { total: count })}
+    </AppText>
+  );
   return (
-    <Card onPress={() => router.push(`/release/${release.id}`)}>
+    <Card onPress={() => openReleasePage(release.id)}>
       <View>
         <AppText variant="caption" muted>
           {referenceOf(release)}
         </AppText>
         <AppText variant="title">{release.title}</AppText>
+        <AppText variant="secondary" muted>
+          {formatTime(t, release.scheduledAt)}
+        </AppText>
       </View>
-      <StatusBadges record={record} />
-      <IconLine icon={Calendar} text={formatTime(t, release.scheduledAt)} />
-      {!isComplete(record) && (
-        <View style={[layout.wrap, styles.counts]}>
-          <IconLine
-            icon={Blocker}
-            tone={blocking > 0 && "red"}
-            text={t("card.blocking", { count: blocking })}
-          />
-          <IconLine
-            icon={ListChecks}
-            tone={required > 0 && "orange"}
-            text={t("card.required", { count: required })}
-          />
+      <View style={layout.wrap}>
+        <StatusBadges
+          stage={release.stage}
+          risk={release.risk}
+          outcome={outcome}
+          alarms={alarms}
+          alarmsListed={!!footer}
+        />
+      </View>
+      {!isComplete(card) && (
+        <View style={styles.counts}>
+          {figure("card.blocking", card.blockingCount, tones.red)}
+          {figure("card.required", card.requiredCount, tones.orange)}
         </View>
       )}
-      {children}
+      {footer}
     </Card>
   );
 };
 
-export default memo(ReleaseCard);
+export default ReleaseCard;
 
-const styles = StyleSheet.create({ counts: { columnGap: space.lg } });
+const styles = StyleSheet.create({
+  counts: { flexDirection: "row", flexWrap: "wrap", columnGap: space.lg },
+});

@@ -1,76 +1,99 @@
 import { router } from "expo-router";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { Keyboard, View } from "react-native";
 import { More } from "../../constants/icons";
-import { BAR_TEXT_SCALE, space } from "../../constants/tokens";
+import { layout } from "../../constants/layout";
+import { useNow } from "../../hooks/useNow";
 import { isComplete } from "../../rules/stages";
-import { referenceOf } from "../../util/wording";
+import { troubleOf } from "../../rules/status";
+import { referenceOf } from "../../util/wording/values";
+import Pane from "../UI/page/Pane";
 import Screen from "../UI/page/Screen";
 import ChecklistSegment from "./checklist/ChecklistSegment";
+import Organizer from "./checklist/Organizer";
 import DecisionSegment from "./decision/DecisionSegment";
+import CloseAfterRollback from "./monitoring/CloseAfterRollback";
 import MonitoringSegment from "./monitoring/MonitoringSegment";
 import NextStageBar from "./NextStageBar";
 import SegmentTabs from "./SegmentTabs";
-import StageStepper from "./StageStepper";
-import StatusBadges from "./StatusBadges";
 import TimelineSegment from "./timeline/TimelineSegment";
 import { useReleaseMenu } from "./useReleaseMenu";
 
-const SEGMENT_ON_ENTERING = { decision: "decision", monitoring: "monitoring" };
+const segmentFor = (stage) =>
+  ({ prep: "checklist", monitoring: "monitoring" })[stage] ?? "decision";
 
-// One release: its header, its four segments, and "Next stage".
+// One release: a slim frame around its four segments.
 const ReleaseDetail = ({ record }) => {
   const { t } = useTranslation();
   const { release } = record;
-  const [{ segment, focusId }, setView] = useState({ segment: "checklist" });
+  const now = useNow();
   const openMenu = useReleaseMenu(record);
-  // On a small phone the reason needs the stepper's room while it is typed.
-  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+  // `visit` counts changes of segment. The rest is what was asked of the segment on show.
+  const [{ segment, visit, itemId, organizing, deciding }, setView] = useState({
+    segment: segmentFor(release.stage),
+    visit: 0,
+  });
 
-  const show = useCallback((next) => setView({ segment: next }), []);
-  const showItem = (id) => setView({ segment: "checklist", focusId: id });
+  const show = (next, request) => {
+    if (!request?.deciding) Keyboard.dismiss();
+    setView((view) => ({
+      segment: next,
+      visit: view.visit + Number(view.segment !== next),
+      ...request,
+    }));
+  };
+  const showItem = (id) => show("checklist", { itemId: id });
+  const forgetItem = () => setView((view) => ({ ...view, itemId: undefined }));
 
-  const underTitle = (
-    <>
-      {!typing && (
-        <View style={styles.status}>
-          <StageStepper release={release} />
-          <StatusBadges record={record} withStage={false} textScale={BAR_TEXT_SCALE} />
-        </View>
-      )}
-      <SegmentTabs value={segment} onChange={show} />
-    </>
-  );
   return (
     <Screen
       title={release.title}
       overline={referenceOf(release)}
       onBack={router.back}
       action={{ icon: More, label: t("common.moreActions"), onPress: openMenu }}
-      underTitle={underTitle}
+      underTitle={<SegmentTabs value={segment} onChange={show} {...troubleOf(record, now)} />}
     >
-      {segment === "checklist" && (
-        <ChecklistSegment releaseId={release.id} readOnly={isComplete(record)} focusId={focusId} />
-      )}
-      {segment === "decision" && <DecisionSegment record={record} onShowItem={showItem} />}
-      {segment === "monitoring" && <MonitoringSegment record={record} />}
-      {segment === "timeline" && (
-        <TimelineSegment releaseId={release.id} decisions={record.decisions} />
-      )}
-      {!isComplete(record) && (
+      <View style={layout.fill}>
+        <Pane shown={segment === "checklist" && !organizing}>
+          <ChecklistSegment
+            record={record}
+            now={now}
+            targetId={itemId}
+            onTarget={showItem}
+            onTargetSeen={forgetItem}
+            onOrganize={() => show("checklist", { organizing: true })}
+          />
+        </Pane>
+        <Pane shown={segment === "decision"}>
+          <DecisionSegment
+            record={record}
+            now={now}
+            visit={visit}
+            deciding={deciding}
+            onShowItem={showItem}
+          />
+        </Pane>
+        <Pane shown={segment === "monitoring"}>
+          <MonitoringSegment record={record} now={now} />
+        </Pane>
+        <Pane shown={segment === "timeline"}>
+          <TimelineSegment record={record} now={now} paused={segment !== "timeline"} />
+        </Pane>
+        {organizing && <Organizer record={record} now={now} onDone={() => show("checklist")} />}
+      </View>
+      {!isComplete(record) && !organizing && (
         <NextStageBar
           record={record}
-          onEntered={(stage) => show(SEGMENT_ON_ENTERING[stage] ?? segment)}
+          onDecide={() => show("decision", { deciding: {} })}
+          onEntered={(stage) => show(segmentFor(stage))}
         />
+      )}
+      {!isComplete(record) && (
+        <CloseAfterRollback releaseId={release.id} rolledBack={!!release.rollback} />
       )}
     </Screen>
   );
 };
 
 export default ReleaseDetail;
-
-const styles = StyleSheet.create({
-  status: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
-});

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { space } from "../../constants/tokens";
 import { STAGES } from "../../rules/values";
-import { searchTyped, stageChosen } from "../../store/lists";
+import { filterChanged } from "../../store/filter";
 import Pill from "../UI/Pill";
 import SearchBar from "../UI/form/SearchBar";
 
@@ -17,7 +17,7 @@ const ReleaseFilter = ({ search, stage }) => {
         <SearchBar
           value={search}
           placeholder={t("releases.searchHint")}
-          onChange={(text) => dispatch(searchTyped(text))}
+          onChange={(text) => dispatch(filterChanged({ search: text }))}
         />
       </View>
       <ScrollView
@@ -33,7 +33,7 @@ const ReleaseFilter = ({ search, stage }) => {
             key={option}
             label={t(option ? `stage.${option}` : "releases.all")}
             selected={option === stage}
-            onPress={() => dispatch(stageChosen(option))}
+            onPress={() => dispatch(filterChanged({ stage: option }))}
           />
         ))}
       </ScrollView>

@@ -1,37 +1,41 @@
-import { useMemo } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { Rocket, Search } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
-import { useList } from "../../hooks/useList";
-import { searchTyped, stageChosen } from "../../store/lists";
+import { usePagedList } from "../../hooks/useList";
+import { useNow } from "../../hooks/useNow";
+import { useScreenful } from "../../hooks/useScreenful";
+import { cardOf } from "../../rules/cards";
+import { filterChanged } from "../../store/filter";
 import EmptyState from "../UI/page/EmptyState";
 import FloatingButton from "../UI/page/FloatingButton";
 import LoadingOrFailed from "../UI/page/LoadingOrFailed";
 import TabScreen from "../UI/page/TabScreen";
-import { newReleaseAction } from "./newRelease";
 import ReleaseCard from "./ReleaseCard";
 import ReleaseFilter from "./ReleaseFilter";
+import { newReleaseAction } from "./routes";
 
+const [CARD_HEIGHT, FILTER_HEIGHT] = [130, 110];
 const keyOf = ({ release }) => release.id;
-const renderCard = ({ item }) => <ReleaseCard record={item} />;
 
 // All releases, newest scheduled first, read a page at a time.
 const ReleaseList = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const search = useSelector((state) => state.lists.search);
-  const stage = useSelector((state) => state.lists.stage);
-  const query = useMemo(() => ({ search, stage }), [search, stage]);
-  const { rows, loadMore, ...load } = useList("releases", query);
-  const filtered = !!search || !!stage;
+  const list = useRef(null);
+  const now = useNow();
+  const screenful = useScreenful(CARD_HEIGHT, FILTER_HEIGHT);
+  const filter = useSelector((state) => state.filter);
+  const { rows, loadMore, ...load } = usePagedList("releases", filter);
+  const filtered = !!filter.search || !!filter.stage;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
 
-  const clearFilter = () => {
-    dispatch(searchTyped(""));
-    dispatch(stageChosen(null));
-  };
+  const clearFilter = () => dispatch(filterChanged({ search: "", stage: null }));
   const empty = filtered ? (
     <EmptyState
       icon={Search}
@@ -50,14 +54,16 @@ const ReleaseList = () => {
 
   return (
     <TabScreen title={t("table.releases")}>
-      <ReleaseFilter search={search} stage={stage} />
+      <ReleaseFilter {...filter} />
       {!rows || load.failed ? (
         <LoadingOrFailed {...load} />
       ) : (
         <FlatList
+          {...screenful}
+          ref={list}
           data={rows}
           keyExtractor={keyOf}
-          renderItem={renderCard}
+          renderItem={({ item }) => <ReleaseCard card={cardOf(item, now)} />}
           ListEmptyComponent={empty}
           onEndReached={loadMore}
           onEndReachedThreshold={1}

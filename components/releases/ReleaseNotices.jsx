@@ -1,28 +1,24 @@
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
 import { Flag, Rollback, Warning } from "../../constants/icons";
-import { toneOf } from "../../constants/tokens";
-import { isRolledBack, outdatedCauses } from "../../rules/gate";
-import { isComplete, shownOutcome } from "../../rules/stages";
-import { selectRelease } from "../../store/records";
-import { factsOf } from "../../util/wording";
+import { outdatedCauses } from "../../rules/gate";
+import { canEverGoAgain, hasEnded, shownOutcome } from "../../rules/stages";
+import { alarmsOf } from "../../rules/status";
+import { copyRollbackSummary } from "../../store/sharing";
+import { causeText } from "../../util/wording/gate";
+import { factsOf } from "../../util/wording/values";
 import AppText from "../UI/AppText";
-import ShowMore from "../UI/ShowMore";
+import BulletList from "../UI/BulletList";
 import FactList from "../UI/FactList";
 import Notice from "../UI/Notice";
-import Findings from "./Findings";
+import PillRow from "../UI/PillRow";
+import ConcernList from "./ConcernList";
+import CopySummary from "./CopySummary";
+import { outcomeTone } from "./outcomeTone";
 
-const capped = (of, findings) => (
-  <ShowMore rows={findings}>{(rows) => <Findings of={of} findings={rows} />}</ShowMore>
-);
-
-// What every segment opens with: how the release ended, and whether its Go is outdated.
-const ReleaseNotices = ({ releaseId }) => {
+// How the release ended, and whether its Go is outdated.
+const ReleaseNotices = ({ record, now }) => {
   const { t } = useTranslation();
-  const record = useSelector((state) => selectRelease(state, releaseId));
-  if (!record) return null;
-
-  const { rollback, closing, completedAt, stage } = record.release;
+  const { rollback, closing, completedAt } = record.release;
   const causes = outdatedCauses(record);
   const outcome = shownOutcome(record);
   const ending = {
@@ -34,20 +30,25 @@ const ReleaseNotices = ({ releaseId }) => {
   };
   return (
     <>
-      {(isComplete(record) || isRolledBack(record)) && (
+      {hasEnded(record) && (
         <Notice
-          tone={toneOf.outcome[outcome] ?? "grey"}
-          icon={isRolledBack(record) ? Rollback : Flag}
+          tone={outcomeTone(outcome, alarmsOf(record, now).length)}
+          icon={outcome === "rolledBack" ? Rollback : Flag}
           title={t(outcome === "none" ? "stage.complete" : `outcome.${outcome}`)}
         >
-          <FactList facts={factsOf(t, ending, Object.keys(ending))} />
-          {closing && capped("issue", closing.issues)}
+          <FactList facts={factsOf(t, ending)} />
+          {closing && <ConcernList concerns={closing.issues} plain />}
+          {rollback && (
+            <PillRow>
+              <CopySummary copy={copyRollbackSummary(record)} />
+            </PillRow>
+          )}
         </Notice>
       )}
       {causes.length > 0 && (
         <Notice tone="orange" icon={Warning} title={t("decision.outdated")}>
-          {capped("cause", causes)}
-          {!["monitoring", "complete"].includes(stage) && (
+          <BulletList lines={causes.map((cause) => causeText(t, cause))} atFirst={3} />
+          {canEverGoAgain(record) && (
             <AppText variant="secondary">{t("decision.outdatedText")}</AppText>
           )}
         </Notice>

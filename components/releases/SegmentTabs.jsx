@@ -1,24 +1,26 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { BAR_TEXT_SCALE, colors, space } from "../../constants/tokens";
+import { BAR_TEXT_SCALE, colors, space, tones } from "../../constants/tokens";
 import AppText from "../UI/AppText";
 import Tappable from "../UI/Tappable";
 
 const SEGMENTS = ["checklist", "decision", "monitoring", "timeline"];
 
-// Switches between the four parts of a release.
-const SegmentTabs = ({ value, onChange }) => {
+// Switches between the four parts of a release. A prop named after one marks trouble there.
+const SegmentTabs = ({ value, onChange, ...trouble }) => {
   const { t } = useTranslation();
   return (
     <View role="tablist" style={styles.tabs}>
       {SEGMENTS.map((segment) => {
         const selected = segment === value;
+        const name = t(`segment.${segment}`);
         return (
           <Tappable
             key={segment}
             role="tab"
             aria-selected={selected}
+            aria-label={trouble[segment] ? `${name}, ${t("release.trouble")}` : name}
             onPress={() => onChange(segment)}
             style={[styles.tab, selected && styles.selected]}
           >
@@ -27,8 +29,9 @@ const SegmentTabs = ({ value, onChange }) => {
               color={selected ? colors.primary : colors.muted}
               maxFontSizeMultiplier={BAR_TEXT_SCALE}
             >
-              {t(`segment.${segment}`)}
+              {name}
             </AppText>
+            {trouble[segment] && <View style={styles.mark} />}
           </Tappable>
         );
       })}
@@ -42,11 +45,21 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: space.sm },
   tab: {
     flexGrow: 1,
+    flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     paddingHorizontal: space.xs,
     borderBottomColor: colors.clear,
     borderBottomWidth: 2,
+  },
+  mark: {
+    width: 7,
+    height: 7,
+    marginLeft: 2,
+    marginRight: -9,
+    marginTop: -10,
+    borderRadius: 4,
+    backgroundColor: tones.red.ink,
   },
   selected: { borderBottomColor: colors.primary },
 });

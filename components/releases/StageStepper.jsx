@@ -1,71 +1,62 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Check } from "../../constants/icons";
-import { BAR_TEXT_SCALE, colors, space } from "../../constants/tokens";
-import { hasPassed } from "../../rules/stages";
+import { fillOf } from "../../constants/layout";
+import { colors, tones } from "../../constants/tokens";
+import { stageProgress } from "../../rules/stages";
 import { STAGES } from "../../rules/values";
-import AppText from "../UI/AppText";
-import Icon from "../UI/Icon";
 
-// The five stages. One that a release skipped on its way to complete stays empty.
-const StageStepper = ({ release }) => {
+const DOTS = {
+  passed: fillOf(colors.primary, colors.primary),
+  current: fillOf(colors.card, colors.primary),
+  stopped: fillOf(tones.red.ink, tones.red.ink),
+  unseen: fillOf(colors.card, colors.border),
+};
+
+// The five stages. One that the release stopped in is a red square, one that it never saw stays
+// empty, and the last takes the `tone` of its outcome.
+const StageStepper = ({ release, outcome, tone }) => {
   const { t } = useTranslation();
-  const place = STAGES.indexOf(release.stage);
-  const label = t("release.stageOf", { step: place + 1, stage: t(`stage.${release.stage}`) });
-  const link = (to) => (
-    <View
-      style={[styles.link, to <= place && styles.filled, !(to > 0 && to in STAGES) && styles.end]}
-    />
-  );
+  const { stage } = release;
+  const progress = STAGES.map((one) => stageProgress(release, one));
+  const place = t("release.stageOf", {
+    step: STAGES.indexOf(stage) + 1,
+    stage: t(`stage.${stage}`),
+  });
+  const ended = stage === "complete";
   return (
-    <View accessible role="img" aria-label={label} style={styles.steps}>
-      {STAGES.map((stage, index) => {
-        const current = index === place;
-        const ticked = hasPassed(release, stage) || (current && stage === "complete");
-        return (
-          <View key={stage} style={styles.step}>
-            <View style={styles.rail}>
-              {link(index)}
-              <View style={[styles.dot, current && styles.ringed, ticked && styles.filled]}>
-                {ticked && <Icon icon={Check} size={11} strokeWidth={4} color={colors.card} />}
-              </View>
-              {link(index + 1)}
-            </View>
-            <AppText
-              variant="caption"
-              muted
-              maxFontSizeMultiplier={BAR_TEXT_SCALE}
-              style={[styles.name, current && styles.current]}
-            >
-              {t(`stage.${stage}`)}
-            </AppText>
-          </View>
-        );
-      })}
+    <View
+      accessible
+      role="img"
+      aria-label={ended ? `${place}, ${t(`outcome.${outcome}`)}` : place}
+      style={styles.steps}
+    >
+      {progress.flatMap((state, index) => [
+        index > 0 && (
+          <View
+            key={`to ${index}`}
+            style={[styles.link, progress[index - 1] === "passed" && DOTS.passed]}
+          />
+        ),
+        <View
+          key={index}
+          style={[
+            styles.dot,
+            state === "current" && styles.current,
+            state === "stopped" && styles.stopped,
+            state === "current" && ended ? fillOf(tones[tone].ink, tones[tone].ink) : DOTS[state],
+          ]}
+        />,
+      ])}
     </View>
   );
 };
 
-export default memo(StageStepper, (before, after) => before.release.stage === after.release.stage);
+export default StageStepper;
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: "row", flexWrap: "wrap" },
-  step: { flexGrow: 1, gap: 2 },
-  rail: { flexDirection: "row", alignItems: "center" },
-  link: { flex: 1, height: 2, backgroundColor: colors.divider },
-  end: { backgroundColor: colors.clear },
-  dot: {
-    alignItems: "center",
-    justifyContent: "center",
-    width: 18,
-    height: 18,
-    borderRadius: 9,
-    borderWidth: 2,
-    borderColor: colors.divider,
-  },
-  ringed: { borderColor: colors.primary, borderWidth: 5 },
-  filled: { backgroundColor: colors.primary, borderColor: colors.primary },
-  name: { paddingHorizontal: space.xs / 2, textAlign: "center" },
-  current: { color: colors.primary, fontWeight: "700" },
+  steps: { flexDirection: "row", alignItems: "center", height: 24, marginRight: 2 },
+  link: { width: 9, height: 2, backgroundColor: colors.divider },
+  dot: { width: 10, height: 10, borderRadius: 8, borderWidth: 1.5 },
+  current: { width: 16, height: 16, borderWidth: 4.5 },
+  stopped: { borderRadius: 2 },
 });

@@ -1,18 +1,27 @@
-import { View } from "react-native";
-import { layout } from "../../constants/layout";
-import { shownOutcome } from "../../rules/stages";
-import ValueBadge from "../UI/ValueBadge";
+import { useTranslation } from "react-i18next";
+import { toneOf } from "../../constants/tokens";
+import { tally } from "../../rules/changes";
+import Badge from "../UI/Badge";
+import { outcomeTone } from "./outcomeTone";
 
-// A release's stage, outcome and risk. Beside the stepper, the stage is left out.
-const StatusBadges = ({ record, withStage = true, textScale }) => {
-  const { stage, risk } = record.release;
-  const outcome = shownOutcome(record);
+// The chips of a release's stage, outcome and risk, and of its `alarms` unless they are listed.
+const StatusBadges = ({ stage, risk, outcome, alarms, alarmsListed }) => {
+  const { t } = useTranslation();
+  const tone = outcomeTone(outcome, alarms.length);
+  const stageTone = stage === "complete" && tone !== "green" ? "grey" : toneOf.stage[stage];
   return (
-    <View style={layout.wrap}>
-      {withStage && <ValueBadge of="stage" value={stage} />}
-      {outcome !== "none" && <ValueBadge of="outcome" value={outcome} textScale={textScale} />}
-      <ValueBadge of="risk" value={risk} textScale={textScale} />
-    </View>
+    <>
+      <Badge label={t(`stage.${stage}`)} tone={stageTone} />
+      {outcome !== "none" && <Badge label={t(`outcome.${outcome}`)} tone={tone} />}
+      <Badge label={t(`riskChip.${risk}`)} tone={toneOf.risk[risk]} />
+      {tally(alarmsListed ? [] : alarms).map(([kind, count]) => (
+        <Badge
+          key={kind}
+          label={t(`alarm.${kind}`, { total: count })}
+          tone={toneOf.concern[kind]}
+        />
+      ))}
+    </>
   );
 };
 

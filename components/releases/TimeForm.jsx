@@ -1,17 +1,18 @@
-import { useForm } from "../../hooks/useForm";
 import Card from "../UI/Card";
 import DateTimeField from "../UI/form/DateTimeField";
-import FormOverlay from "../UI/form/FormOverlay";
+import FormPage from "../UI/form/FormPage";
+import { useActionForm } from "./useActionForm";
 
-// Changes one of a release's times.
-const TimeForm = ({ name, value, ...overlay }) => {
-  const form = useForm({ [name]: value });
+// Changes the time `name` of a release, by the action `type`.
+const TimeForm = ({ record, name, type, ...props }) => {
+  const blank = { [name]: record.release[name] ?? record.release.scheduledAt };
+  const page = useActionForm(record, { action: { type }, draft: [name], blank });
   return (
-    <FormOverlay form={form} {...overlay}>
+    <FormPage {...page} {...props}>
       <Card>
-        <DateTimeField {...form.field(name)} />
+        <DateTimeField {...page.form.field(name)} />
       </Card>
-    </FormOverlay>
+    </FormPage>
   );
 };
 

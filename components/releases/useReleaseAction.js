@@ -2,6 +2,7 @@ import { useCallback } from "react";
 import { useDispatch } from "react-redux";
 import { useAsk } from "../../hooks/useAsk";
 import { Question } from "../../rules/refusals";
+import { draftKey } from "../../store/drafts";
 import { changeRelease } from "../../store/releases";
 import QuestionDialog from "./QuestionDialog";
 
@@ -11,14 +12,14 @@ export const useReleaseAction = (releaseId) => {
   const dispatch = useDispatch();
   const ask = useAsk();
   return useCallback(
-    async (action) => {
+    (action) => {
       const attempt = (answer) => dispatch(changeRelease(releaseId, { ...action, ...answer }));
-      try {
-        return await attempt();
-      } catch (question) {
+      return attempt().catch((question) => {
         if (!(question instanceof Question)) throw question;
-        return ask(QuestionDialog, { question, onAnswer: attempt });
-      }
+        const about = action.itemIds ? ["items", action.itemIds[0]] : [];
+        const draft = draftKey("release", releaseId, ...about, question.code);
+        return ask(QuestionDialog, { releaseId, question, draft, onAnswer: attempt });
+      });
     },
     [ask, dispatch, releaseId],
   );

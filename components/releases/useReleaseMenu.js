@@ -4,8 +4,8 @@ import { useDispatch } from "react-redux";
 import { Copy, Pencil, Share, Trash } from "../../constants/icons";
 import { useAsk } from "../../hooks/useAsk";
 import { useFeedback } from "../../hooks/useFeedback";
-import { shareMarkdown } from "../../store/files";
 import { deleteRecord } from "../../store/records";
+import { shareMarkdown } from "../../store/sharing";
 import DangerDialog from "../UI/overlay/DangerDialog";
 import { useMenu } from "../UI/overlay/useMenu";
 import { useReleaseMoves } from "./useReleaseMoves";
@@ -17,7 +17,7 @@ export const useReleaseMenu = (record) => {
   const ask = useAsk();
   const showMenu = useMenu();
   const { announce } = useFeedback();
-  const { backToPrep, closeUndeployed, rollBack, closeRolledBack } = useReleaseMoves(record);
+  const { backToPrep, closeUndeployed, rollBack } = useReleaseMoves(record);
   const { id, title } = record.release;
 
   const remove = async () => {
@@ -27,8 +27,9 @@ export const useReleaseMenu = (record) => {
       confirmLabel: t("release.delete"),
     });
     if (!confirmed) return;
-    // Leaving first keeps the screen from sliding away as "Not found".
-    router.back();
+    // Leaving first keeps the screen from sliding away as "Not found". Going back only one
+    // screen would take a copy to its original, which looks like the release just deleted.
+    router.dismissAll();
     await dispatch(deleteRecord("release", id));
     announce("toast.releaseDeleted");
   };
@@ -45,7 +46,6 @@ export const useReleaseMenu = (record) => {
       backToPrep,
       closeUndeployed,
       rollBack,
-      closeRolledBack,
       { icon: Trash, label: t("common.delete"), danger: true, run: remove },
     ]);
 };

@@ -5,7 +5,7 @@ import { Download, Upload } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { useAsk } from "../../hooks/useAsk";
 import { useFeedback } from "../../hooks/useFeedback";
-import { exportBackup, importBackup } from "../../store/files";
+import { exportBackup, importBackup } from "../../store/backup";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
 import MenuRow from "../UI/MenuRow";
@@ -13,13 +13,13 @@ import ProgressBar from "../UI/ProgressBar";
 import Section from "../UI/Section";
 import ImportPreview from "./ImportPreview";
 
-// Export and import, with their progress.
+// Export and import. An import's progress covers the whole app instead.
 const BackupSection = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const ask = useAsk();
   const { announce } = useFeedback();
-  const task = useSelector((state) => state.settings.backupTask);
+  const task = useSelector((state) => state.backup.task);
 
   const restore = async () => {
     const replaced = await dispatch(importBackup((preview) => ask(ImportPreview, preview)));
@@ -37,7 +37,7 @@ const BackupSection = () => {
           />
           <MenuRow icon={Download} label={t("backup.import")} disabled={!!task} onPress={restore} />
         </View>
-        {task ? (
+        {task?.step === "exporting" ? (
           <View style={layout.stack}>
             <AppText variant="label">{`${t(`backup.${task.step}`)} ${task.percent}%`}</AppText>
             <ProgressBar label={t(`backup.${task.step}`)} value={task.percent} max={100} />

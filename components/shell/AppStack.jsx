@@ -1,18 +1,37 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { appLeft } from "../../store/draftKeeper";
+import { followPhoneClock } from "../../store/settings";
 import OverlayHost from "../UI/overlay/OverlayHost";
+import ProgressCover from "./ProgressCover";
+
+const selectImport = ({ backup: { task } }) => (task?.step === "exporting" ? null : task);
 
 // The screens, which draw their own headers, under the overlays.
 const AppStack = () => {
-  const { language } = useTranslation().i18n;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const task = useSelector(selectImport);
+
   useEffect(() => {
     // The page's language picks the voice of a screen reader and the shapes of kanji.
-    if (Platform.OS === "web") document.documentElement.lang = language;
-  }, [language]);
+    if (Platform.OS === "web") document.documentElement.lang = t("formats.locale");
+  }, [t]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener("change", (state) =>
+      dispatch(state === "active" ? followPhoneClock() : appLeft()),
+    );
+    return () => subscription.remove();
+  }, [dispatch]);
+
   return (
-    <OverlayHost>
+    <OverlayHost
+      cover={task && <ProgressCover label={`backup.${task.step}`} percent={task.percent} />}
+    >
       <Stack screenOptions={{ headerShown: false }} />
     </OverlayHost>
   );

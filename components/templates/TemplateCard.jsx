@@ -15,15 +15,15 @@ import DangerDialog from "../UI/overlay/DangerDialog";
 import IconAction from "../UI/IconAction";
 
 // A template in the list. It opens the editor, and has buttons to duplicate and delete it.
-const TemplateCard = ({ record }) => {
+const TemplateCard = ({ template }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const ask = useAsk();
   const { announce } = useFeedback();
-  const { id, name, phase } = record.template;
+  const { id, label: name, phase, itemCount } = template;
 
   const duplicate = async () => {
-    await dispatch(duplicateTemplate(record));
+    await dispatch(duplicateTemplate(id));
     announce("toast.templateDuplicated");
   };
   const remove = async () => {
@@ -42,7 +42,7 @@ const TemplateCard = ({ record }) => {
       <ActionArea onPress={() => router.push(`/template/${id}`)} style={styles.main}>
         <AppText variant="title">{name}</AppText>
         <AppText variant="secondary" muted>
-          {`${t(`phase.${phase}`)} · ${t("common.items", { count: record.items.length })}`}
+          {`${t(`phase.${phase}`)} · ${t("common.items", { count: itemCount })}`}
         </AppText>
       </ActionArea>
       <IconAction icon={Copy} label={`${t("common.duplicate")}: ${name}`} onPress={duplicate} />

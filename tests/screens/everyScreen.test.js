@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ItemBadges from "../../components/items/ItemBadges";
+import ItemText from "../../components/items/ItemText";
 import { createI18n } from "../../locales";
 import { STAGES } from "../../rules/values";
 import {
@@ -22,9 +22,9 @@ import { sampleData } from "../support/sampleData";
 import { specOnlyBackup } from "../support/specOnlyBackup";
 
 // Drawn once by every row that is drawn, so its calls count the rows.
-jest.mock("../../components/items/ItemBadges", () => ({
+jest.mock("../../components/items/ItemText", () => ({
   __esModule: true,
-  default: jest.fn(jest.requireActual("../../components/items/ItemBadges").default),
+  default: jest.fn(jest.requireActual("../../components/items/ItemText").default),
 }));
 jest.mock("react-native-safe-area-context", () => ({
   ...jest.requireActual("react-native-safe-area-context"),
@@ -38,9 +38,9 @@ test("a tick redraws no other row", async () => {
       Array.from({ length: 200 }, (_, index) => itemOf(`Item ${index}`)),
     ),
   );
-  ItemBadges.mockClear();
+  ItemText.mockClear();
   await tick("Item 3");
-  expect(ItemBadges.mock.calls.map(([{ item }]) => item.title)).toEqual(["Item 3"]);
+  expect(ItemText.mock.calls.map(([{ item }]) => item.title)).toEqual(["Item 3"]);
 });
 
 test("the header clears the status bar, and the footer the home indicator", async () => {

@@ -125,8 +125,8 @@ describe("the record", () => {
       itemOf(title, { blocking: true }),
     );
     const id = await phone.data.create({ version: "v1", notes: "Old", approver: "Lead" }, blockers);
-    await phone.data.onItem(id, "deleteItem", "Restored", { confirmed: true });
-    await phone.data.onItem(id, "editItem", "Declined", { fields: { blocking: false } });
+    await phone.data.onItem(id, "deleteItems", "Restored", { confirmed: true });
+    await phone.data.onItem(id, "editItems", "Declined", { fields: { blocking: false } });
     await phone.data.addCheckpoint(id, "Logs", 5, "ok");
     await phone.data.addMetric(id, { name: "errors" }, 3);
     await openRelease(await phone.data.bringTo(id, "complete"));
@@ -216,7 +216,7 @@ describe("the decision", () => {
     const id = await inDecision({ version: "v1" }, [itemOf("Docs")]);
     await phone.data.decide(id, "go", "Good enough");
     await phone.data.act(id, "editDetails", { fields: { version: "v2" } });
-    await phone.data.onItem(id, "editItem", "Docs", { fields: { title: "Manual" } });
+    await phone.data.onItem(id, "editItems", "Docs", { fields: { title: "Manual" } });
     await openRelease(id, "Decision");
     sees("Changed since Go", "Version: v1 → v2");
 

@@ -1,40 +1,72 @@
+import { router, useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE } from "../../../constants/tokens";
+import { useBrowserBack } from "../../../hooks/useBrowserBack";
 import AppButton from "../AppButton";
 import Footer from "../page/Footer";
 import PageScroll from "../page/PageScroll";
 import Screen from "../page/Screen";
+import { useLeave } from "../page/useLeave";
+import RestoredNotice from "./RestoredNotice";
+import { useDiscardGuard } from "./useDiscardGuard";
 
-// A full-page form whose Cancel and Save ride above the keyboard.
-// `ownScroll` is for content that is a list itself. `footerNote` stands with the buttons.
+const BUTTON = { style: layout.share, textScale: BAR_TEXT_SCALE };
+
+// A form's route, with Cancel and Save above the keyboard. Every way out asks about changes first.
+// It closes once `onSave(values, edits)` resolves to something truthy, which `onSaved` receives.
+// `ownScroll` is for content that is a list itself, and `next` for a page that replaces the form.
 const FormPage = ({
+  form,
   title,
-  saveLabel,
-  saveLook,
+  parent,
+  next,
   onSave,
-  onCancel,
+  onSaved,
   ownScroll,
-  footerNote,
   children,
+  ...footer
 }) => {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const shared = { style: layout.share, textScale: BAR_TEXT_SCALE };
+  const navigation = useNavigation();
+  const leave = useLeave(parent);
+  const mayDiscard = useDiscardGuard(form);
+  const saved = useRef(false);
+
+  usePreventRemove(form.dirty, async ({ data }) => {
+    if (saved.current || (await mayDiscard())) navigation.dispatch(data.action);
+  });
+  useBrowserBack(form.dirty, leave);
+
+  const save = async () => {
+    const result = !saved.current && (await form.submit(onSave));
+    if (!result) return;
+    saved.current = true;
+    form.finish();
+    onSaved?.(result);
+    if (next) router.replace(next);
+    else leave();
+  };
+
   return (
-    <Screen title={title} onBack={onCancel}>
+    <Screen title={title} onBack={leave}>
+      <RestoredNotice form={form} style={styles.notice} />
       {ownScroll ? children : <PageScroll>{children}</PageScroll>}
       <KeyboardStickyView offset={{ opened: bottom }}>
         <Footer>
-          {footerNote}
-          <AppButton look="outlined" label={t("common.cancel")} onPress={onCancel} {...shared} />
+          {footer.footerNote}
+          <AppButton look="outlined" label={t("common.cancel")} onPress={leave} {...BUTTON} />
           <AppButton
-            look={saveLook}
-            label={saveLabel ?? t("common.save")}
-            onPress={onSave}
-            {...shared}
+            look={footer.saveLook}
+            label={footer.saveLabel ?? t("common.save")}
+            onPress={save}
+            {...BUTTON}
           />
         </Footer>
       </KeyboardStickyView>
@@ -43,3 +75,5 @@ const FormPage = ({
 };
 
 export default FormPage;
+
+const styles = StyleSheet.create({ notice: { borderRadius: 0 } });

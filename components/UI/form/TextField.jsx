@@ -1,12 +1,24 @@
-import { useEffect, useRef } from "react";
+import { memo, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { TextInput } from "react-native-paper";
 import { colors, TAP_TARGET } from "../../../constants/tokens";
 import LabelledField from "./LabelledField";
 
+const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
+
 // Paper's input in the house look. It has no maxLength, which would cut Japanese composition short.
-const TextField = ({ label, value, onChange, error, hint, required, focusRequest, ...input }) => {
+const TextField = ({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  required,
+  verbatim,
+  focusRequest,
+  ...input
+}) => {
   const { t } = useTranslation();
   const ref = useRef(null);
   useEffect(() => {
@@ -28,13 +40,14 @@ const TextField = ({ label, value, onChange, error, hint, required, focusRequest
         onChangeText={onChange}
         style={styles.input}
         contentStyle={input.multiline ? styles.lines : styles.line}
+        {...(verbatim && VERBATIM)}
         {...input}
       />
     </LabelledField>
   );
 };
 
-export default TextField;
+export default memo(TextField);
 
 const styles = StyleSheet.create({
   input: { backgroundColor: colors.card },

@@ -10,8 +10,8 @@ const Layer = ({ covered, children }) => (
   </View>
 );
 
-// Stacks dialogs, sheets and forms over the screens, for useAsk.
-const OverlayHost = ({ children }) => {
+// Stacks dialogs and sheets over the screens, for useAsk. A `cover` lies over them all.
+const OverlayHost = ({ cover, children }) => {
   const open = useRef(new Map());
   const [overlays, setOverlays] = useState([]);
   const pathname = usePathname();
@@ -35,11 +35,12 @@ const OverlayHost = ({ children }) => {
   // A browser's back button can take the screen from under its overlay.
   useEffect(() => open.current.forEach(({ close }) => close(null)), [pathname]);
 
+  const views = overlays.map(({ view }) => view).concat(cover || []);
   return (
     <AskContext value={ask}>
-      <Layer covered={overlays.length > 0}>{children}</Layer>
-      {overlays.map(({ view }, depth) => (
-        <Layer key={depth} covered={depth < overlays.length - 1}>
+      <Layer covered={views.length > 0}>{children}</Layer>
+      {views.map((view, depth) => (
+        <Layer key={depth} covered={depth < views.length - 1}>
           {view}
         </Layer>
       ))}

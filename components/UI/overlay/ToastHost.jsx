@@ -39,12 +39,15 @@ const Message = ({ type, text1, isVisible, hide }) => {
 
 const render = (props) => <Message {...props} />;
 const ABOVE_BARS = 80;
+const UNDER_BACK_BUTTON = 72;
 const CONFIG = { success: render, error: render };
 
-// Shows toasts above everything else. An error stays until it is tapped or has had time to be read.
+// Shows toasts above everything else. An error stays until the next tap, or long enough to be read.
 const ToastHost = () => {
   const { top, bottom } = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={top + space.sm} bottomOffset={bottom + ABOVE_BARS} />;
+  return (
+    <Toast config={CONFIG} topOffset={top + UNDER_BACK_BUTTON} bottomOffset={bottom + ABOVE_BARS} />
+  );
 };
 
 export default ToastHost;

@@ -6,8 +6,8 @@ import ActionSheet from "./ActionSheet";
 export const useMenu = () => {
   const ask = useAsk();
   return useCallback(
-    async (title, choices) => {
-      const run = await ask(ActionSheet, { title, choices: choices.filter(Boolean) });
+    async (title, choices, header) => {
+      const run = await ask(ActionSheet, { title, header, choices: choices.filter(Boolean) });
       await run?.();
     },
     [ask],

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, View } from "react-native";
+
 import { Database } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import EmptyState from "./EmptyState";

@@ -10,6 +10,8 @@ import Screen from "./Screen";
 // The page for a record that is still loading, could not be read, or does not exist.
 const MissingScreen = ({ record, failed, retry }) => {
   const { t } = useTranslation();
+  // A read takes a few milliseconds, so anything drawn meanwhile would only flash.
+  if (record === undefined && !failed) return <View aria-busy style={layout.page} />;
   const action = { label: t("missing.action"), onPress: () => router.dismissTo("/releases") };
   return (
     <Screen title={t("app.name")} onBack={router.back}>

@@ -7,7 +7,7 @@ import { BAR_TEXT_SCALE, colors, space } from "../../../constants/tokens";
 import AppText from "../AppText";
 import IconAction from "../IconAction";
 
-// A page under a white header that clears the status bar.
+// A page under a white header that clears the status bar. Under an `overline`, the title has one line.
 const Screen = ({ title, overline, large, onBack, action, underTitle, children }) => {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
@@ -24,7 +24,7 @@ const Screen = ({ title, overline, large, onBack, action, underTitle, children }
                 variant="caption"
                 muted
                 maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                numberOfLines={2}
+                numberOfLines={1}
               >
                 {overline}
               </AppText>
@@ -34,7 +34,7 @@ const Screen = ({ title, overline, large, onBack, action, underTitle, children }
               role="heading"
               aria-level={1}
               maxFontSizeMultiplier={BAR_TEXT_SCALE}
-              numberOfLines={2}
+              numberOfLines={overline ? 1 : 2}
             >
               {title}
             </AppText>

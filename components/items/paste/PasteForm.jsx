@@ -8,15 +8,15 @@ import { faultText } from "../../../util/faultText";
 import { markedItems, previewOfPaste } from "../../../util/paste/preview";
 import Card from "../../UI/Card";
 import ChoiceField from "../../UI/form/ChoiceField";
-import FormOverlay from "../../UI/form/FormOverlay";
+import FormPage from "../../UI/form/FormPage";
 import Section from "../../UI/Section";
 import TextField from "../../UI/form/TextField";
 import PasteRow from "./PasteRow";
 
 // Turns pasted text into items, with a live preview in which rows are dropped or made blockers.
-const PasteForm = ({ fixedPhase, onSave, close }) => {
+const PasteForm = ({ phase, fixedPhase, draft, onSave, parent }) => {
   const { t } = useTranslation();
-  const form = useForm({ text: "", phase: fixedPhase ?? "pre" });
+  const form = useForm({ text: "", phase }, draft);
   const [marks, setMarks] = useState({});
   const text = useDeferredValue(form.values.text);
   const { rows, refusal } = useMemo(() => previewOfPaste(text), [text]);
@@ -56,13 +56,13 @@ const PasteForm = ({ fixedPhase, onSave, close }) => {
     </View>
   );
   return (
-    <FormOverlay
+    <FormPage
       ownScroll
       title={t("paste.title")}
       saveLabel={t("paste.add")}
       form={form}
       onSave={save}
-      close={close}
+      parent={parent}
     >
       <FlatList
         data={rows}
@@ -72,7 +72,7 @@ const PasteForm = ({ fixedPhase, onSave, close }) => {
         keyboardDismissMode="on-drag"
         contentContainerStyle={layout.cardList}
       />
-    </FormOverlay>
+    </FormPage>
   );
 };
 

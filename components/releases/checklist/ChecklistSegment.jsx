@@ -1,71 +1,99 @@
-import { memo, useCallback, useMemo } from "react";
-import { View } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
+import { useCallback, useRef } from "react";
+import { FlatList, View } from "react-native";
 import { layout } from "../../../constants/layout";
-import { useAsk } from "../../../hooks/useAsk";
-import { selectItemOrder, selectRelease } from "../../../store/records";
+import { TAP_TARGET } from "../../../constants/tokens";
+import { useScreenful } from "../../../hooks/useScreenful";
+import { ITEM_FILTERS } from "../../../rules/checklist";
+import { isComplete } from "../../../rules/stages";
+import { localDayOf } from "../../../util/time";
 import AddItemButtons from "../../items/AddItemButtons";
-import ItemForm from "../../items/ItemForm";
-import ItemList from "../../items/ItemList";
+import ItemRow from "../../items/ItemRow";
+import { useNewItem } from "../../items/useNewItem";
 import ReleaseNotices from "../ReleaseNotices";
-import { useReleaseAction } from "../useReleaseAction";
-import Overview from "./Overview";
+import ReleaseSummary from "../ReleaseSummary";
+import { releasePath } from "../routes";
+import ChecklistFilter from "./ChecklistFilter";
+import { keyOfRow } from "./checklistRows";
+import EmptyChecklist from "./EmptyChecklist";
+import FoldingHeader from "./FoldingHeader";
 import PhaseHeader from "./PhaseHeader";
+import Spotlight from "./Spotlight";
+import { useChecklistView } from "./useChecklistView";
+import { useItemActions } from "./useItemActions";
 
-// The release's details and its items. It follows only their order, so a tick does not redraw it.
-const ChecklistSegment = ({ releaseId, readOnly, focusId }) => {
-  const ask = useAsk();
-  const perform = useReleaseAction(releaseId);
-  const selectItems = useCallback((state) => selectRelease(state, releaseId)?.items, [releaseId]);
-  const pre = useSelector((state) => selectItemOrder(selectItems(state), "pre"), shallowEqual);
-  const post = useSelector((state) => selectItemOrder(selectItems(state), "post"), shallowEqual);
+const [FILTER_ROW, ADD_ROW] = [{ key: "filter row" }, { key: "add row" }];
+// The list's header counts as its row 0.
+const STICKY = [1];
+const ABOVE_ROWS = 150;
 
-  const sections = useMemo(
-    () =>
-      Object.entries({ pre, post }).map(([phase, ids]) => ({
-        key: phase,
-        ids,
-        header: <PhaseHeader phase={phase} selectItems={selectItems} />,
-      })),
-    [pre, post, selectItems],
-  );
+// The release's items, under a filter that stays in reach. `targetId` is scrolled into view.
+const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrganize }) => {
+  const { items, release } = record;
+  const { id } = release;
+  const list = useRef(null);
+  const readOnly = isComplete(record);
+  const today = localDayOf(now);
+  const screenful = useScreenful(TAP_TARGET, ABOVE_ROWS);
+  const { rows, targetIndex, filter, choose, fold } = useChecklistView(items, targetId);
+  const { onPress, onMenu } = useItemActions(id, readOnly);
+  useNewItem(items, onTarget);
 
-  const actions = useMemo(
-    () => ({
-      press: ({ id }) => perform({ type: "cycleItem", itemId: id }),
-      move: (itemId, index) => perform({ type: "moveItem", itemId, index }),
-      remove: ({ id }) => perform({ type: "deleteItem", itemId: id }),
-      edit: (item) =>
-        ask(ItemForm, {
-          item,
-          onSave: (fields) => perform({ type: "editItem", itemId: item.id, fields }),
-        }),
-    }),
-    [ask, perform],
-  );
-
-  const header = (
-    <View style={layout.fields}>
-      <ReleaseNotices releaseId={releaseId} />
-      <Overview releaseId={releaseId} />
-      {!readOnly && (
-        <AddItemButtons
-          onAdd={(fields) => perform({ type: "addItem", fields })}
-          onPaste={(items) => perform({ type: "pasteItems", items })}
+  const renderRow = useCallback(
+    ({ item: { key, ...row } }) => {
+      if (row.item) {
+        return (
+          <ItemRow {...row} today={today} onPress={onPress} onMenu={onMenu}>
+            {row.item.id === targetId && <Spotlight list={list} onSeen={onTargetSeen} />}
+          </ItemRow>
+        );
+      }
+      if (row.phase) return <PhaseHeader {...row} />;
+      if (row.label) return <FoldingHeader {...row} id={key} onFold={fold} />;
+      if (key === ADD_ROW.key) {
+        return (
+          <AddItemButtons
+            addRoute={releasePath(id, "item")}
+            pasteRoute={releasePath(id, "paste")}
+          />
+        );
+      }
+      return (
+        <ChecklistFilter
+          {...row}
+          list={list}
+          onChoose={choose}
+          onOrganize={!readOnly && onOrganize}
         />
-      )}
-    </View>
+      );
+    },
+    [choose, fold, id, onMenu, onOrganize, onPress, onTargetSeen, readOnly, targetId, today],
   );
+
+  const count = (name) => items.filter(ITEM_FILTERS[name]).length;
+  const filterRow = { ...FILTER_ROW, filter, open: count("open"), blockers: count("blockers") };
+  const addRow = readOnly ? [] : [ADD_ROW];
   return (
-    <ItemList
-      sections={sections}
-      header={header}
-      selectItems={selectItems}
-      actions={actions}
-      readOnly={readOnly}
-      focusId={focusId}
+    <FlatList
+      {...screenful}
+      ref={list}
+      data={items.length > 0 ? [filterRow].concat(addRow, rows) : addRow}
+      keyExtractor={keyOfRow}
+      renderItem={renderRow}
+      strictMode
+      // Rows have no fixed height, so all above a target are laid out to find where it is.
+      initialNumToRender={screenful.initialNumToRender + targetIndex + 1}
+      stickyHeaderIndices={STICKY}
+      removeClippedSubviews={false}
+      ListHeaderComponent={
+        <View style={layout.stack}>
+          <ReleaseSummary record={record} now={now} />
+          <ReleaseNotices record={record} now={now} />
+          {items.length === 0 && <EmptyChecklist />}
+        </View>
+      }
+      contentContainerStyle={layout.segment}
     />
   );
 };
 
-export default memo(ChecklistSegment);
+export default ChecklistSegment;

@@ -1,42 +1,44 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
-import { space, tones } from "../../../constants/tokens";
-import { progressOf } from "../../../rules/checklist";
+import { layout } from "../../../constants/layout";
+import { space } from "../../../constants/tokens";
 import AppText from "../../UI/AppText";
 import ProgressBar from "../../UI/ProgressBar";
-import Section from "../../UI/Section";
 
-// The title and the progress of one phase.
-const PhaseHeader = ({ phase, selectItems }) => {
+// The title and the progress of one phase. It is `empty` when no row is shown under it.
+const PhaseHeader = ({ phase, settled, total, empty }) => {
   const { t } = useTranslation();
-  const { settled, total } = useSelector(
-    (state) => progressOf(selectItems(state) ?? [], phase),
-    shallowEqual,
-  );
   const title = t(`phase.${phase}`);
   return (
     <View style={styles.header}>
-      {total === 0 ? (
-        <Section title={title}>
-          <AppText variant="secondary" muted>
-            {t(`item.empty.${phase}`)}
-          </AppText>
-        </Section>
-      ) : (
-        <Section title={title} aside={t("item.progress", { settled, total })}>
-          <ProgressBar
-            label={title}
-            value={settled}
-            max={total}
-            color={settled === total ? tones.green.ink : undefined}
-          />
-        </Section>
+      <View style={[layout.wrap, styles.line]}>
+        <AppText variant="title" role="heading" aria-level={2}>
+          {title}
+        </AppText>
+        {total > 0 && (
+          <>
+            <View style={layout.fill}>
+              <ProgressBar label={title} value={settled} max={total} />
+            </View>
+            <AppText variant="label" muted>
+              {t("item.progress", { settled, total })}
+            </AppText>
+          </>
+        )}
+      </View>
+      {empty && (
+        <AppText variant="secondary" muted>
+          {t(total > 0 ? "filter.none" : `item.empty.${phase}`)}
+        </AppText>
       )}
     </View>
   );
 };
 
-export default PhaseHeader;
+export default memo(PhaseHeader);
 
-const styles = StyleSheet.create({ header: { paddingTop: space.lg, paddingBottom: space.md } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.xs, paddingTop: space.md, paddingBottom: space.sm },
+  line: { gap: 0, columnGap: space.md },
+});

@@ -1,30 +1,57 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { ChevronRight } from "../../../constants/icons";
+import { StyleSheet, View } from "react-native";
+import { Scale } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { colors } from "../../../constants/tokens";
-import { useAsk } from "../../../hooks/useAsk";
+import { space } from "../../../constants/tokens";
+import { copyDecisionSummary } from "../../../store/sharing";
+import { formatTime } from "../../../util/time";
+import { tallyText } from "../../../util/wording/gate";
+import { dotted } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
+import Badge from "../../UI/Badge";
 import Card from "../../UI/Card";
-import Icon from "../../UI/Icon";
-import DecisionFacts from "./DecisionFacts";
-import PastDecision from "./PastDecision";
+import Pill from "../../UI/Pill";
+import PillRow from "../../UI/PillRow";
+import CopySummary from "../CopySummary";
+import { outcomeTone } from "../outcomeTone";
+import { openReleasePage } from "../routes";
 
-// A recorded decision. It opens as it stood.
-const DecisionCard = ({ decision }) => {
+// Who decided what, why, when, on which version, and with what still open.
+// `opened` is for the head of the page that shows the decision as it stood.
+const DecisionCard = ({ release, decision, opened }) => {
   const { t } = useTranslation();
-  const ask = useAsk();
+  const { id, verdict, decider, reason, decidedAt, version, waivedCount } = decision;
+  const time = formatTime(t, decidedAt, opened ? "zoned" : "dateTime");
+  const tally = tallyText(t, decision);
   return (
-    <Card onPress={() => ask(PastDecision, { decision })}>
-      <DecisionFacts decision={decision} />
-      <View style={layout.row}>
-        <AppText variant="label" color={colors.primary} style={layout.fill}>
-          {t("past.open")}
+    <Card style={styles.card}>
+      <View style={layout.wrap}>
+        <Badge label={t(`outcome.${verdict}`)} tone={outcomeTone(verdict, waivedCount)} />
+        <AppText variant="title" muted={!decider} style={layout.shrink}>
+          {decider ?? t("decision.noDecider")}
         </AppText>
-        <Icon icon={ChevronRight} color={colors.primary} />
+      </View>
+      <AppText selectable>{reason}</AppText>
+      <View>
+        <AppText variant="caption" muted>
+          {dotted(time, version)}
+        </AppText>
+        {!!tally && <AppText variant="secondary">{tally}</AppText>}
+        <PillRow>
+          {!opened && (
+            <Pill
+              icon={Scale}
+              label={t("past.open")}
+              onPress={() => openReleasePage(release.id, `decision/${id}`)}
+            />
+          )}
+          <CopySummary copy={copyDecisionSummary(release, id)} />
+        </PillRow>
       </View>
     </Card>
   );
 };
 
 export default DecisionCard;
+
+const styles = StyleSheet.create({ card: { paddingBottom: space.sm } });

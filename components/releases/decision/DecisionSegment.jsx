@@ -1,90 +1,80 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Blocker, Flag, Warning } from "../../../constants/icons";
-import {
-  changesSinceGo,
-  isOutdated,
-  latestDecision,
-  neededBeforeClosing,
-  openRequired,
-  unmetBlockers,
-} from "../../../rules/gate";
-import { isComplete } from "../../../rules/stages";
-import Card from "../../UI/Card";
+import { StyleSheet } from "react-native";
+import { layout } from "../../../constants/layout";
+import { space } from "../../../constants/tokens";
+import { isOutdated, latestDecision } from "../../../rules/gate";
+import { isComplete, isDeploying } from "../../../rules/stages";
 import PageScroll from "../../UI/page/PageScroll";
 import Section from "../../UI/Section";
-import ChangeList from "../ChangeList";
+import ShowMore from "../../UI/ShowMore";
 import MoveButtons from "../MoveButtons";
 import ReleaseNotices from "../ReleaseNotices";
+import ReleaseSummary from "../ReleaseSummary";
 import { useReleaseMoves } from "../useReleaseMoves";
+import ChangedSinceGo from "./ChangedSinceGo";
 import DecisionCard from "./DecisionCard";
 import DecisionForm from "./DecisionForm";
+import DeployBrief from "./DeployBrief";
 import GateStatus from "./GateStatus";
-import ItemLinks from "./ItemLinks";
+import OpenItems from "./OpenItems";
 import RemovedBlockers from "./RemovedBlockers";
 import Stakes from "./Stakes";
 
+// Room under the caret for the rest of the reason's field and for both verdicts.
+const VERDICT_CLEARANCE = 150;
+
 // Reads from the top: can we go, what stops us, what are we accepting, how do we get back.
-const DecisionSegment = ({ record, onShowItem }) => {
+const DecisionSegment = ({ record, now, visit, deciding, onShowItem }) => {
   const { t } = useTranslation();
+  const { release, decisions } = record;
   const scroll = useRef(null);
   const moves = useReleaseMoves(record);
   const latest = latestDecision(record);
-  const earlier = record.decisions.slice(0, -1).reverse();
-  const changes = changesSinceGo(record);
   const stopped = latest?.verdict === "nogo";
+  // What a new decision or stage brings stands at the top.
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [decisions.length, release.stage]);
+
+  const card = (one) => <DecisionCard key={one.id} release={release} decision={one} />;
+  const last = latest && <Section title={t("decision.last")}>{card(latest)}</Section>;
   // A decision that still holds is the first thing to know. An outdated one is background.
   const lastComesFirst = !isOutdated(record) || isComplete(record);
-  const last = latest && (
-    <Section title={t("decision.last")}>
-      <DecisionCard decision={latest} />
-    </Section>
-  );
-  const links = (key, icon, tone, items) => (
-    <ItemLinks
-      title={t(`decision.${key}`)}
-      icon={icon}
-      tone={tone}
-      items={items}
-      onShowItem={onShowItem}
-    />
+  const open = (group) => (
+    <OpenItems group={group} record={record} now={now} visit={visit} onShow={onShowItem} />
   );
 
   return (
-    <PageScroll ref={scroll}>
-      <ReleaseNotices releaseId={record.release.id} />
-      <GateStatus record={record} />
+    <PageScroll
+      ref={scroll}
+      bottomOffset={VERDICT_CLEARANCE}
+      contentContainerStyle={[layout.segment, styles.parts]}
+    >
+      <ReleaseSummary record={record} now={now} />
+      <ReleaseNotices record={record} now={now} />
+      {isDeploying(record) && <DeployBrief release={release} rollBack={moves.rollBack} />}
+      <GateStatus record={record} now={now} />
       {lastComesFirst && last}
-      {stopped && (
+      {stopped && !isDeploying(record) && (
         <MoveButtons
-          moves={[moves.reschedule, moves.backToPrep, moves.closeUndeployed, moves.rollBack]}
+          moves={[moves.rollBack, moves.reschedule, moves.backToPrep, moves.closeUndeployed]}
         />
       )}
-      {links("unmetBlockers", Blocker, "red", unmetBlockers(record))}
-      {changes.length > 0 && (
-        <Section title={t("decision.changedSinceGo")}>
-          <Card>
-            <ChangeList changes={changes} />
-          </Card>
-        </Section>
-      )}
-      {links("warnings", Warning, "orange", openRequired(record))}
+      {open("blockers")}
+      {open("warnings")}
+      <ChangedSinceGo record={record} />
       <RemovedBlockers record={record} />
-      <Stakes release={record.release} />
+      {!isDeploying(record) && <Stakes release={release} />}
+      {!isComplete(record) && <DecisionForm record={record} scroll={scroll} request={deciding} />}
       {!lastComesFirst && last}
-      {!isComplete(record) && (
-        <DecisionForm
-          record={record}
-          onDecided={() => scroll.current?.scrollTo({ y: 0, animated: false })}
-        />
-      )}
-      {links("neededBeforeClosing", Flag, "grey", neededBeforeClosing(record))}
+      {open(isComplete(record) ? "leftOpen" : "beforeClosing")}
       {!stopped && <MoveButtons look="plain" moves={[moves.backToPrep]} />}
-      {earlier.length > 0 && (
+      {decisions.length > 1 && (
         <Section title={t("decision.earlier")}>
-          {earlier.map((decision) => (
-            <DecisionCard key={decision.id} decision={decision} />
-          ))}
+          <ShowMore rows={decisions.slice(0, -1).reverse()} atFirst={3}>
+            {(rows) => rows.map(card)}
+          </ShowMore>
         </Section>
       )}
     </PageScroll>
@@ -92,3 +82,5 @@ const DecisionSegment = ({ record, onShowItem }) => {
 };
 
 export default DecisionSegment;
+
+const styles = StyleSheet.create({ parts: { gap: space.md } });

@@ -1,38 +1,43 @@
 import { useTranslation } from "react-i18next";
 import { Blocker, CheckCircle, CrossCircle, Info, Warning } from "../../../constants/icons";
-import { isBlocker } from "../../../rules/checklist";
-import { gateState, unmetBlockers, warningsOf } from "../../../rules/gate";
+import { isBlocker, progressOf } from "../../../rules/checklist";
+import { concernsOf } from "../../../rules/concerns";
+import { alarmsOf, gateState } from "../../../rules/status";
+import { concernGroups } from "../../../util/wording/gate";
+import { dotted } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
 import Notice from "../../UI/Notice";
+import ConcernList from "../ConcernList";
 
-// A complete or rolled-back release has its own notice, and no question left to answer.
 const LOOKS = {
-  unmetBlockers: { tone: "red", icon: Blocker },
+  unmetBlocker: { tone: "red", icon: Blocker },
   noGoStands: { tone: "red", icon: CrossCircle },
   notInDecision: { tone: "grey", icon: Info },
   alreadyDeployed: { tone: "plum", icon: Info },
   goStands: { tone: "green", icon: CheckCircle },
+  goStandsWithConcerns: { tone: "orange", icon: Warning },
   ready: { tone: "green", icon: CheckCircle },
   readyWithWarnings: { tone: "orange", icon: Warning },
   readyWithoutBlockers: { tone: "blue", icon: Info },
 };
+// These have their own lists further down.
+const COUNTED = ["changedSinceGo", "openRequired"];
 
-// The answer to "can we go?", with the counts behind it.
-const GateStatus = ({ record }) => {
+// The answer to "can we go?", with the counts behind it and every alarm by name.
+const GateStatus = ({ record, now }) => {
   const { t } = useTranslation();
-  const state = gateState(record);
-  if (!LOOKS[state]) return null;
+  const state = gateState(record, now);
+  if (!state) return null;
 
-  const total = record.items.filter(isBlocker).length;
-  const warnings = warningsOf(record).length;
-  const met = total - unmetBlockers(record).length;
-  const counts = [
-    total === 0 ? t("gate.noBlockers") : t("gate.blockersDone", { met, count: total }),
-    warnings > 0 && t("gate.warnings", { count: warnings }),
-  ];
+  const { settled: met, total: count } = progressOf(record.items.filter(isBlocker));
+  const counts = dotted(
+    count === 0 ? t("gate.noBlockers") : t("gate.blockersDone", { met, count }),
+    ...concernGroups(t, concernsOf(record, { now }, COUNTED)).map(({ heading }) => heading),
+  );
   return (
     <Notice large title={t(`gate.${state}`)} {...LOOKS[state]}>
-      <AppText>{counts.filter(Boolean).join(" · ")}</AppText>
+      <AppText variant="secondary">{counts}</AppText>
+      <ConcernList concerns={alarmsOf(record, now)} plain />
     </Notice>
   );
 };

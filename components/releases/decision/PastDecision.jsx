@@ -1,30 +1,44 @@
 import { useTranslation } from "react-i18next";
-import AppText from "../../UI/AppText";
-import Card from "../../UI/Card";
-import PageOverlay from "../../UI/overlay/PageOverlay";
-import PageScroll from "../../UI/page/PageScroll";
+import { FlatList, View } from "react-native";
+import { layout } from "../../../constants/layout";
+import { useRecord } from "../../../hooks/useRecord";
+import { recordAsItStood } from "../../../rules/snapshots";
+import { localDayOf } from "../../../util/time";
+import LoadingOrFailed from "../../UI/page/LoadingOrFailed";
 import Screen from "../../UI/page/Screen";
-import DecisionFacts from "./DecisionFacts";
-import Snapshot from "./Snapshot";
+import { useLeave } from "../../UI/page/useLeave";
+import { checklistRows } from "../checklist/checklistRows";
+import { releasePath } from "../routes";
+import DecisionCard from "./DecisionCard";
+import SnapshotFacts from "./SnapshotFacts";
+import SnapshotRow from "./SnapshotRow";
 
-// A decision as it stood, whatever has changed since.
-const PastDecision = ({ decision, close }) => {
+// A snapshot that kept only the pre-release items says nothing of the other phase.
+const rowsOf = (snapshot) =>
+  checklistRows(recordAsItStood(snapshot).items, undefined, []).filter(
+    ({ phase }) => snapshot.bothPhases || phase !== "post",
+  );
+
+// The decision `row` as it stood, whatever has changed since.
+const PastDecision = ({ record: { release }, row }) => {
   const { t } = useTranslation();
+  const leave = useLeave(releasePath(release.id));
+  const { record: decision, ...load } = useRecord("decision", row.id);
+  const header = (
+    <View style={layout.fields}>
+      <DecisionCard release={release} decision={row} opened />
+      {decision ? <SnapshotFacts decision={decision} /> : <LoadingOrFailed {...load} />}
+    </View>
+  );
   return (
-    <PageOverlay title={t("past.title")} onBack={close}>
-      <Screen title={t("past.title")} onBack={close}>
-        <PageScroll tabIndex={0}>
-          <Card>
-            <DecisionFacts decision={decision} timePattern="zoned" />
-          </Card>
-          {decision.snapshot ? (
-            <Snapshot snapshot={decision.snapshot} />
-          ) : (
-            <AppText muted>{t("past.noSnapshot")}</AppText>
-          )}
-        </PageScroll>
-      </Screen>
-    </PageOverlay>
+    <Screen title={t("past.title")} onBack={leave}>
+      <FlatList
+        data={decision?.snapshot ? rowsOf(decision.snapshot) : []}
+        renderItem={({ item }) => <SnapshotRow row={item} day={localDayOf(row.decidedAt)} />}
+        ListHeaderComponent={header}
+        contentContainerStyle={layout.segment}
+      />
+    </Screen>
   );
 };
 

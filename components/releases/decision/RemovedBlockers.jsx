@@ -1,30 +1,43 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout } from "../../../constants/layout";
-import { removedBlockersOf } from "../../../rules/gate";
+import { groupedBy } from "../../../rules/changes";
+import { removedBlockersOf } from "../../../rules/removals";
 import { formatTime } from "../../../util/time";
-import { removalText } from "../../../util/wording";
+import { removalText } from "../../../util/wording/gate";
+import { dotted } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
 import Section from "../../UI/Section";
+import ShowMore from "../../UI/ShowMore";
 
-// Every blocker that was taken out of the gate: how, when and why.
+// Every blocker that was taken out of the gate: how, when and why, the latest step first.
 const RemovedBlockers = ({ record }) => {
   const { t } = useTranslation();
-  const entries = removedBlockersOf(record);
-  if (entries.length === 0) return null;
-  return (
-    <Section title={t("decision.removedBlockers")} aside={entries.length}>
-      <Card style={layout.fields}>
-        {entries.map((entry, index) => (
-          <View key={index}>
-            <AppText variant="title">{entry.title}</AppText>
-            <AppText variant="caption" muted>
-              {`${removalText(t, entry)} · ${formatTime(t, entry.at)}`}
+  const byItem = [...groupedBy(removedBlockersOf(record).reverse(), ({ itemId }) => itemId)];
+  if (byItem.length === 0) return null;
+
+  const history = ([itemId, entries]) => (
+    <View key={itemId}>
+      <AppText variant="title">{entries[0].name}</AppText>
+      {entries.map((entry, index) => (
+        <View key={index}>
+          <AppText variant="caption" muted>
+            {dotted(removalText(t, entry), formatTime(t, entry.at))}
+          </AppText>
+          {entry.reason && (
+            <AppText variant="item" selectable>
+              {entry.reason}
             </AppText>
-            {entry.reason && <AppText selectable>{entry.reason}</AppText>}
-          </View>
-        ))}
+          )}
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <Section title={t("decision.removedBlockers")} aside={byItem.length}>
+      <Card style={layout.fields}>
+        <ShowMore rows={byItem}>{(rows) => rows.map(history)}</ShowMore>
       </Card>
     </Section>
   );

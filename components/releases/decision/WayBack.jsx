@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Warning } from "../../../constants/icons";
-import { factsOf } from "../../../util/wording";
+import { factsOf } from "../../../util/wording/values";
 import FactList from "../../UI/FactList";
 import IconLine from "../../UI/IconLine";
 
@@ -11,7 +11,7 @@ const WayBack = ({ release }) => {
   return (
     <>
       {!release.rollbackCriteria && (
-        <IconLine icon={Warning} tone="orange" text={t("warning.noRollbackCriteria")} />
+        <IconLine icon={Warning} tone="orange" text={t("concern.noRollbackCriteria")} />
       )}
       {facts.length > 0 && <FactList facts={facts} />}
     </>

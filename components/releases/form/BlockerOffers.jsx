@@ -13,10 +13,10 @@ const BlockerOffers = ({ form, blockers }) => {
   return (
     <Card>
       <LabelledField label={t("form.restoreBlockers")} hint={t("form.restoreHint")}>
-        {blockers.map(({ itemId, title, reason }) => (
+        {blockers.map(({ itemId, name, reason }) => (
           <CheckField
             key={itemId}
-            label={title}
+            label={name}
             hint={reason}
             value={!declined.includes(itemId)}
             onChange={(restore) => choose(itemId, restore)}

@@ -1,15 +1,21 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Calendar } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { useList } from "../../../hooks/useList";
 import { RISKS } from "../../../rules/values";
+import { oneWeekAfter } from "../../../util/time";
 import Card from "../../UI/Card";
 import ChoiceField from "../../UI/form/ChoiceField";
 import DateTimeField from "../../UI/form/DateTimeField";
+import SuggestingField from "../../UI/form/SuggestingField";
 import TextField from "../../UI/form/TextField";
-import SuggestingField from "./SuggestingField";
+import Pill from "../../UI/Pill";
+import PillRow from "../../UI/PillRow";
 
 // The fields that most releases fill. `children` stand between the required ones and the rest.
-const MainFields = ({ form, children }) => {
+// A copy has the `sourceTime` of its original.
+const MainFields = ({ form, sourceTime, children }) => {
   const { t } = useTranslation();
   const { rows: used } = useList("suggestions");
   return (
@@ -20,10 +26,21 @@ const MainFields = ({ form, children }) => {
           {...form.field("serviceName")}
           used={used?.serviceName}
           required
-          autoCapitalize="none"
-          autoCorrect={false}
+          verbatim
         />
-        <DateTimeField {...form.field("scheduledAt")} />
+        <TextField {...form.field("version")} hint={t("form.versionHint")} verbatim />
+        <View>
+          <DateTimeField {...form.field("scheduledAt")} />
+          {sourceTime && (
+            <PillRow>
+              <Pill
+                icon={Calendar}
+                label={t("form.weekLater")}
+                onPress={() => form.set("scheduledAt", oneWeekAfter(sourceTime))}
+              />
+            </PillRow>
+          )}
+        </View>
         <ChoiceField {...form.field("risk")} of="risk" options={RISKS} />
       </Card>
       {children}

@@ -10,7 +10,6 @@ import TextField from "../../UI/form/TextField";
 import CustomFields from "./CustomFields";
 
 const FIELDS = [
-  "version",
   "changeSummary",
   "approver",
   "onCall",
@@ -19,7 +18,6 @@ const FIELDS = [
   "links",
   "customFields",
 ];
-const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
 
 // The optional fields. They start open if any is filled, and open to show an error.
 const MoreDetails = ({ form }) => {
@@ -33,7 +31,6 @@ const MoreDetails = ({ form }) => {
       <Disclosure label={t("form.moreDetails")} open={open} onToggle={() => setOpen(!open)} />
       {open && (
         <View style={[layout.fields, styles.fields]}>
-          <TextField {...form.field("version")} hint={t("form.versionHint")} {...VERBATIM} />
           <TextField {...form.field("changeSummary")} multiline />
           <TextField {...form.field("approver")} />
           <TextField {...form.field("onCall")} />
@@ -43,8 +40,8 @@ const MoreDetails = ({ form }) => {
             whole
           />
           <TextField {...form.field("rollbackPlan")} multiline />
-          <TextField {...form.field("links")} multiline {...VERBATIM} />
-          <CustomFields form={form} />
+          <TextField {...form.field("links")} multiline verbatim />
+          <CustomFields {...form.field("customFields")} errorProps={form.errorProps} />
         </View>
       )}
     </Card>

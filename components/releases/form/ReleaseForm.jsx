@@ -1,17 +1,18 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useForm } from "../../../hooks/useForm";
-import { restorableBlockers } from "../../../rules/actions/create";
+import { copiedFields, offeredBlockers } from "../../../rules/copies";
 import { isComplete } from "../../../rules/stages";
 import { makeId } from "../../../store";
+import { draftKey } from "../../../store/drafts";
 import { addRelease, changeRelease } from "../../../store/releases";
 import { nextFullHour } from "../../../util/time";
 import Card from "../../UI/Card";
-import FormRoute from "../../UI/form/FormRoute";
+import FormPage from "../../UI/form/FormPage";
 import TextField from "../../UI/form/TextField";
+import { releasePath } from "../routes";
 import BlockerOffers from "./BlockerOffers";
 import MainFields from "./MainFields";
 import MoreDetails from "./MoreDetails";
@@ -19,18 +20,17 @@ import TemplateChoices from "./TemplateChoices";
 
 const startingValues = (edited, source) =>
   edited?.release ?? {
-    title: "",
-    serviceName: "",
     risk: "medium",
     customFields: [],
-    ...source?.release,
+    ...(source && copiedFields(source)),
     scheduledAt: nextFullHour(Date.now()),
-    version: null,
-    notes: null,
     declined: [],
-    pre: null,
-    post: null,
   };
+
+const draftOf = (edited, source) => {
+  const id = (edited ?? source)?.release.id;
+  return id ? draftKey("release", id, edited ? "edit" : "copy") : draftKey("newRelease");
+};
 
 // One form for a new release, for editing `edited`, and for a copy of `source`.
 const ReleaseForm = ({ edited, source }) => {
@@ -39,36 +39,39 @@ const ReleaseForm = ({ edited, source }) => {
   const { announce } = useFeedback();
   const [id] = useState(() => edited?.release.id ?? dispatch(makeId()));
   const [initial] = useState(() => startingValues(edited, source));
-  const form = useForm(initial);
+  const form = useForm(initial, draftOf(edited, source));
 
-  const save = (fields) => {
-    if (edited) return dispatch(changeRelease(id, { type: "editDetails", fields }));
-    const templates = [fields.pre, fields.post].filter(Boolean);
-    return dispatch(addRelease({ id, fields, source, templates, declined: fields.declined }));
-  };
-  const showRelease = () => {
-    announce("toast.releaseSaved");
-    if (edited) router.back();
-    else router.replace(`/release/${id}`);
+  const save = ({ pre, post, declined, ...fields }, edits) => {
+    if (edited) return dispatch(changeRelease(id, { type: "editDetails", fields: edits }));
+    const templateIds = [pre, post].filter(Boolean);
+    return dispatch(addRelease({ id, fields, source, templateIds, declined }));
   };
 
-  const title = t(edited ? "release.edit" : source ? "release.duplicate" : "release.new");
   return (
-    <FormRoute title={title} form={form} onSave={save} onSaved={showRelease}>
+    <FormPage
+      title={t(edited ? "release.edit" : source ? "release.duplicate" : "release.new")}
+      form={form}
+      parent={edited && releasePath(id)}
+      next={!edited && releasePath(id)}
+      onSave={save}
+      onSaved={() => announce("toast.releaseSaved")}
+    >
       {edited && isComplete(edited) ? (
         <Card>
           <TextField {...form.field("notes")} hint={t("refusal.readOnly")} multiline />
         </Card>
       ) : (
         <>
-          <MainFields form={form}>
-            {source && <BlockerOffers form={form} blockers={restorableBlockers(source)} />}
-            {!source && !edited && <TemplateChoices form={form} />}
+          <MainFields form={form} sourceTime={source?.release.scheduledAt}>
+            {source && <BlockerOffers form={form} blockers={offeredBlockers(source)} />}
+            {!source && !edited && (
+              <TemplateChoices pre={form.values.pre} post={form.values.post} onChoose={form.set} />
+            )}
           </MainFields>
           <MoreDetails form={form} />
         </>
       )}
-    </FormRoute>
+    </FormPage>
   );
 };
 

@@ -1,31 +1,49 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { layout } from "../../../constants/layout";
 import { useList } from "../../../hooks/useList";
+import { withDistinctLabels } from "../../../rules/templates";
 import { PHASES } from "../../../rules/values";
+import { formatTime } from "../../../util/time";
+import { dotted } from "../../../util/wording/values";
 import Card from "../../UI/Card";
 import ChoiceField from "../../UI/form/ChoiceField";
+import ShowMore from "../../UI/ShowMore";
 
 // A template for each phase that has any. Its items are copied into the new release.
-const TemplateChoices = ({ form }) => {
+const TemplateChoices = ({ onChoose, ...chosen }) => {
   const { t } = useTranslation();
-  const { rows: templates = [] } = useList("templates");
-  if (templates.length === 0) return null;
-  const byId = new Map(templates.map((record) => [record.template.id, record]));
+  const { rows = [] } = useList("templates");
+  if (rows.length === 0) return null;
+
+  const templates = withDistinctLabels(rows);
+  const describe = ({ itemCount: count, updatedAt }) =>
+    dotted(
+      t("common.items", { count }),
+      t("form.templateSaved", { time: formatTime(t, updatedAt) }),
+    );
   const choice = (phase) => {
-    const ids = templates.flatMap(({ template }) => (template.phase === phase ? template.id : []));
-    if (ids.length === 0) return null;
+    const byId = new Map(
+      templates.filter((one) => one.phase === phase).map((one) => [one.id, one]),
+    );
+    if (byId.size === 0) return null;
+    const current = byId.get(chosen[phase]);
+    const value = current?.id ?? null;
     return (
-      <ChoiceField
-        key={phase}
-        value={form.values[phase]?.template.id ?? null}
-        onChange={(id) => form.set(phase, byId.get(id) ?? null)}
-        label={t(`form.template.${phase}`)}
-        options={[null, ...ids]}
-        labelOf={(id) => byId.get(id)?.template.name ?? t("common.none")}
-      />
+      <ShowMore key={phase} rows={[...byId.keys()]} atFirst={12}>
+        {(ids) => (
+          <ChoiceField
+            label={t(`form.template.${phase}`)}
+            hint={current && describe(current)}
+            value={value}
+            onChange={(id) => onChoose(phase, id)}
+            options={[...new Set([null, ...ids, value])]}
+            labelOf={(id) => byId.get(id)?.label ?? t("common.none")}
+          />
+        )}
+      </ShowMore>
     );
   };
-  return <Card style={layout.fields}>{PHASES.map(choice)}</Card>;
+  return <Card>{PHASES.map(choice)}</Card>;
 };
 
-export default TemplateChoices;
+export default memo(TemplateChoices);

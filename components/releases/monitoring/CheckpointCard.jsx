@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Timer } from "../../../constants/icons";
 import { toneOf } from "../../../constants/tokens";
-import { useAsk } from "../../../hooks/useAsk";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { dueAt, isCheckpointOverdue } from "../../../rules/monitoring";
 import { CHECKPOINT_STATUSES } from "../../../rules/values";
@@ -12,12 +11,11 @@ import CardTitle from "../../UI/CardTitle";
 import IconLine from "../../UI/IconLine";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
-import CheckpointForm from "./CheckpointForm";
+import { openReleasePage } from "../routes";
 
 // One checkpoint: when it is due, and how it went.
 const CheckpointCard = ({ checkpoint, release, now, perform, readOnly }) => {
   const { t } = useTranslation();
-  const ask = useAsk();
   const { report } = useFeedback();
   const { id, label, note, dueOffsetMin } = checkpoint;
   const due = dueAt(checkpoint, release);
@@ -29,7 +27,7 @@ const CheckpointCard = ({ checkpoint, release, now, perform, readOnly }) => {
         title={label}
         caption={timing.filter(Boolean).join(" · ")}
         readOnly={readOnly}
-        onEdit={() => ask(CheckpointForm, { checkpoint, onSave: save })}
+        onEdit={() => openReleasePage(checkpoint.releaseId, `checkpoint?row=${id}`)}
         onDelete={() => perform({ type: "deleteCheckpoint", id })}
       />
       {!readOnly && isCheckpointOverdue(checkpoint, release, now) && (

@@ -1,22 +1,25 @@
 import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
-import { useForm } from "../../../hooks/useForm";
 import Card from "../../UI/Card";
-import FormOverlay from "../../UI/form/FormOverlay";
+import FormPage from "../../UI/form/FormPage";
 import NumberField from "../../UI/form/NumberField";
 import TextField from "../../UI/form/TextField";
+import { useActionForm } from "../useActionForm";
 
-const NEW_CHECKPOINT = { label: "", dueOffsetMin: "15", status: "pending", note: "" };
-
-// Adds or edits a checkpoint.
-const CheckpointForm = ({ checkpoint, ...overlay }) => {
+// Adds a checkpoint, or edits the checkpoint `row`.
+const CheckpointForm = ({ record, row }) => {
   const { t } = useTranslation();
-  const form = useForm(checkpoint ?? NEW_CHECKPOINT);
-  const title = t(checkpoint ? "monitoring.editCheckpoint" : "monitoring.add.checkpoints");
+  const page = useActionForm(record, {
+    action: { type: "saveCheckpoint", id: row?.id },
+    draft: row ? ["checkpoints", row.id] : ["newCheckpoint"],
+    row,
+    blank: { dueOffsetMin: 15, status: "pending" },
+  });
+  const { form } = page;
   return (
-    <FormOverlay title={title} form={form} {...overlay}>
+    <FormPage title={t(row ? "monitoring.editCheckpoint" : "monitoring.add.checkpoints")} {...page}>
       <Card style={layout.fields}>
-        <TextField {...form.field("label")} required autoFocus={!checkpoint} />
+        <TextField {...form.field("label")} required autoFocus={!row} />
         <NumberField
           {...form.field("dueOffsetMin")}
           label={t("monitoring.offsetLabel")}
@@ -25,7 +28,7 @@ const CheckpointForm = ({ checkpoint, ...overlay }) => {
         />
         <TextField {...form.field("note")} multiline />
       </Card>
-    </FormOverlay>
+    </FormPage>
   );
 };
 

@@ -1,29 +1,28 @@
 import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
-import { useForm } from "../../../hooks/useForm";
 import { DIRECTIONS } from "../../../rules/values";
 import Card from "../../UI/Card";
 import ChoiceField from "../../UI/form/ChoiceField";
-import FormOverlay from "../../UI/form/FormOverlay";
+import FormPage from "../../UI/form/FormPage";
 import NumberField from "../../UI/form/NumberField";
 import TextField from "../../UI/form/TextField";
+import { useActionForm } from "../useActionForm";
 
-const NEW_METRIC = { name: "", unit: "", threshold: "", direction: null };
-
-// Adds or edits a metric.
-const MetricForm = ({ metric, ...overlay }) => {
+// Adds a metric, or edits the metric `row`.
+const MetricForm = ({ record, row }) => {
   const { t } = useTranslation();
-  const form = useForm(metric ?? NEW_METRIC);
-  const title = t(metric ? "monitoring.editMetric" : "monitoring.add.metrics");
+  const draft = row ? ["metrics", row.id, "edit"] : ["newMetric"];
+  const page = useActionForm(record, { action: { type: "saveMetric", id: row?.id }, draft, row });
+  const { form } = page;
   return (
-    <FormOverlay title={title} form={form} {...overlay}>
+    <FormPage title={t(row ? "monitoring.editMetric" : "monitoring.add.metrics")} {...page}>
       <Card style={layout.fields}>
-        <TextField {...form.field("name")} required autoFocus={!metric} />
+        <TextField {...form.field("name")} required autoFocus={!row} />
         <TextField {...form.field("unit")} autoCapitalize="none" autoCorrect={false} />
         <NumberField {...form.field("threshold")} hint={t("monitoring.thresholdHint")} />
         <ChoiceField {...form.field("direction")} of="direction" options={DIRECTIONS} />
       </Card>
-    </FormOverlay>
+    </FormPage>
   );
 };
 

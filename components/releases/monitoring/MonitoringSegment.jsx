@@ -1,79 +1,94 @@
-import { useTranslation } from "react-i18next";
-import { Plus } from "../../../constants/icons";
-import { useAsk } from "../../../hooks/useAsk";
-import { useNow } from "../../../hooks/useNow";
+import { useCallback, useMemo, useState } from "react";
+import { FlatList, View } from "react-native";
+import { layout } from "../../../constants/layout";
+import { useScreenful } from "../../../hooks/useScreenful";
 import { byDueTime, readingsOf } from "../../../rules/monitoring";
 import { isComplete } from "../../../rules/stages";
-import AppButton from "../../UI/AppButton";
-import AppText from "../../UI/AppText";
-import PageScroll from "../../UI/page/PageScroll";
-import Section from "../../UI/Section";
-import MoveButtons from "../MoveButtons";
 import ReleaseNotices from "../ReleaseNotices";
+import ReleaseSummary from "../ReleaseSummary";
 import { useReleaseAction } from "../useReleaseAction";
-import { useReleaseMoves } from "../useReleaseMoves";
 import CheckpointCard from "./CheckpointCard";
-import CheckpointForm from "./CheckpointForm";
 import DeployCard from "./DeployCard";
-import MetricCard from "./MetricCard";
-import MetricForm from "./MetricForm";
+import GroupHeading from "./GroupHeading";
+import MetricFoot from "./MetricFoot";
+import MetricHead from "./MetricHead";
+import MonitoringAlarms from "./MonitoringAlarms";
+import ReadingRow from "./ReadingRow";
 
-// Checkpoints, metrics and the rollback. All but the rollback can be prepared before the deploy.
-const MonitoringSegment = ({ record }) => {
-  const { t } = useTranslation();
-  const ask = useAsk();
-  const now = useNow();
+const READINGS_AT_FIRST = 5;
+const [READING_HEIGHT, ABOVE_METRICS] = [58, 300];
+
+// Each metric is a card of rows, so that thousands of readings are drawn only as they come in view.
+const metricRows = (metrics, readings, unfolded) =>
+  metrics.flatMap((metric) => {
+    const all = readingsOf(readings, metric);
+    const open = !!unfolded[metric.id];
+    const shown = open ? all : all.slice(0, READINGS_AT_FIRST);
+    const total = all.length > READINGS_AT_FIRST && all.length;
+    return [
+      { key: `head ${metric.id}`, Row: MetricHead, metric },
+      ...shown.map((reading) => ({ key: reading.id, Row: ReadingRow, metric, reading })),
+      { key: `foot ${metric.id}`, Row: MetricFoot, metric, open, total },
+    ];
+  });
+
+// What is wrong, the way back, then checkpoints and metrics, which can be prepared before the deploy.
+const MonitoringSegment = ({ record, now }) => {
   const { release, checkpoints, metrics, readings } = record;
   const perform = useReleaseAction(release.id);
-  const moves = useReleaseMoves(record);
-  const shared = { perform, readOnly: isComplete(record) };
-
-  const group = (name, cards, Form, type) => (
-    <Section title={t(`table.${name}`)}>
-      {cards.length > 0 ? (
-        cards
-      ) : (
-        <AppText variant="secondary" muted>
-          {t(shared.readOnly ? "common.none" : `monitoring.empty.${name}`)}
-        </AppText>
-      )}
-      {!shared.readOnly && (
-        <AppButton
-          look="outlined"
-          icon={Plus}
-          label={t(`monitoring.add.${name}`)}
-          onPress={() => ask(Form, { onSave: (fields) => perform({ type, fields }) })}
-        />
-      )}
-    </Section>
+  const readOnly = isComplete(record);
+  const screenful = useScreenful(READING_HEIGHT, ABOVE_METRICS);
+  const [unfolded, setUnfolded] = useState({});
+  const rows = useMemo(
+    () => metricRows(metrics, readings, unfolded),
+    [metrics, readings, unfolded],
   );
-  const checkpointCards = byDueTime(checkpoints).map((checkpoint) => (
-    <CheckpointCard
-      key={checkpoint.id}
-      checkpoint={checkpoint}
-      release={release}
-      now={now}
-      {...shared}
-    />
-  ));
-  const metricCards = metrics.map((metric) => (
-    <MetricCard
-      key={metric.id}
-      metric={metric}
-      readings={readingsOf(readings, metric)}
-      {...shared}
-    />
-  ));
 
+  const unfold = useCallback((id) => setUnfolded((all) => ({ ...all, [id]: !all[id] })), []);
+  const renderRow = useCallback(
+    ({ item: { key, Row, ...row } }) => (
+      <Row {...row} now={now} perform={perform} readOnly={readOnly} onUnfold={unfold} />
+    ),
+    [now, perform, readOnly, unfold],
+  );
+  const heading = (group, page) => (
+    <GroupHeading
+      group={group}
+      page={page}
+      releaseId={release.id}
+      empty={record[group].length === 0}
+      readOnly={readOnly}
+    />
+  );
+  const header = (
+    <View style={layout.stack}>
+      <ReleaseSummary record={record} now={now} />
+      <MonitoringAlarms record={record} now={now} />
+      <ReleaseNotices record={record} now={now} />
+      <DeployCard record={record} />
+      {heading("checkpoints", "checkpoint")}
+      {byDueTime(checkpoints).map((one) => (
+        <CheckpointCard
+          key={one.id}
+          checkpoint={one}
+          release={release}
+          now={now}
+          perform={perform}
+          readOnly={readOnly}
+        />
+      ))}
+      {heading("metrics", "metric")}
+    </View>
+  );
   return (
-    <PageScroll>
-      <ReleaseNotices releaseId={release.id} />
-      <DeployCard release={release} perform={perform}>
-        <MoveButtons look="caution" moves={[moves.rollBack, moves.closeRolledBack]} />
-      </DeployCard>
-      {group("checkpoints", checkpointCards, CheckpointForm, "saveCheckpoint")}
-      {group("metrics", metricCards, MetricForm, "saveMetric")}
-    </PageScroll>
+    <FlatList
+      {...screenful}
+      data={rows}
+      renderItem={renderRow}
+      strictMode
+      ListHeaderComponent={header}
+      contentContainerStyle={layout.segment}
+    />
   );
 };
 

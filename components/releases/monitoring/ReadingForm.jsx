@@ -1,29 +1,33 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
-import { useForm } from "../../../hooks/useForm";
-import { thresholdText } from "../../../util/wording";
+import { useNow } from "../../../hooks/useNow";
+import { thresholdText } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
 import DateTimeField from "../../UI/form/DateTimeField";
-import FormOverlay from "../../UI/form/FormOverlay";
+import FormPage from "../../UI/form/FormPage";
 import NumberField from "../../UI/form/NumberField";
 import TextField from "../../UI/form/TextField";
+import { useActionForm } from "../useActionForm";
 
 // Enters one reading of a metric, taken now unless the user says otherwise.
-const ReadingForm = ({ metric, ...overlay }) => {
+const ReadingForm = ({ record, row: metric }) => {
   const { t } = useTranslation();
-  const [recordedAt] = useState(() => new Date().toISOString());
-  const form = useForm({ value: "", recordedAt, note: "" });
+  const page = useActionForm(record, {
+    action: { type: "addReading", metricId: metric.id },
+    draft: ["metrics", metric.id, "reading"],
+    blank: { recordedAt: useNow() },
+  });
+  const { form } = page;
   return (
-    <FormOverlay title={t("monitoring.addReading")} form={form} {...overlay}>
+    <FormPage title={t("monitoring.addReading")} {...page}>
       <Card style={layout.fields}>
         <AppText variant="title">{metric.name}</AppText>
         <NumberField {...form.field("value")} hint={thresholdText(t, metric)} required autoFocus />
         <DateTimeField {...form.field("recordedAt")} />
         <TextField {...form.field("note")} multiline />
       </Card>
-    </FormOverlay>
+    </FormPage>
   );
 };
 

@@ -1,22 +1,23 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Trash, Warning } from "../../../constants/icons";
+import { Trash } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { colors, space, tones } from "../../../constants/tokens";
-import { breaches } from "../../../rules/monitoring";
+import { space, tones } from "../../../constants/tokens";
+import { breaches, isPostdated } from "../../../rules/monitoring";
 import { formatTime } from "../../../util/time";
-import { measureText } from "../../../util/wording";
+import { dotted, measureText } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
 import Badge from "../../UI/Badge";
+import CardSlice from "../../UI/CardSlice";
 import IconAction from "../../UI/IconAction";
 
 // One reading. A breach is red, and says so.
-const ReadingRow = ({ metric, reading, onDelete }) => {
+const ReadingRow = ({ metric, reading, now, perform, readOnly }) => {
   const { t } = useTranslation();
   const breached = breaches(metric, reading);
   const measure = measureText(reading.value, metric.unit);
   return (
-    <View style={[layout.row, styles.row]}>
+    <CardSlice style={styles.row}>
       <View style={layout.fill}>
         <View style={layout.wrap}>
           <AppText
@@ -26,26 +27,29 @@ const ReadingRow = ({ metric, reading, onDelete }) => {
           >
             {measure}
           </AppText>
-          {breached && <Badge small tone="red" icon={Warning} label={t("monitoring.breach")} />}
+          {breached && <Badge small tone="red" label={t("monitoring.breach")} />}
         </View>
         <AppText variant="caption" muted>
-          {formatTime(t, reading.recordedAt)}
+          {dotted(
+            formatTime(t, reading.recordedAt),
+            isPostdated(reading, now) && t("monitoring.postdated"),
+          )}
         </AppText>
         {reading.note && <AppText variant="secondary">{reading.note}</AppText>}
       </View>
-      {onDelete && (
+      {!readOnly && (
         <IconAction
           icon={Trash}
           label={t("monitoring.deleteReading", { subject: measure })}
-          onPress={onDelete}
+          onPress={() => perform({ type: "deleteReading", id: reading.id })}
         />
       )}
-    </View>
+    </CardSlice>
   );
 };
 
 export default ReadingRow;
 
 const styles = StyleSheet.create({
-  row: { paddingTop: space.sm, borderTopColor: colors.divider, borderTopWidth: 1 },
+  row: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: 6 },
 });

@@ -1,28 +1,28 @@
 import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
-import { useForm } from "../../../hooks/useForm";
 import Card from "../../UI/Card";
-import FormOverlay from "../../UI/form/FormOverlay";
+import FormPage from "../../UI/form/FormPage";
 import TextField from "../../UI/form/TextField";
 import WayBack from "../decision/WayBack";
+import { useActionForm } from "../useActionForm";
 
 // Asks why the release was rolled back, with its criteria in view.
-const RollbackForm = ({ release, ...overlay }) => {
+const RollbackForm = ({ record }) => {
   const { t } = useTranslation();
-  const form = useForm({ reason: "" });
+  const page = useActionForm(record, { action: { type: "rollBack" }, draft: ["rollback"] });
   const title = t("move.rollBack");
   return (
-    <FormOverlay title={title} saveLabel={title} saveLook="danger" form={form} {...overlay}>
+    <FormPage title={title} saveLabel={title} saveLook="danger" {...page}>
       <Card style={layout.fields}>
-        <WayBack release={release} />
+        <WayBack release={record.release} />
         <TextField
-          {...form.field("reason")}
+          {...page.form.field("reason")}
           hint={t("monitoring.rollbackHint")}
           required
           multiline
         />
       </Card>
-    </FormOverlay>
+    </FormPage>
   );
 };
 

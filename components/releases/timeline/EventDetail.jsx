@@ -1,38 +1,28 @@
 import { useTranslation } from "react-i18next";
 import { Scale, Warning } from "../../../constants/icons";
-import { useAsk } from "../../../hooks/useAsk";
-import { eventChanges } from "../../../util/wording";
+import { eventChanges } from "../../../util/wording/events";
 import BulletList from "../../UI/BulletList";
-import ShowMore from "../../UI/ShowMore";
 import IconLine from "../../UI/IconLine";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
 import ChangeList from "../ChangeList";
-import PastDecision from "../decision/PastDecision";
-import Findings from "../Findings";
+import ConcernList from "../ConcernList";
+import { openReleasePage } from "../routes";
 
-// What an event changed, from what to what, and why.
-const EventDetail = ({ detail, decision }) => {
+// What an event changed, from what to what, why, and which concerns it went past.
+const EventDetail = ({ detail, releaseId, outcome }) => {
   const { t } = useTranslation();
-  const ask = useAsk();
-  const { kind, reason, titles, issues, outdatesGo } = detail;
-  const why = reason ? [{ field: "reason", from: null, to: reason }] : [];
+  const { titles, issues, outdatesGo, decisionId } = detail;
+  const openDecision = () => openReleasePage(releaseId, `decision/${decisionId}`);
   return (
     <>
-      <ChangeList changes={why} arrows={false} />
-      <ChangeList changes={eventChanges(detail)} arrows={/edited$/i.test(kind)} />
-      {titles.length > 0 && (
-        <ShowMore rows={titles}>{(rows) => <BulletList lines={rows} />}</ShowMore>
-      )}
-      <Findings of="issue" findings={issues} />
+      <ChangeList changes={eventChanges(t, detail, { outcome })} />
+      {titles.length > 0 && <BulletList lines={titles} />}
+      {issues.length > 0 && <ConcernList concerns={issues} plain />}
       {outdatesGo && <IconLine icon={Warning} tone="orange" text={t("timeline.outdatesGo")} />}
-      {decision && (
+      {decisionId && (
         <PillRow>
-          <Pill
-            icon={Scale}
-            label={t("past.open")}
-            onPress={() => ask(PastDecision, { decision })}
-          />
+          <Pill icon={Scale} label={t("past.open")} onPress={openDecision} />
         </PillRow>
       )}
     </>

@@ -2,17 +2,18 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import * as icons from "../../../constants/icons";
-import { layout } from "../../../constants/layout";
+import { fillOf, layout } from "../../../constants/layout";
 import { colors, space, tones } from "../../../constants/tokens";
+import { detailOf } from "../../../rules/timeline";
 import { formatTime } from "../../../util/time";
-import { eventHeadline } from "../../../util/wording";
+import { eventHeadline } from "../../../util/wording/events";
 import AppText from "../../UI/AppText";
 import Icon from "../../UI/Icon";
 import EventDetail from "./EventDetail";
 
 // By the event's kind where that stands out, and otherwise by its type.
 const LOOKS = {
-  go: [icons.Check, "green"],
+  go: [icons.Check, "blue"],
   nogo: [icons.Clear, "red"],
   blockerRemoved: [icons.Blocker, "orange"],
   created: [icons.Plus, "blue"],
@@ -27,9 +28,10 @@ const LOOKS = {
 };
 
 // One event on the timeline's rail, under its day's heading if it is that day's first.
-const EventRow = ({ event, opensDay, decision }) => {
+const EventRow = ({ event, opensDay, outcome }) => {
   const { t } = useTranslation();
-  const { detail, at } = event;
+  const { at, releaseId } = event;
+  const detail = detailOf(event);
   const [icon, tone] = LOOKS[detail?.kind] ?? LOOKS[event.type];
   return (
     <View>
@@ -40,7 +42,7 @@ const EventRow = ({ event, opensDay, decision }) => {
       )}
       <View style={styles.row}>
         <View style={styles.rail}>
-          <View style={[styles.disc, { backgroundColor: tones[tone].fill }]}>
+          <View style={[styles.disc, fillOf(tones[tone].fill)]}>
             <Icon icon={icon} size={16} color={tones[tone].ink} />
           </View>
           <View style={styles.line} />
@@ -52,7 +54,7 @@ const EventRow = ({ event, opensDay, decision }) => {
           <AppText style={styles.headline}>
             {detail ? eventHeadline(t, detail) : event.summary}
           </AppText>
-          {detail && <EventDetail detail={detail} decision={decision} />}
+          {detail && <EventDetail detail={detail} releaseId={releaseId} outcome={outcome} />}
         </View>
       </View>
     </View>

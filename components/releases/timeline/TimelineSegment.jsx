@@ -1,61 +1,72 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, View } from "react-native";
 import { Sort } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { space } from "../../../constants/tokens";
-import { useList } from "../../../hooks/useList";
-import { isSameDay } from "../../../util/time";
+import { usePagedList } from "../../../hooks/useList";
+import { useScreenful } from "../../../hooks/useScreenful";
+import { shownOutcome } from "../../../rules/stages";
+import { blockerNames } from "../../../rules/timeline";
+import { localDayOf } from "../../../util/time";
 import AppText from "../../UI/AppText";
 import LoadingOrFailed from "../../UI/page/LoadingOrFailed";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
+import ReleaseSummary from "../ReleaseSummary";
 import EventRow from "./EventRow";
 
+const [EVENT_HEIGHT, ABOVE_EVENTS] = [78, 230];
+
 // The release's events, grouped by day and read a page at a time.
-const TimelineSegment = ({ releaseId, decisions }) => {
+const TimelineSegment = ({ record, now, paused }) => {
   const { t } = useTranslation();
   const [oldestFirst, setOldestFirst] = useState(false);
-  const query = useMemo(() => ({ releaseId, oldestFirst }), [releaseId, oldestFirst]);
-  const { rows, loadMore, ...load } = useList("events", query);
+  const [keyOnly, setKeyOnly] = useState(false);
+  const screenful = useScreenful(EVENT_HEIGHT, ABOVE_EVENTS);
+  const keySubjects = keyOnly ? blockerNames(record) : null;
+  const query = { releaseId: record.release.id, oldestFirst, keySubjects };
+  const { rows, loadMore, ...load } = usePagedList("events", query, paused);
+  const outcome = shownOutcome(record);
 
   const renderEvent = ({ item, index }) => (
     <EventRow
       event={item}
-      opensDay={index === 0 || !isSameDay(item.at, rows[index - 1].at)}
-      decision={decisions.find(({ id }) => id === item.detail?.decisionId)}
+      opensDay={index === 0 || localDayOf(item.at) !== localDayOf(rows[index - 1].at)}
+      outcome={outcome}
     />
   );
-  const order = (
-    <PillRow>
-      <Pill
-        icon={Sort}
-        label={t(oldestFirst ? "timeline.oldestFirst" : "timeline.newestFirst")}
-        onPress={() => setOldestFirst(!oldestFirst)}
-      />
-    </PillRow>
-  );
-  return (
-    <View style={layout.fill}>
-      {!rows || load.failed ? (
-        <LoadingOrFailed {...load} />
-      ) : (
-        <FlatList
-          data={rows}
-          renderItem={renderEvent}
-          ListHeaderComponent={order}
-          ListEmptyComponent={<AppText muted>{t("timeline.empty")}</AppText>}
-          onEndReached={loadMore}
-          windowSize={9}
-          contentContainerStyle={styles.content}
+  const header = (
+    <View>
+      <ReleaseSummary record={record} now={now} />
+      <PillRow>
+        <Pill
+          role="switch"
+          label={t("timeline.keyEvents")}
+          selected={keyOnly}
+          onPress={() => setKeyOnly(!keyOnly)}
         />
-      )}
+        <Pill
+          icon={Sort}
+          label={t(oldestFirst ? "timeline.oldestFirst" : "timeline.newestFirst")}
+          onPress={() => setOldestFirst(!oldestFirst)}
+        />
+      </PillRow>
     </View>
+  );
+  const loaded = !!rows && !load.failed;
+  return (
+    <FlatList
+      {...screenful}
+      data={loaded ? rows : []}
+      renderItem={renderEvent}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        loaded ? <AppText muted>{t("timeline.empty")}</AppText> : <LoadingOrFailed {...load} />
+      }
+      onEndReached={paused ? undefined : loadMore}
+      contentContainerStyle={layout.segment}
+    />
   );
 };
 
 export default TimelineSegment;
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: 48 },
-});

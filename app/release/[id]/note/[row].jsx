@@ -1,0 +1,4 @@
+import NoteForm from "../../../../components/releases/checklist/NoteForm";
+import { releaseRoute } from "../../../../components/releases/releaseRoute";
+
+export default releaseRoute(NoteForm, "items");

@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { space } from "../../constants/tokens";
+import { briefTime, localDayOf } from "../../util/time";
+import { ALL_FACTS, dotted, factsOf } from "../../util/wording/values";
+import Disclosure from "../UI/Disclosure";
+import FactList from "../UI/FactList";
+
+// One line until it is opened, and then every filled field, whole.
+const DetailsFold = ({ release, now }) => {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const time = briefTime(t, release.scheduledAt, localDayOf(now), "today");
+  return (
+    <>
+      <Disclosure
+        label={t("release.details")}
+        preview={dotted(time, release.owner)}
+        open={open}
+        onToggle={() => setOpen(!open)}
+      />
+      {open && (
+        <View style={styles.facts}>
+          <FactList facts={factsOf(t, release, ALL_FACTS)} />
+        </View>
+      )}
+    </>
+  );
+};
+
+export default DetailsFold;
+
+const styles = StyleSheet.create({ facts: { paddingBottom: space.lg } });

@@ -1,0 +1,22 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { ChevronDown, ChevronUp } from "../../../constants/icons";
+import SectionHeader from "../../items/SectionHeader";
+import Icon from "../../UI/Icon";
+
+// The header of a section, which folds its items away.
+const FoldingHeader = ({ id, label, folded, settled, total, onFold }) => {
+  const { t } = useTranslation();
+  return (
+    <SectionHeader
+      label={label}
+      count={t("item.progress", { settled, total })}
+      closes={folded}
+      after={<Icon icon={folded ? ChevronDown : ChevronUp} />}
+      aria-expanded={!folded}
+      onPress={() => onFold(id)}
+    />
+  );
+};
+
+export default memo(FoldingHeader);

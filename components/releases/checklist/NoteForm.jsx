@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { layout } from "../../../constants/layout";
+import { nameOf } from "../../../rules/sections";
+import AppText from "../../UI/AppText";
+import Card from "../../UI/Card";
+import FormPage from "../../UI/form/FormPage";
+import TextField from "../../UI/form/TextField";
+import { useActionForm } from "../useActionForm";
+
+// Writes down the evidence for the item `row`.
+const NoteForm = ({ record, row }) => {
+  const { t } = useTranslation();
+  const action = { type: "editItems", itemIds: [row.id] };
+  const page = useActionForm(record, { action, draft: ["items", row.id, "note"], row });
+  return (
+    <FormPage title={t("item.noteTitle")} {...page}>
+      <Card style={layout.fields}>
+        <AppText variant="title">{nameOf(record.items, row)}</AppText>
+        <TextField {...page.form.field("note")} hint={t("item.noteHint")} multiline autoFocus />
+      </Card>
+    </FormPage>
+  );
+};
+
+export default NoteForm;

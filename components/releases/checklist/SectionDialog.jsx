@@ -1,0 +1,29 @@
+import { useTranslation } from "react-i18next";
+import { useForm } from "../../../hooks/useForm";
+import RestoredNotice from "../../UI/form/RestoredNotice";
+import SuggestingField from "../../UI/form/SuggestingField";
+import { useDialogForm } from "../../UI/form/useDialogForm";
+import AppDialog from "../../UI/overlay/AppDialog";
+
+const BLANK = { section: "" };
+
+// Asks which section the selected items belong to.
+const SectionDialog = ({ labels, draft, onSave, close }) => {
+  const { t } = useTranslation();
+  const form = useForm(BLANK, draft);
+  const { save, cancel } = useDialogForm(form, onSave, close);
+  const label = t("organize.setSection");
+  return (
+    <AppDialog title={label} confirm={{ label, onPress: save }} onCancel={cancel}>
+      <RestoredNotice form={form} />
+      <SuggestingField
+        {...form.field("section")}
+        hint={t("organize.sectionHint")}
+        used={labels}
+        most={8}
+      />
+    </AppDialog>
+  );
+};
+
+export default SectionDialog;
