@@ -1,15 +1,23 @@
 import { readdirSync, readFileSync } from "node:fs";
+import { toneOf } from "../../constants/tokens";
 import { createI18n, firstLanguage } from "../../locales";
 import en from "../../locales/en";
 import ja from "../../locales/ja";
-import { CLOSING_ISSUES, EVENT_TYPE_OF_KIND, OUTDATED_CAUSES, REMOVALS } from "../../rules/values";
+import { CONCERN_KINDS } from "../../rules/concernTable";
+import { EVENT_TYPE_OF_KIND, OUTDATED_CAUSES, REMOVALS } from "../../rules/values";
 
 const flatten = (tree, prefix = "") =>
   Object.entries(tree).flatMap(([key, value]) =>
     typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
+// English may say "this item" where Japanese counts one.
 const placeholdersOf = (tree) =>
-  Object.fromEntries(flatten(tree).map(([key, text]) => [key, text.match(/{{\w+}}/g)?.sort()]));
+  Object.fromEntries(
+    flatten(tree).map(([key, text]) => [
+      key,
+      text.match(key.endsWith("_one") ? /{{(?!count)\w+}}/g : /{{\w+}}/g)?.sort(),
+    ]),
+  );
 
 test("both languages have the same strings, with the same placeholders", () => {
   expect(placeholdersOf(ja)).toStrictEqual(placeholdersOf(en));
@@ -28,16 +36,24 @@ test("every key that the code names has a string", () => {
     ...found(/\b(?:t|announce)\("([\w.]+)"/g, (name) => name),
     ...found(/new Refusal\("(\w+)"/g, (name) => `refusal.${name}`),
     ...found(/new BackupFault\("(\w+)"/g, (name) => `backupFault.${name}`),
-    ...found(/requireAnswer\(action, "(\w+)"/g, (name) => `question.${name}.confirm`),
+    ...found(/requireAnswer\(action, "(?!outdateGo)(\w+)"/g, (name) => `question.${name}.confirm`),
     ...found(/form\.field\("(\w+)"/g, (name) => `field.${name}`),
     ...Object.keys(EVENT_TYPE_OF_KIND).map((kind) => `event.${kind}`),
-    ...CLOSING_ISSUES.map((kind) => `issue.${kind}`),
+    ...CONCERN_KINDS.map((kind) => `concern.${kind}`),
+    ...Object.keys(toneOf.attention).map((kind) => `attention.${kind}`),
+    ...OUTDATED_CAUSES.filter((kind) => kind !== "unmet").map(
+      (kind) => `question.outdateGo.${kind}.confirm`,
+    ),
     ...OUTDATED_CAUSES.map((kind) => `cause.${kind}`),
     ...REMOVALS.map((kind) => `removal.${kind}`),
   ];
   const known = new Set(flatten(en).map(([key]) => key.replace(/_(one|other)$/, "")));
   expect(keys.length).toBeGreaterThan(200);
   expect(keys.filter((key) => !known.has(key))).toEqual([]);
+});
+
+test("every concern has a colour", () => {
+  expect(Object.keys(toneOf.concern)).toEqual(CONCERN_KINDS);
 });
 
 test.each(["{{count}} $t(app.name)", "$& $1 $$ <b>&amp;", "{{subject}}"])(

@@ -49,26 +49,32 @@ describe.each([
     ["api", ["One"]],
     ["ｹﾞｰﾄ", ["One"]],
     [" élodie\u3000", ["100% two"]],
+    ["elodie two", ["100% two"]],
+    ["one two", []],
+    ["4.12", ["One"]],
+    ["lead retries ops", ["One"]],
+    ["ケート", []],
     ["%", ["100% two"]],
     ["_", []],
     ["\\", []],
     ["'", []],
-  ])("searches for %j literally, whatever its case and width", async (search, expected) => {
-    await app.create({ title: "One", serviceName: "ＡＰＩゲートウェイ" });
+  ])("searches for %j literally, whatever its case, width, accents and order", async (search, expected) => {
+    await app.create({ title: "One", serviceName: "ＡＰＩゲートウェイ", version: "4.12", approver: "Lead", changeSummary: "Retries", customFields: [{ label: "Team", value: "Ops" }] });
     await app.create({ title: "100% two", owner: "ÉLODIE" });
     expect(await titles({ search })).toEqual(expected);
   });
 
-  test("lists as active only releases that are not complete, with their open items", async () => {
+  test("lists as active only releases that are not complete, with the items that a card counts", async () => {
     await app.bringTo(await app.create(), "complete");
-    const id = await app.create({}, [itemOf("Done", { blocking: true }), itemOf("Open")]);
+    const id = await app.create({}, [itemOf("Done", { blocking: true }), itemOf("Open"), itemOf("Ticked"), itemOf("Extra", { level: "optional" })]);
+    await app.tick(id, "Ticked");
     await app.bringTo(id, "monitoring");
     await app.addMetric(id, { name: "errors" }, 3);
     expect(await store.list("active")).toMatchObject([
       {
         release: { id },
-        items: [{ title: "Open" }],
-        decisions: [{ verdict: "go" }],
+        cardItems: [{ title: "Done" }, { title: "Open" }],
+        lastDecision: { verdict: "go" },
         readings: [{ value: 3 }],
       },
     ]);
@@ -86,6 +92,53 @@ describe.each([
     expect(page.map(({ summary }) => summary)).toEqual(["Go recorded", "Stage changed"]);
   });
 
+  test("a record holds only its last snapshot, and each decision is read whole by itself", async () => {
+    const id = await app.create({ version: "v1" });
+    await app.decide(id, "nogo");
+    await app.act(id, "editDetails", { fields: { version: "v2" } });
+    const saved = await app.decide(id, "nogo");
+    expect(await app.get(id)).toEqual(saved);
+    expect(saved.lastSnapshot.release.version).toBe("v2");
+    expect(saved.decisions[0]).not.toHaveProperty("snapshot");
+    const first = await store.get("decision", saved.decisions[0].id);
+    expect(first.snapshot.release.version).toBe("v1");
+    expect((await app.decisions(id))[0]).toEqual(first);
+  });
+
+  test("key events leave out ordinary ticks, moves and readings, and nothing else", async () => {
+    const id = await app.create({}, [itemOf("Gate", { blocking: true }), itemOf("A"), itemOf("B")]);
+    for (const title of ["Gate", "A", "B"]) await app.tick(id, title);
+    for (const title of ["A", "Gate"]) await app.onItem(id, "moveItem", title, { index: 2 });
+    await app.addMetric(id, { name: "errors", threshold: 1, direction: "below" }, 0, 2);
+    const backup = JSON.parse(await app.exportText());
+    backup.events[0].detail = null;
+    await app.importText(JSON.stringify(backup));
+    const events = await store.list("events", { releaseId: id, oldestFirst: true, keySubjects: ["B"] });
+    expect(events.map(({ summary }) => summary)).toEqual([
+      "Release created: Spring release",
+      "3 items pasted",
+      "Item marked: Gate",
+      "Item marked: B",
+      "Item moved: Gate",
+      "Metric added: errors",
+      "Reading added: errors",
+    ]);
+  });
+
+  test("drafts go with their record and on import, and are in no backup", async () => {
+    const [gone, kept] = [await app.create(), await app.create()];
+    const backup = await app.exportText();
+    for (const id of [`release/${gone}/edit/`, `release/${kept}/edit/`]) {
+      await store.save("draft", id, () => ({ draft: { id, edits: { title: "Typed" } } }));
+    }
+    expect(await app.exportText()).toBe(backup);
+    await store.delete("release", gone);
+    await expect(app.importText("{")).rejects.toThrow();
+    expect(await store.list("drafts")).toMatchObject([{ id: `release/${kept}/edit/` }]);
+    await app.importText(backup);
+    expect(await store.list("drafts")).toEqual([]);
+  });
+
   test("suggests each used service and owner once, the latest first", async () => {
     for (const serviceName of ["a", 'b "x"', "a"]) await app.create({ serviceName });
     await app.create({ serviceName: "c", owner: "Ops" });
@@ -95,7 +148,7 @@ describe.each([
     });
   });
 
-  test("row 19: deleting a release removes all of its rows and no others", async () => {
+  test("deleting a release removes all of its rows and no others", async () => {
     const fill = async () => {
       const id = await app.bringTo(await app.create({}, [itemOf("A")]), "monitoring");
       await app.addMetric(id, { name: "errors" }, 1, 2);
@@ -118,8 +171,10 @@ describe.each([
 
   test.each([
     ["an invalid row", (record) => ({ ...record, release: { ...record.release, stage: "x" } })],
-    ["an edited decision", (record) => ({ ...record, decisions: [{ ...record.decisions[0] }] })],
-    ["a removed decision", (record) => ({ ...record, decisions: [] })],
+    [
+      "an edited decision",
+      (record) => ({ ...record, newDecisions: [{ ...record.decisions[0], reason: "Other" }] }),
+    ],
     [
       "an orphan",
       (record) => ({

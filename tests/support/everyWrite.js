@@ -1,5 +1,5 @@
 import { deleteRecord } from "../../store/records";
-import { saveSetting } from "../../store/settings";
+import { chooseLanguage } from "../../store/settings";
 import { duplicateTemplate, saveTemplate } from "../../store/templates";
 import { itemOf } from "./driver";
 
@@ -16,11 +16,14 @@ export const everyWrite = (app) => {
   const past = "2026-01-01T00:00:00Z";
 
   return Object.entries({
-    "save a setting": () => app.dispatch(saveSetting("language", "ja")),
+    "save a setting": () => app.dispatch(chooseLanguage("en")),
+    "save a draft": () =>
+      app.releaseStore.save("draft", "d/", () => ({ draft: { id: "d/", edits: { title: "T" } } })),
+    "delete a draft": () => app.releaseStore.delete("draft", "d/"),
     "create a template": () =>
       keep("template", app.addTemplate("T", "pre", [itemOf("A", { blocking: true }), itemOf("B")])),
     "create a release": () => keep("id", app.create({}, [], { templates: [made.template] })),
-    "duplicate a template": () => app.dispatch(duplicateTemplate(made.template)),
+    "duplicate a template": () => app.dispatch(duplicateTemplate(made.template.template.id)),
     "edit a template": () =>
       app.dispatch(
         saveTemplate(made.template.template.id, {
@@ -35,6 +38,8 @@ export const everyWrite = (app) => {
     "paste items": () => act("pasteItems", { items: [itemOf("D"), itemOf("E")] }),
     "tick an item": () => onItem("cycleItem", "A"),
     "edit an item": () => onItem("editItems", "B", { fields: { level: "optional" } }),
+    "mark an item n/a": () => onItem("markNotApplicable", "B"),
+    "change a selection": () => onItem("editItems", ["D", "E"], { fields: { section: "S" } }),
     "move an item": () => onItem("moveItem", "E", { index: 0 }),
     "remove a blocker": () => onItem("deleteItems", "C"),
     "enter decision": advance,
