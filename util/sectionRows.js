@@ -18,3 +18,14 @@ export const dropInSection = (rows, from, to) => {
   moved.splice(place, 0, row);
   return { rows: moved, id: row.key, index: place - first };
 };
+
+// The sections that hold the first `limit` rows, with the last of them cut short.
+export const firstRows = (sections, limit) => {
+  let left = limit;
+  return sections.flatMap((section) => {
+    const room = left;
+    left -= section.ids.length;
+    if (room <= 0) return [];
+    return left >= 0 ? section : { ...section, ids: section.ids.slice(0, room) };
+  });
+};
