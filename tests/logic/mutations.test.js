@@ -3,10 +3,8 @@ import { randomFrom } from "../../bench/makeData";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createI18n } from "../../locales";
 import { attentionGroups } from "../../rules/attention";
-import { itemInput, readInput } from "../../rules/inputs";
 import { BackupFault } from "../../util/backup/check";
 import { faultText } from "../../util/faultText";
-import { markedItems, previewOfPaste } from "../../util/paste/preview";
 import { releaseMarkdown } from "../../util/markdown/release";
 import { createDriver } from "../support/driver";
 import { openTestDatabase } from "../support/sqlite";
@@ -118,16 +116,3 @@ test("2,000 damaged backups are each refused with a cause, or imported whole", a
   expect(refusals).toBeGreaterThan(1000);
   expect(refusals).toBeLessThan(1950);
 }, 600_000);
-
-test("2,000 damaged pastes each give items that can be saved, or a message", () => {
-  const clean = readFileSync("tests/fixtures/checklist.md", "utf8");
-  const random = randomFrom(12);
-  for (let round = 0; round < 2000; round += 1) {
-    let text = clean;
-    for (let left = random.below(6); left >= 0 && text; left -= 1) text = mutateText(random, text);
-    const { rows, refusal } = previewOfPaste(text);
-    expect(rows.length > 0).toBe(!refusal);
-    for (const item of markedItems(rows, {}, "pre"))
-      expect(readInput(itemInput, item)).toMatchObject(item);
-  }
-});

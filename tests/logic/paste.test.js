@@ -1,18 +1,23 @@
 import { readFileSync } from "node:fs";
-import { parsePastedItems } from "../../util/paste/items";
+import { emptyPaste, itemsOfPaste, resultOfPaste } from "../../util/paste";
+import { withMark } from "../../util/paste/marks";
 
-const titlesOf = (text) => parsePastedItems(text).map(({ title }) => title);
+const pasteOf = (text, marks = {}) => ({ ...emptyPaste(), text, marks });
+const itemsOf = (text, marks) => itemsOfPaste(pasteOf(text, marks));
+const titlesOf = (text, marks) => itemsOf(text, marks).map(({ title }) => title);
+const pairsOf = (key, text, marks) => itemsOf(text, marks).map((item) => [item.title, item[key]]);
 const checklist = readFileSync("tests/fixtures/checklist.md", "utf8");
 
-test("a real checklist gives its task boxes, flattened, joined and with repeats", () => {
-  expect(parsePastedItems(checklist)).toEqual([
-    { title: "Tag <version>", description: null },
-    { title: "Push it with git push --tags", description: null },
+test("a checklist gives its task boxes, in sections, joined and with repeats", () => {
+  const before = { section: "Before the deploy", phase: "pre", level: "required", blocking: false };
+  expect(itemsOf(checklist)).toMatchObject([
+    { ...before, title: "Tag <version>", description: null, indent: 0 },
+    { ...before, title: "Push it with git push --tags", description: null, indent: 1 },
     {
       title: "Read the runbook and sign the hand-over note",
       description: "https://example.com/run_book",
     },
-    { title: "データベースのバックアップを取得する", description: null },
+    { title: "データベースのバックアップを取得する", section: "本番作業" },
     { title: "Tag <version>", description: null },
   ]);
 });
@@ -22,74 +27,149 @@ test.each([
   ["an indent on every line", (text) => text.replace(/^/gm, "      ")],
   ["no-break spaces", (text) => text.replace(/ /g, "\u00A0")],
   ["blank lines around it", (text) => `\n \n${text}\n\n`],
+  ["a quote mark on every line", (text) => text.replace(/^/gm, "> ")],
 ])("it reads the same with %s", (name, resave) => {
-  expect(parsePastedItems(resave(checklist))).toEqual(parsePastedItems(checklist));
+  expect(itemsOf(resave(checklist))).toEqual(itemsOf(checklist));
+});
+
+test.each([
+  ["boxes outside a comment", "- [x] Tag <v>\n  * [ ] Push\n<!--\n- [ ] No\n-->", "Tag <v>|Push"],
+  ["boxes with any mark", "- [X] Write\n- [-] Run\n- [ ] Publish", "Write|Run|Publish"],
+  ["boxes as people type them", "-[ ] A\n[] B\n- [\u3000]三\n［済］四", "A|B|三|四"],
+  ["box symbols and emoji", "Notes.\n☐ A\n✅ B\n- ⬜ C\n☑️ D\n□E", "A|B|C|D|E"],
+  ["filled squares among empty ones", "■ A\n■ B\n□ C", "A|B|C"],
+  ["entries beside a link and a footnote", "- [x](./a) one\n- Two\n\n[1] Source", "x one|Two"],
+  ["entries, where there is no box", "Intro.\n\n- One\n3. Three\n(4) Four", "One|Three|Four"],
+  ["Japanese bullets", "・一\n●二\n①三\n４．四\n-\u3000五", "一|二|三|四|五"],
+  ["a word processor's bullets", "•\tOne\n•\tTwo", "One|Two"],
+  ["plain lines", "# Title\nOne\nTwo\n---\nThree", "One|Two|Three"],
+  ["indented plain lines", "One\n\tTwo\n    Three", "One|Two|Three"],
+  [
+    "lines that start with a figure",
+    "1.5 GB free\n-5% at most\n> 2% stops",
+    "1.5 GB free|-5% at most|> 2% stops",
+  ],
+  ["nothing but headings", "# Drain\n# Install\n# Put back", "Drain|Install|Put back"],
+  ["a task indented too far", "- [ ] One\n          - [ ] Two", "One|Two"],
+  ["a details element", "<details>\n- [ ] One\n<!-- - [ ] No -->\n</details>", "One"],
+  ["tasks between two rules", "---\n- [ ] One\n---\n- [ ] Two", "One|Two"],
+  ["tasks after a fence that is never closed", "- [ ] One\n```\nls\n- [ ] Two", "One|Two"],
+  ["a text that is one code block", "```md\n- [ ] One\n- [ ] Two\n```\n", "One|Two"],
+  ["a label in brackets", "[DB]: backup\nRun deploy.sh", "[DB]: backup|Run deploy.sh"],
+  ["an empty box", "- [ ]\n- [ ] One <!-- aside -->", "One"],
+  [
+    "a wrapped bare box",
+    "[ ] Delete it, but only\n    after sign-off",
+    "Delete it, but only after sign-off",
+  ],
+])("finds the items in %s", (name, text, titles) => {
+  expect(titlesOf(text).join("|")).toBe(titles);
+});
+
+test.each([
+  "Copy src/**/a and lib/**/b to \\\\files01\\drop\\_new",
+  "check a*b*c in __init__.py on <host>",
+  "Try 2**8 and 2**16 &amp; ~~not this~~",
+  "Open https://example.com/a_b?q=1",
+])("text arrives as typed, and only once: %s", (text) => {
+  expect(pairsOf("description", text)).toEqual([[text, null]]);
+  expect(pairsOf("description", `- [ ] ${text}`)).toEqual([[text, null]]);
 });
 
 test.each([
   [
-    "row 11",
-    "- [x] Tag <version>\n  * [ ] Push it\n<!--\n- [ ] Hidden\n-->",
-    ["Tag <version>", "Push it"],
+    "its bullets",
+    "- [ ] Raise\n  - Pause\n  - Stop if errors pass 2%",
+    "- Pause\n- Stop if errors pass 2%",
+  ],
+  ["its steps", "- Raise\n  1. Pause\n     - Twice", "1. Pause\n   - Twice"],
+  [
+    "the code after it",
+    "- [ ] Pause with:\n\n```sh\nmailctl pause --all\n```",
+    "mailctl pause --all",
   ],
   [
-    "list entries, where there is no box",
-    "Intro\n\n- One\n  - Two\n3. Three",
-    ["One", "Two", "Three"],
-  ],
-  ["plain lines", "# Title\nOne\n\nTwo\n---\nThree", ["One", "Two", "Three"]],
-  ["indented plain lines", "One\n\tTwo\n    Three", ["One", "Two", "Three"]],
-  [
-    "Japanese bullets",
-    "・告知する\n\u3000・確認する\n□ 連絡する",
-    ["告知する", "確認する", "連絡する"],
+    "nested code",
+    "- [ ] Run\n  ```\n  # all\n  - [ ] a\n    **b**\n  ```",
+    "# all\n- [ ] a\n  **b**",
   ],
   [
-    "boxes as people type them",
-    "-[ ] One\n[] Two\n- [\u3000]三\n- [X] Four",
-    ["One", "Two", "三", "Four"],
+    "an indented command",
+    "- [ ] Run:\n\n      # log\n      echo `a` [b](c.d)\n      > out",
+    "# log\necho `a` [b](c.d)\n> out",
   ],
-  ["a full-width indent", "- [ ] One\n\u3000- [ ] Two", ["One", "Two"]],
-  ["a full-width space after the dash", "-\u3000一\n-\u3000二", ["一", "二"]],
-  ["a task indented too far", "- [ ] One\n          - [ ] Two", ["One", "Two"]],
+  ["a remark", "□ 告知する\n※前日まで\n\u3000担当：運用", "※前日まで\n  担当：運用"],
+  ["each address once", "- [ ] [A](./a), [B](./a) and [./c](./c)", "./a"],
   [
-    "tasks inside a details element",
-    "<details>\n- [ ] One\n<!-- - [ ] No -->\n</details>",
-    ["One"],
+    "a link that is defined elsewhere",
+    "- [ ] Read [it]\n\n[it]: https://a.example",
+    "https://a.example",
   ],
-  ["a quoted list", "> - [ ] One\n> - [ ] Two", ["One", "Two"]],
-  ["a rule that is not front matter", "---\n- [ ] One", ["One"]],
-  ["tasks between two rules", "---\n- [ ] One\n---\n- [ ] Two", ["One", "Two"]],
-  [
-    "marks that carry meaning",
-    "- check a*b*c in __init__.py\n- <host>",
-    ["check a*b*c in __init__.py", "<host>"],
-  ],
-  ["a label in brackets", "[DB]: backup\nRun deploy.sh", ["[DB]: backup", "Run deploy.sh"]],
-  ["an empty box", "- [ ]\n- [ ] One <!-- aside -->", ["One"]],
-  [
-    "a table",
-    "| Step | Who |\n|---|---|\n| Tag | Dev |\n| Push | Ops |",
-    ["Tag · Dev", "Push · Ops"],
-  ],
-])("%s", (name, text, expected) => {
-  expect(titlesOf(text)).toEqual(expected);
+])("an item is described by %s", (name, text, description) => {
+  expect(itemsOf(text)).toMatchObject([{ description }]);
+});
+
+test("plain lines stay items when the only bullets are under them", () => {
+  expect(
+    pairsOf("description", "Tag build\nBack up DB\n - incl. replicas\nNotify support\nSmoke test"),
+  ).toEqual([
+    ["Tag build", null],
+    ["Back up DB", "- incl. replicas"],
+    ["Notify support", null],
+    ["Smoke test", null],
+  ]);
+});
+
+test("nested boxes are indented, up to the limit", () => {
+  const text = [0, 1, 2, 3, 4, 1].map((depth) => `${"\u3000".repeat(depth)}- [ ] A`).join("\n");
+  expect(itemsOf(text).map(({ indent }) => indent)).toEqual([0, 1, 2, 3, 3, 1]);
+});
+
+test("the children of a dropped row move out by one step", () => {
+  const text = "- [ ] A\n- [ ] B\n  - [ ] C\n    - [ ] D";
+  expect(itemsOf(text, { 1: { dropped: true } }).map(({ indent }) => indent)).toEqual([0, 0, 1]);
 });
 
 test("a long title is shortened, with its whole text in the description", () => {
   const long = "😀あ".repeat(210);
-  const [{ title, description }] = parsePastedItems(`- [ ] ${long}`);
+  const [{ title, description }] = itemsOf(`- [ ] ${long}`);
   expect([...title]).toHaveLength(200);
   expect(description).toBe(long);
 });
 
-test("addresses and further paragraphs go to the description", () => {
-  expect(parsePastedItems("- [ ] Open https://example.com/a_b?q=1\n\n  Ask Ops first.")).toEqual([
-    {
-      title: "Open https://example.com/a_b?q=1",
-      description: "Ask Ops first.\nhttps://example.com/a_b?q=1",
-    },
-  ]);
+describe("Left out", () => {
+  const takingGroup = (text) =>
+    withMark({}, resultOfPaste(pasteOf(text)).leftOut[0].starts, { taken: true });
+
+  test("holds unboxed steps under their heading, until they are taken in", () => {
+    const text = "- [ ] Get approval\n## Steps\n1. Stop the importer\n2. Start the importer";
+    expect(resultOfPaste(pasteOf(text))).toMatchObject({
+      items: [{ title: "Get approval" }],
+      leftOut: [{ heading: "Steps" }],
+      leftOutCount: 2,
+    });
+    expect(titlesOf(text, { 3: { taken: true } })).toEqual(["Get approval", "Start the importer"]);
+    expect(resultOfPaste(pasteOf(text, takingGroup(text)))).toMatchObject({
+      items: [{ section: null }, { title: "Stop the importer" }, { section: "Steps" }],
+      leftOutCount: 0,
+    });
+  });
+
+  test("a heading over commands is taken in as one item", () => {
+    const text = "- [ ] Tag\n## Rollback\nAs root:\n```\nundo\nrestart\n```";
+    expect(itemsOf(text, takingGroup(text))).toMatchObject([
+      { title: "Tag" },
+      { title: "Rollback", description: "As root:\nundo\nrestart", level: "optional" },
+    ]);
+  });
+
+  test("holds a heading with nothing under it, and comments", () => {
+    const { leftOut } = resultOfPaste(pasteOf("## Empty\n## Full\n- [ ] A\n<!-- later -->"));
+    expect(leftOut).toMatchObject([
+      { lines: [{ text: "## Empty" }] },
+      { lines: [{ text: "<!-- later -->" }] },
+    ]);
+  });
 });
 
 test.each([
@@ -99,9 +179,9 @@ test.each([
   ["pasteTooLong", "a".repeat(200_001)],
   ["entryTooLong", `- ${"a".repeat(10_001)}`],
 ])("refuses with %s", (code, text) => {
-  expect(() => parsePastedItems(text)).toThrow(code);
+  expect(() => itemsOf(text)).toThrow(code);
 });
 
 test("accepts 500 items in 200,000 characters", () => {
-  expect(parsePastedItems(`- ${"😀".repeat(397)}\n`.repeat(500))).toHaveLength(500);
+  expect(itemsOf(`- ${"😀".repeat(397)}\n`.repeat(500))).toHaveLength(500);
 });

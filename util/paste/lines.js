@@ -1,61 +1,57 @@
-// Reads markdown-it's tokens as plain lines, each with the link addresses that it held.
-const linesOfInline = (tokens) => {
-  const lines = [{ text: "", links: [] }];
-  for (const token of tokens) {
-    const line = lines[lines.length - 1];
-    switch (token.type) {
-      case "softbreak":
-      case "hardbreak":
-        lines.push({ text: "", links: [] });
-        break;
-      case "link_open":
-        line.links.push(token.attrGet("href"));
-        break;
-      case "image":
-        line.links.push(token.attrGet("src"));
-        line.text += token.content;
-        break;
-      case "link_close":
-        break;
-      case "html_inline":
-        // Placeholders such as <version> look like tags, and are kept.
-        if (!token.content.startsWith("<!--")) line.text += token.content;
-        break;
-      case "text":
-      case "code_inline":
-        line.text += token.content;
-        break;
-      default:
-        // Only bold is surely decoration: a*b*c, __init__ and ~~dropped~~ carry meaning.
-        if (token.markup !== "**") line.text += token.markup;
+// Splits text into lines that know their indent, bullet and box. This is not left to Markdown,
+// which knows neither ・ nor ☐, and reads a list that is indented too far as code.
+
+// "> 2% errors" is a comparison.
+const QUOTE = /^\s*(?:>(?!=|\s?\d+(?!\d|[.)]\s))\s?)+/;
+const BULLET = /^(?:[-*+–—－](?:\s+|$|(?=\[.?\]|[^ -~]))|[・･•●○◦▪‣◇◆■▼▶]\uFE0F?\s*)/u;
+const NUMBER =
+  /^(?:[(（]?[\d０-９]{1,3}(?:[.-]\d{1,3}){0,3}[.)．）](?![!-~０-９])|\(?[a-z][.)]\s|[①-⑳])\s*/;
+// [1] is a footnote, and [x](…) a link.
+const BRACKETS = /^(?:[[［]\s*[\]］]|[[［] ?[^\]\d]\uFE0F? ?[\]］](?![(:]))\s*/u;
+const BOX_SYMBOL = /^[☐☑☒□▢❏◻◼◽◾⬜⬛✅✔✓❌❎🔲🔳]\uFE0F?\s*/u;
+const RULE = /^([-=_*~^─━＝])(?: ?\1){2,}$/;
+
+const firstMatch = (text, ...patterns) =>
+  patterns.reduce((found, pattern) => found || (pattern.exec(text)?.[0] ?? ""), "");
+
+// `kind` is "box", "entry" (of a list) or "text".
+export const readMarkers = (typed) => {
+  const bullet = firstMatch(typed, BULLET, NUMBER);
+  const box = firstMatch(typed.slice(bullet.length), BRACKETS, BOX_SYMBOL);
+  const kind = box ? "box" : bullet ? "entry" : "text";
+  return { kind, bullet: bullet.trim(), text: typed.slice(bullet.length + box.length) };
+};
+
+export const isNumbered = ({ bullet }) => !!bullet && NUMBER.test(`${bullet} `);
+
+export const looksLikeCommand = (text) => /^[a-z$./]/.test(text);
+
+// Undoes what copying does to a text, and keeps the number of its lines.
+export const tidied = (text) =>
+  text
+    .replace(/[\0\uFEFF\u200B]/g, "")
+    .replace(/[\u00A0\u202F]/g, " ")
+    .replace(/\r\n?/g, "\n");
+
+const indentOf = (source) =>
+  /^\s*/
+    .exec(source)[0]
+    .replace(/\t/g, "    ")
+    .replace(/\u3000/g, "  ").length;
+
+// The lines that are not blank. `at` is a line's number, and `gap` a blank line before it.
+export const linesOf = (text, firstAt) => {
+  const lines = [];
+  let gap = true;
+  text.split("\n").forEach((source, index) => {
+    const quote = source && firstMatch(source, QUOTE);
+    const typed = source.slice(quote.length).trim();
+    if (typed) {
+      const { kind, bullet, text } = RULE.test(typed) ? { kind: "rule" } : readMarkers(typed);
+      const indent = indentOf(source) + (quote ? indentOf(source.slice(quote.length)) : 0);
+      lines.push({ at: firstAt + index, kind, bullet, text, typed, quote, source, indent, gap });
     }
-  }
-  return lines.map(({ text, links }) => ({ text: text.trim(), links }));
-};
-
-const linesOfHtml = (html) =>
-  html
-    .replace(/<!--[^]*?(-->|$)/g, "")
-    .split("\n")
-    .map((text) => ({ text: text.trim(), links: [] }));
-
-const lineOfTableRow = (tokens, start) => {
-  const cells = [];
-  for (let at = start; tokens[at].type !== "tr_close"; at += 1) {
-    if (tokens[at].children) cells.push(...linesOfInline(tokens[at].children));
-  }
-  const text = cells
-    .map((cell) => cell.text)
-    .filter(Boolean)
-    .join(" · ");
-  return { text, links: cells.flatMap((cell) => cell.links) };
-};
-
-// The lines that the block token at `index` holds. Code, table heads and loose headings hold none.
-export const linesOfBlock = (tokens, index, inList) => {
-  const [{ type, content }, next] = [tokens[index], tokens[index + 1]];
-  if (type === "paragraph_open" || (type === "heading_open" && inList))
-    return linesOfInline(next.children);
-  if (type === "tr_open" && next.type === "td_open") return [lineOfTableRow(tokens, index)];
-  return type === "html_block" ? linesOfHtml(content) : [];
+    gap = !typed;
+  });
+  return lines;
 };

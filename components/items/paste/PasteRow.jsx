@@ -1,48 +1,61 @@
-import { memo } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Blocker } from "../../../constants/icons";
+import { StyleSheet, View } from "react-native";
 import { layout } from "../../../constants/layout";
-import { space } from "../../../constants/tokens";
-import { shorten } from "../../../rules/text";
-import Card from "../../UI/Card";
-import CheckField from "../../UI/form/CheckField";
-import Pill from "../../UI/Pill";
+import { radius, space } from "../../../constants/tokens";
+import AppText from "../../UI/AppText";
+import Tappable from "../../UI/Tappable";
+import BlockingSwitch from "./BlockingSwitch";
+import RowDescription from "./RowDescription";
+import Sign from "./Sign";
 
-const HINT_LENGTH = 100;
-const SHARES_LINE_UP_TO = 40;
-
-// One row of the paste preview: keep it or drop it, and make it a blocker or not.
-const PasteRow = ({ row, mark: { dropped = false, blocking = false } = {}, onMark }) => {
-  const { t } = useTranslation();
-  return (
-    <Card style={[layout.wrap, styles.card]}>
-      <CheckField
-        label={row.title}
-        hint={row.description && shorten(row.description, HINT_LENGTH)}
-        value={!dropped}
-        onChange={(kept) => onMark(row.key, { dropped: !kept })}
-        style={[styles.title, row.title.length > SHARES_LINE_UP_TO && styles.wide]}
-      />
+// One item of the preview: keep it or drop it, and make it a blocker or not.
+// A line that was taken in goes back to where it was, instead of being dropped.
+const PasteRow = ({ at, title, description, indent, steps, taken, dropped, blocking, onMark }) => (
+  <View style={{ paddingLeft: indent * space.lg }}>
+    <View style={styles.line}>
+      <Tappable
+        role="checkbox"
+        aria-checked={!dropped}
+        aria-label={title}
+        onPress={() => onMark([at], taken ? { taken: false } : { dropped: !dropped })}
+        style={[layout.row, styles.keep]}
+      >
+        <Sign plus={dropped} />
+        <AppText
+          variant="secondary"
+          muted={dropped}
+          style={[layout.fill, dropped && styles.dropped]}
+        >
+          {title}
+        </AppText>
+      </Tappable>
       {!dropped && (
-        <Pill
-          role="switch"
-          aria-label={`${t("field.blocking")}: ${row.title}`}
-          label={t("field.blocking")}
-          icon={Blocker}
-          tone="red"
-          selected={blocking}
-          onPress={() => onMark(row.key, { blocking: !blocking })}
+        <BlockingSwitch
+          subject={title}
+          on={blocking}
+          onToggle={() => onMark([at], { blocking: !blocking })}
         />
       )}
-    </Card>
-  );
-};
+    </View>
+    {description && !dropped && (
+      <RowDescription
+        subject={title}
+        text={description}
+        onSplit={steps.length > 0 ? () => onMark(steps, { taken: true }) : null}
+      />
+    )}
+  </View>
+);
 
-export default memo(PasteRow);
+export default PasteRow;
 
 const styles = StyleSheet.create({
-  card: { justifyContent: "flex-end", paddingHorizontal: space.md, paddingVertical: space.xs },
-  title: { flexBasis: 170, flexGrow: 1, flexShrink: 1 },
-  wide: { flexBasis: "100%", paddingTop: space.sm },
+  line: { flexDirection: "row" },
+  keep: {
+    flex: 1,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+  },
+  dropped: { textDecorationLine: "line-through" },
 });

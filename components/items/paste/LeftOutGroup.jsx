@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { layout } from "../../../constants/layout";
+import { space } from "../../../constants/tokens";
+import AppText from "../../UI/AppText";
+import TextAction from "./TextAction";
+
+// Heads left-out lines that stood together, and takes them in at once.
+const LeftOutGroup = ({ heading, count, starts, onMark }) => {
+  const { t } = useTranslation();
+  const name = heading ?? t("paste.lines", { count });
+  return (
+    <View style={[layout.row, styles.inset]}>
+      <AppText variant="label" style={[layout.fill, styles.name]}>
+        {name}
+      </AppText>
+      <TextAction
+        label={t("paste.takeGroup")}
+        subject={name}
+        onPress={() => onMark(starts, { taken: true })}
+      />
+    </View>
+  );
+};
+
+export default LeftOutGroup;
+
+const styles = StyleSheet.create({
+  inset: { paddingLeft: space.md, paddingRight: space.sm },
+  name: { paddingVertical: space.sm },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { layout } from "../../../constants/layout";
+import { radius, space } from "../../../constants/tokens";
+import { shorten } from "../../../rules/text";
+import { LIMITS } from "../../../rules/values";
+import ActionArea from "../../UI/ActionArea";
+import AppText from "../../UI/AppText";
+import Sign from "./Sign";
+
+// A line that will not be added, until a tap makes it an item.
+const LeftOutLine = ({ at, text, grouped, onMark }) => {
+  const { t } = useTranslation();
+  const subject = shorten(text, LIMITS.note);
+  return (
+    <ActionArea
+      aria-label={t("paste.choiceFor", { choice: t("paste.takeLine"), subject })}
+      onPress={() => onMark([at], { taken: true })}
+      style={[layout.row, styles.line, grouped && styles.grouped]}
+    >
+      <Sign plus />
+      <AppText variant="secondary" muted style={layout.fill}>
+        {subject}
+      </AppText>
+    </ActionArea>
+  );
+};
+
+export default LeftOutLine;
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.card },
+  grouped: { paddingLeft: space.md + space.lg },
+});

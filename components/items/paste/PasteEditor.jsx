@@ -1,0 +1,50 @@
+import { useCallback, useDeferredValue, useEffect, useRef } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { space } from "../../../constants/tokens";
+import { resultOfPaste } from "../../../util/paste";
+import { listRowsOf } from "../../../util/paste/listRows";
+import { withMark } from "../../../util/paste/marks";
+import PasteFields from "./PasteFields";
+import PreviewCell from "./PreviewCell";
+
+// The text to paste, over a live preview in which any guess can be put right.
+const PasteEditor = ({ form, fixedPhase }) => {
+  // Typing never waits for the preview.
+  const values = useDeferredValue(form.values);
+  const result = resultOfPaste(values);
+  const { leftOutVisits } = values;
+
+  // One handler for good, or every row would be drawn again at each change.
+  const { set } = form;
+  const mark = useCallback(
+    (lineNumbers, change) => set("marks", (marks) => withMark(marks, lineNumbers, change)),
+    [set],
+  );
+
+  // Left out comes up under the text when asked for, since the end of a long list is not drawn yet.
+  const list = useRef(null);
+  useEffect(() => {
+    if (leftOutVisits > 0) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [leftOutVisits]);
+
+  return (
+    <FlatList
+      ref={list}
+      data={listRowsOf(result, values.marks, leftOutVisits > 0)}
+      renderItem={({ item: { key, ...row } }) => (
+        <PreviewCell {...row} fixedPhase={fixedPhase} onMark={mark} />
+      )}
+      ListHeaderComponent={<PasteFields form={form} result={result} fixedPhase={fixedPhase} />}
+      initialNumToRender={10}
+      windowSize={5}
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+export default PasteEditor;
+
+const styles = StyleSheet.create({ content: { padding: space.lg, paddingBottom: space.xl } });

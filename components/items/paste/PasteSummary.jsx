@@ -1,0 +1,51 @@
+import { useDeferredValue } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { Warning } from "../../../constants/icons";
+import { layout } from "../../../constants/layout";
+import { BAR_TEXT_SCALE, radius, space } from "../../../constants/tokens";
+import { resultOfPaste } from "../../../util/paste";
+import AppText from "../../UI/AppText";
+import Badge from "../../UI/Badge";
+import Tappable from "../../UI/Tappable";
+
+// How many items a paste will add, and how many lines it will not, which leads to them.
+const PasteSummary = ({ form }) => {
+  const { t } = useTranslation();
+  const { sections, items, leftOutCount } = resultOfPaste(useDeferredValue(form.values));
+  if (sections.length + leftOutCount === 0) return null;
+
+  const showLeftOut = () => {
+    Keyboard.dismiss();
+    form.set("leftOutVisits", form.values.leftOutVisits + 1);
+  };
+  return (
+    <View style={[layout.wrap, styles.line]}>
+      <AppText variant="label" aria-live="polite" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        {t("common.items", { count: items.length })}
+      </AppText>
+      {leftOutCount > 0 && (
+        <Tappable onPress={showLeftOut} style={styles.target}>
+          <Badge
+            label={t("paste.leftOutCount", { count: leftOutCount })}
+            tone="orange"
+            icon={Warning}
+            textScale={BAR_TEXT_SCALE}
+          />
+        </Tappable>
+      )}
+    </View>
+  );
+};
+
+export default PasteSummary;
+
+const styles = StyleSheet.create({
+  line: {
+    justifyContent: "space-between",
+    width: "100%",
+    minHeight: 40,
+    marginVertical: -space.sm,
+  },
+  target: { justifyContent: "center", maxWidth: "100%", borderRadius: radius.chip },
+});

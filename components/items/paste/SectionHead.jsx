@@ -1,0 +1,72 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Sort } from "../../../constants/icons";
+import { layout } from "../../../constants/layout";
+import { radius, space, toneOf } from "../../../constants/tokens";
+import { LEVELS, PHASES } from "../../../rules/values";
+import AppText from "../../UI/AppText";
+import Badge from "../../UI/Badge";
+import Section from "../../UI/Section";
+import Tappable from "../../UI/Tappable";
+import Segments from "./Segments";
+
+// A section's name, with its phase and level, or the choice to skip it.
+const SectionHead = ({
+  at,
+  name,
+  phase,
+  level,
+  skipped,
+  forFailure,
+  kept,
+  total,
+  fixedPhase,
+  onMark,
+}) => {
+  const { t } = useTranslation();
+  const subject = name ?? t("paste.noSection");
+  const segment = (label, choice, selected, change) => ({
+    label,
+    name: t("paste.choiceFor", { choice, subject }),
+    selected,
+    onPress: () => onMark([at], { skipped: false, ...change }),
+  });
+  const ways = fixedPhase
+    ? [segment(t("paste.keep"), t("paste.keep"), !skipped)]
+    : PHASES.map((one) =>
+        segment(t(`paste.${one}`), t(`phase.${one}`), !skipped && one === phase, { phase: one }),
+      );
+  const skip = segment(t("paste.skip"), t("paste.skip"), skipped, { skipped: true });
+  const nextLevel = LEVELS[(LEVELS.indexOf(level) + 1) % LEVELS.length];
+
+  return (
+    <View style={styles.head}>
+      <Section title={subject} aside={kept === total ? total : `${kept}/${total}`} />
+      {forFailure && !skipped && (
+        <AppText variant="caption" muted>
+          {t("paste.forFailure")}
+        </AppText>
+      )}
+      <View style={[layout.wrap, styles.choices]}>
+        <Segments label={subject} segments={[...ways, skip]} />
+        {!skipped && (
+          <Tappable
+            aria-label={t("paste.levelFor", { choice: t(`level.${level}`), subject })}
+            onPress={() => onMark([at], { level: nextLevel })}
+            style={styles.level}
+          >
+            <Badge label={t(`level.${level}`)} tone={toneOf.level[level]} icon={Sort} />
+          </Tappable>
+        )}
+      </View>
+    </View>
+  );
+};
+
+export default SectionHead;
+
+const styles = StyleSheet.create({
+  head: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
+  choices: { justifyContent: "space-between", gap: 0 },
+  level: { justifyContent: "center", maxWidth: "100%", borderRadius: radius.chip },
+});

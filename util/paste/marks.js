@@ -1,0 +1,64 @@
+// The user's choices in the preview, by the number of the line that each is about:
+// `dropped`, `blocking` and `taken` for a row, `phase`, `level` and `skipped` for a section's
+// heading, and `column` for a table's first line.
+import { readMarkers, tidied } from "./lines";
+
+export const withMark = (marks, lineNumbers, change) => ({
+  ...marks,
+  ...Object.fromEntries(lineNumbers.map((at) => [at, { ...marks[at], ...change }])),
+});
+
+// How much of two lists or strings is the same at the start, and then at the end.
+const sharedEnds = (a, b) => {
+  const shortest = Math.min(a.length, b.length);
+  let [start, end] = [0, 0];
+  while (start < shortest && a[start] === b[start]) start += 1;
+  while (start + end < shortest && a[a.length - 1 - end] === b[b.length - 1 - end]) end += 1;
+  return { start, end, shortest };
+};
+
+// 0 for two lines that have too little in common for one to be the other, corrected.
+const likeness = (old, current) => {
+  const { start, end, shortest } = sharedEnds(old, current);
+  return (start + end) * 2 > shortest ? start + end : 0;
+};
+
+const wordsOf = (line) => readMarkers(line.trim()).text;
+
+// Moves each mark to where its line stands after an edit. The mark of a line that has gone waits
+// under its words, in case they were cut to be pasted elsewhere.
+export const marksAfterEdit = (marks, oldText, newText) => {
+  if (Object.keys(marks).length === 0) return marks;
+  if (!newText) return {};
+  const [old, current] = [oldText, newText].map((text) => tidied(text).split("\n"));
+  const { start, end } = sharedEnds(old, current);
+  const [removed, added] = [old, current].map((all) =>
+    all.slice(start, all.length - end).map(wordsOf),
+  );
+  const isOneOfMany = removed.length === 1 && added.length === 1 && old.filter(Boolean).length > 1;
+  const known = new Set(removed);
+  const moved = {};
+
+  const placeAmongAdded = (words, offset) => {
+    const isFree = (index) => !moved[start + index];
+    if (added[offset] === words && isFree(offset)) return offset;
+    const same = added.findIndex((line, index) => line === words && isFree(index));
+    if (same >= 0 || removed[offset] === undefined) return same;
+    if (isOneOfMany && added[0]) return 0;
+    const scores = added.map((line, i) =>
+      isFree(i) && !known.has(line) ? likeness(words, line) : 0,
+    );
+    const best = scores.reduce((most, score) => Math.max(most, score), 0);
+    return best > 0 ? scores.indexOf(best) : -1;
+  };
+  const keyAfterEdit = (key) => {
+    const at = Number(key);
+    if (key === "top" || at < start) return key;
+    if (at >= old.length - end) return at + current.length - old.length;
+    const words = removed[at - start] ?? key.slice("gone ".length);
+    const place = placeAmongAdded(words, at - start);
+    return place >= 0 ? start + place : `gone ${words}`;
+  };
+  for (const [key, mark] of Object.entries(marks)) moved[keyAfterEdit(key)] = mark;
+  return moved;
+};
