@@ -38,8 +38,7 @@ test("40 items under “before” and “after” reach their phases with 2 taps
 
 test("the count of Left out leads to it from the middle of 500 rows", async ({ phone, page }) => {
   await paste(phone, `${boxes(500)}\n\nAsk Ops first.`);
-  await page.getByRole("checkbox", { name: "Step 1", exact: true }).hover();
-  await page.mouse.wheel(0, 1500);
+  await page.getByRole("checkbox", { name: "Step 25", exact: true }).scrollIntoViewIfNeeded();
   await expect(phone.field("Text to paste")).not.toBeInViewport();
   await phone.tap("Left out: 1");
   await expect(phone.button("Make an item: Ask Ops first.")).toBeInViewport();

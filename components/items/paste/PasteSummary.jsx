@@ -1,12 +1,13 @@
 import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Warning } from "../../../constants/icons";
+import { ChevronRight } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE, radius, space } from "../../../constants/tokens";
 import { resultOfPaste } from "../../../util/paste";
 import AppText from "../../UI/AppText";
 import Badge from "../../UI/Badge";
+import Icon from "../../UI/Icon";
 import Tappable from "../../UI/Tappable";
 
 // How many items a paste will add, and how many lines it will not, which leads to them.
@@ -29,9 +30,9 @@ const PasteSummary = ({ form }) => {
           <Badge
             label={t("paste.leftOutCount", { count: leftOutCount })}
             tone="orange"
-            icon={Warning}
             textScale={BAR_TEXT_SCALE}
           />
+          <Icon icon={ChevronRight} size={16} />
         </Tappable>
       )}
     </View>
@@ -47,5 +48,10 @@ const styles = StyleSheet.create({
     minHeight: 40,
     marginVertical: -space.sm,
   },
-  target: { justifyContent: "center", maxWidth: "100%", borderRadius: radius.chip },
+  target: {
+    flexDirection: "row",
+    alignItems: "center",
+    maxWidth: "100%",
+    borderRadius: radius.chip,
+  },
 });

@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Sort } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { radius, space, toneOf } from "../../../constants/tokens";
+import { colors, radius, space } from "../../../constants/tokens";
 import { LEVELS, PHASES } from "../../../rules/values";
 import AppText from "../../UI/AppText";
-import Badge from "../../UI/Badge";
+import Icon from "../../UI/Icon";
 import Section from "../../UI/Section";
 import Tappable from "../../UI/Tappable";
 import Segments from "./Segments";
@@ -55,7 +55,10 @@ const SectionHead = ({
             onPress={() => onMark([at], { level: nextLevel })}
             style={styles.level}
           >
-            <Badge label={t(`level.${level}`)} tone={toneOf.level[level]} icon={Sort} />
+            <AppText variant="chip" color={colors.primary} style={layout.shrink}>
+              {t(`level.${level}`)}
+            </AppText>
+            <Icon icon={Sort} size={14} color={colors.primary} />
           </Tappable>
         )}
       </View>
@@ -68,5 +71,12 @@ export default SectionHead;
 const styles = StyleSheet.create({
   head: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
   choices: { justifyContent: "space-between", gap: 0 },
-  level: { justifyContent: "center", maxWidth: "100%", borderRadius: radius.chip },
+  level: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: space.xs,
+    maxWidth: "100%",
+    borderRadius: radius.chip,
+  },
 });
