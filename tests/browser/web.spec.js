@@ -69,7 +69,7 @@ test("a blocker far down the list is in view after following its link", async ({
   await expect(phone.item("Last blocker")).toBeInViewport();
 });
 
-test("row 1: a real double tap on Save does not fall through to Next stage", async ({
+test("a real double tap on Save does not fall through to Next stage", async ({
   phone,
   page,
 }) => {
@@ -84,7 +84,7 @@ test("row 1: a real double tap on Save does not fall through to Next stage", asy
   await expect(page.getByRole("img", { name: "Stage 1 of 5: Preparation" })).toBeVisible();
 });
 
-test("row 5: composing past the limit and converting back under it saves", async ({
+test("composing past the limit and converting back under it saves", async ({
   phone,
   page,
   context,
@@ -104,7 +104,7 @@ test("row 5: composing past the limit and converting back under it saves", async
   ).toBeVisible();
 });
 
-test("row 6: with only a keyboard's leftover height, ten lines leave Save and Go in reach", async ({
+test("with only a keyboard's leftover height, ten lines leave Save and Go in reach", async ({
   phone,
   page,
 }) => {
@@ -123,7 +123,7 @@ for (const [timezoneId, picked, stored] of [
 ]) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
-    test("row 4: the 15th stays the 15th", async ({ phone, page }) => {
+    test("the 15th stays the 15th", async ({ phone, page }) => {
       await phone.tap("New release");
       await phone.fill({ Title: "Spring", "Service name": "api" });
       await page.getByLabel("Scheduled time").fill(picked);

@@ -27,7 +27,10 @@ import { itemOf } from "../support/driver";
 
 const ERROR_RATE = { name: "error rate", threshold: 1, direction: "below" };
 const deleteRelease = () => tap("More actions", "Delete", "Delete release");
-const templates = () => phone.data.releaseStore.list("templates");
+const templates = async () => {
+  const { list, get } = phone.data.releaseStore;
+  return Promise.all((await list("templates")).map(({ id }) => get("template", id)));
+};
 
 const createFromNewTemplate = async () => {
   await tab("Templates");
@@ -45,8 +48,8 @@ const createFromNewTemplate = async () => {
 const expectGoBlockedUntilTicked = async () => {
   await tap("Next stage");
   expect(button("Go")).toBeDisabled();
-  expect(screen.getAllByText("Finish the open blockers first.")).toHaveLength(2);
-  await tap("Backup taken");
+  sees("Finish the open blockers first.", "1 blocker open");
+  await tap("Show in the checklist: Backup taken");
   await tick("Backup taken");
   await tab("Decision");
   expect(button("Go")).toBeEnabled();
@@ -142,7 +145,7 @@ test("7. Overdue checkpoint", async () => {
   await openRelease(await phone.data.bringTo(await phone.data.create(), "deploy"), "Monitoring");
   await tap("Add checkpoint");
   await fill({ Label: "Smoke test", "Minutes after deploy": "0" });
-  await tap("Save", "Next stage", "Back");
+  await tap("Save", /^Next stage/, "Mark deployed", "Back");
   sees("Spring release", "1 checkpoint overdue");
 });
 
@@ -184,7 +187,7 @@ test("10. Markdown share", async () => {
   const { name, text, options } = lastShared();
   expect(name).toBe("release-Spring-release.md");
   expect(options).toEqual({ mimeType: "text/markdown" });
-  expect(text).toContain("- [x] Tagged (Required)\n- [ ] Announced (Required)");
+  expect(text).toMatch(/- \[x\] Tagged \(Required\)\n {2}- Done: .*\n- \[ \] Announced \(Required\)/);
   expect(text).toContain("Rollback criteria: Errors above 1%");
 });
 
@@ -214,7 +217,7 @@ test("12. Offline use", async () => {
   await tick("Backup taken");
   await tap("Next stage");
   await decide("Go");
-  await tap("Record Go", "Next stage", "Next stage", "Next stage", "Close release");
+  await tap("Record Go", /^Next stage/, /^Next stage/, "Mark deployed", /^Next stage/, "Close release");
   await tap("More actions", "Share as Markdown", "Back", "Settings", "Export backup");
   await importFile(lastShared().text);
   await tap("Replace all data");

@@ -65,9 +65,10 @@ test("a backup with only the spec's keys imports, and every screen works on it",
 
   for (const stage of STAGES) {
     await restart(`/release/${stage}`);
+    await tab("Checklist");
     sees(`Blocker of ${stage}`, "Decision outdated");
     await tab("Decision");
-    await tap(/Looked fine/);
+    await tap("See it as it stood");
     sees(/kept no snapshot/);
     await tap("Back");
     await tab("Monitoring");
@@ -121,6 +122,8 @@ test.each(["en", "ja"])(
       "common.cancel",
     );
     await tap(new RegExp(words.watched));
+    await visit(tab, "segment.checklist");
+    await visit(tap, "organize.title", "organize.done");
     await visit(tap, "item.add", "common.cancel", "paste.title", "common.cancel");
     await visit(tab, "segment.decision", "segment.timeline", "segment.monitoring");
     await visit(

@@ -19,7 +19,6 @@ import DeciderField from "./DeciderField";
 // Brings the end of `view` to the foot of `scroller`, which keeps in sight all that fits above it.
 const scrollToEndOf = (view, scroller) =>
   scroller
-    .getNativeScrollRef()
     .measure((left, top, across, visible) =>
       view.measureLayout(scroller.getInnerViewRef(), (x, y, width, height) =>
         scroller.scrollTo({ y: Math.max(0, y + height + space.sm - visible), animated: false }),
