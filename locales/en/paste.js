@@ -21,7 +21,7 @@ export default {
     leftOutHint: "These lines will not be added. Tap one to make it an item.",
     lines_one: "{{count}} line",
     lines_other: "{{count}} lines",
-    steps: "All {{total}} headings with commands",
+    steps: "{{total}} steps with commands",
     takeLine: "Make an item",
     takeGroup: "Make items",
   },

@@ -21,7 +21,7 @@ export default {
     leftOutHint: "このままでは追加されません。タップすると項目になります。",
     lines_one: "{{count}}行",
     lines_other: "{{count}}行",
-    steps: "コマンドのある見出し（全{{total}}件）",
+    steps: "コマンドのある手順（{{total}}件）",
     takeLine: "この行を項目にする",
     takeGroup: "項目にする",
   },

@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import { emptyPaste, itemsOfPaste, resultOfPaste } from "../../util/paste";
+import { stepsOf } from "../../util/paste/leftOut";
 import { withMark } from "../../util/paste/marks";
 
 const pasteOf = (text, marks = {}) => ({ ...emptyPaste(), text, marks });
@@ -161,6 +162,31 @@ describe("Left out", () => {
       { title: "Tag" },
       { title: "Rollback", description: "As root:\nundo\nrestart", level: "optional" },
     ]);
+  });
+
+  test("numbered headings over commands are taken in together, without the examples", () => {
+    const text =
+      ["1. Drain", "2. Install", "Sample mail"]
+        .map((name) => `## ${name}\n~~~\nx\n~~~\n`)
+        .join("") + "- [ ] Tell";
+    const marks = withMark({}, stepsOf(resultOfPaste(pasteOf(text)).leftOut), { taken: true });
+    expect(titlesOf(text, marks)).toEqual(["1. Drain", "2. Install", "Tell"]);
+  });
+
+  test.each([
+    ["a list of contents", "## Contents\n- Steps", "Steps"],
+    ["a Japanese history", "## 5. 改訂履歴\n・初版", "初版"],
+    ["a table of hosts", "|Host|Zone|\n|-|-|\n|web-one|eu|", "web-one"],
+  ])("holds %s beside real steps, but not alone", (name, background, title) => {
+    const text = `${background}\n## Steps\n1. Tag`;
+    expect(titlesOf(text)).toEqual(["Tag"]);
+    expect(titlesOf(text, takingGroup(text))).toEqual([title, "Tag"]);
+    expect(titlesOf(background)).toEqual([title]);
+  });
+
+  test("holds no box for its heading's sake, and no table of tasks beside steps", () => {
+    expect(titlesOf("## Scope\n- [ ] Agree it\n## Steps\n- [ ] Tag")).toEqual(["Agree it", "Tag"]);
+    expect(titlesOf("1. Tag\n\n|Job|Owner|\n|-|-|\n|Push it|Ops|")).toEqual(["Tag", "Push it"]);
   });
 
   test("holds a heading with nothing under it, and comments", () => {

@@ -31,6 +31,16 @@ test.each([
     "# Plan\n## EU\n### DB\n- A\n## US\n### DB\n- A",
     ["EU › DB", "US › DB"],
   ],
+  [
+    "headings within a list",
+    "- [ ] Patch\n  ### New hosts\n  - [ ] A\n  ### Old hosts\n\n  - [ ] A\n- [ ] Tell",
+    [null, "New hosts", "Old hosts", null],
+  ],
+  [
+    "a step that only names a time",
+    "1. Ship\n2. Post-deploy validation:\n   - A",
+    [null, "Post-deploy validation"],
+  ],
   ["a parent that ends", "- DB\n  - [ ] A\n- [ ] B", ["DB", null]],
 ])("sections come from %s", (name, text, sections) => {
   expect(itemsOf(text).map(({ section }) => section)).toEqual(sections);
@@ -82,6 +92,10 @@ test.each([
   ["If the migration fails", "post", "optional"],
   ["切り戻し手順", "post", "optional"],
   ["障害発生時", "post", "optional"],
+  ["Emergency response", "post", "optional"],
+  ["トラブルシューティング", "post", "optional"],
+  ["Emergency contacts", "pre", "required"],
+  ["障害対応の準備", "pre", "required"],
   ["Rollback readiness", "pre", "required"],
   ["切り戻しの準備", "pre", "required"],
   ["Extras (optional)", "pre", "optional"],
@@ -95,4 +109,11 @@ test("the user's phase, level and skip win over the guess", () => {
   expect(itemsOf(under("Build", "Rollback"), { marks })).toMatchObject([
     { section: "Rollback", phase: "pre", level: "recommended" },
   ]);
+});
+
+test("a title's own tag sets its level, until the user sets the section's", () => {
+  const text = "Optional: warm the cache\n告知（推奨）\nTest the optional fields";
+  const levelsOf = (marks) => itemsOf(text, { marks }).map(({ level }) => level);
+  expect(levelsOf({})).toEqual(["optional", "recommended", "required"]);
+  expect(levelsOf({ top: { level: "required" } })).toEqual(["required", "required", "required"]);
 });

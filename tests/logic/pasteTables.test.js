@@ -1,4 +1,5 @@
-import { emptyPaste, itemsOfPaste } from "../../util/paste";
+import { emptyPaste, itemsOfPaste, resultOfPaste } from "../../util/paste";
+import { listRowsOf } from "../../util/paste/listRows";
 
 const itemsOf = (text, marks = {}) => itemsOfPaste({ ...emptyPaste(), text, marks });
 const CELLS =
@@ -20,6 +21,15 @@ test("the user can choose another title column", () => {
     title: "開発",
     description: "No: 2\n作業: 設定を入れ替える",
   });
+});
+
+test("the title column is asked once, and only where there is a choice", () => {
+  const choicesIn = (text) =>
+    listRowsOf(resultOfPaste({ ...emptyPaste(), text }), {}).filter(
+      ({ type }) => type === "columns",
+    );
+  expect(choicesIn(CELLS)).toHaveLength(1);
+  expect(choicesIn("|Task|Done|\n|-|-|\n|Tag|⬜|")).toHaveLength(0);
 });
 
 test("a table with boxes gives items beside a boxed list", () => {

@@ -3,6 +3,7 @@ import { lruMemoize } from "@reduxjs/toolkit";
 import { Refusal } from "../../rules/refusals";
 import { fitsIn } from "../../rules/text";
 import { LIMITS } from "../../rules/values";
+import { levelTagOf } from "./meaning";
 import { previewOfPaste } from "./preview";
 
 const NO_MARKS = {};
@@ -39,7 +40,8 @@ const shapingOf = (marks) =>
     ),
   );
 
-const itemsOf = ({ name, phase, level, skipped, rows }, marks) => {
+const itemsOf = (section, marks) => {
+  const { name, phase, skipped, rows } = section;
   // The children of a dropped row move out, or they would seem to belong to the row above it.
   let keptParents = [];
   return (skipped ? [] : rows).flatMap(({ at, title, description, indent: depth }) => {
@@ -47,6 +49,7 @@ const itemsOf = ({ name, phase, level, skipped, rows }, marks) => {
     keptParents = keptParents.filter((parent) => parent < depth);
     if (dropped) return [];
     const indent = keptParents.push(depth) - 1;
+    const level = marks[section.at]?.level ?? levelTagOf(title) ?? section.level;
     return { title, description, section: name, indent, level, blocking, phase };
   });
 };

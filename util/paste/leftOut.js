@@ -49,3 +49,12 @@ export const leftOutOf = (lines) => {
     isStep: isStep(found),
   }));
 };
+
+const NUMBERED = /^(?:step|手順|ステップ)?\s*[\d０-９①-⑳]/i;
+
+// The headings that one tap takes in together. Beside numbered ones, the others are examples.
+export const stepsOf = (leftOut) => {
+  const steps = leftOut.filter((group) => group.isStep);
+  const numbered = steps.filter(({ heading }) => NUMBERED.test(heading));
+  return (numbered.length > 1 ? numbered : steps).flatMap(({ starts }) => starts);
+};

@@ -1,5 +1,6 @@
 // Lays a paste's result out as one flat list. The rows hold plain values, so that a mark redraws
 // only its own. `last` closes a card.
+import { stepsOf } from "./leftOut";
 
 const sectionRows = ({ sections, tables }, marks) => {
   const unasked = new Map(tables.map((table) => [table.at, table]));
@@ -18,9 +19,9 @@ const sectionRows = ({ sections, tables }, marks) => {
       const { dropped = false, blocking = false } = marks[row.at] ?? {};
       const last = index === rows.length - 1;
       const item = { type: "item", key: `item ${row.at}`, ...row, dropped, blocking, last };
-      const { column, columns = [] } = unasked.get(tableAt) ?? {};
+      const { column, columns } = unasked.get(tableAt) ?? {};
       unasked.delete(tableAt);
-      if (columns.length < 2) return item;
+      if (!columns || columns.size < 2) return item;
       return [{ type: "columns", key: `columns ${tableAt}`, at: tableAt, column, columns }, item];
     });
     return [head, ...body];
@@ -36,8 +37,10 @@ const leftOutRows = ({ leftOut, leftOutCount }) => {
     return grouped ? [head, ...body] : body;
   });
   rows[rows.length - 1].last = true;
-  const steps = leftOut.flatMap(({ isStep, starts }) => (isStep ? starts : []));
-  return [{ type: "leftOut", key: "leftOut", count: leftOutCount, steps }, ...rows];
+  return [
+    { type: "leftOut", key: "leftOut", count: leftOutCount, steps: stepsOf(leftOut) },
+    ...rows,
+  ];
 };
 
 export const listRowsOf = (result, marks, leftOutFirst) => {

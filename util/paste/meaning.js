@@ -24,7 +24,9 @@ const CHECKING = /\b(?:smoke|verif|validat|monitor|health)|動作確認|疎通|�
 const FAILURE = words(
   "\\b(?:roll(?:ing)?.?back|back.?out|revert|abort|troubleshooting|contingency)\\b|^recovery$",
   "\\b(?:if|when|on|in case)\\b.{0,60}\\b(?:fail|wrong|broke|emergenc|problem)",
-  "切り?戻し|ロールバック|(?:障害|失敗|異常|緊急|問題|トラブル).{0,6}(?:時|場合)",
+  "\\bemergency (?:procedure|response|step)",
+  "切り?戻し|ロールバック|トラブルシュー|(?:障害|緊急)対応",
+  "(?:障害|失敗|異常|緊急|問題|トラブル).{0,6}(?:時|とき|場合)",
 );
 // Being ready to roll back is part of every release, and so is "Deploy and rollback".
 const PRECAUTION = words(
@@ -34,6 +36,13 @@ const PRECAUTION = words(
 );
 const OPTIONAL = /\b(?:optional|nice.to.have)\b|任意/i;
 const RECOMMENDED = /\brecommended\b|推奨/i;
+
+const levelOf = (text) =>
+  OPTIONAL.test(text) ? "optional" : RECOMMENDED.test(text) ? "recommended" : null;
+
+// Only a tag counts in a title: "Optional: …" or "…（任意）", but not "Test the optional fields".
+const LEVEL_TAG = /(?:^|[(（[【])(?:optional|recommended|任意|推奨)[:：)）\]】]/i;
+export const levelTagOf = (title) => levelOf(LEVEL_TAG.exec(title)?.[0] ?? "");
 
 // Without numbers, emoji and remarks in brackets: "3. 🚀 Deploy (10 min)" is "Deploy".
 const bare = (heading) =>
@@ -47,21 +56,25 @@ const bare = (heading) =>
 export const meaningOf = (heading) => {
   const name = bare(heading);
   const [before, after] = [BEFORE, AFTER].map((time) => time.test(name) || time.test(heading));
-  const level = OPTIONAL.test(heading)
-    ? "optional"
-    : RECOMMENDED.test(heading)
-      ? "recommended"
-      : null;
+  const level = levelOf(heading);
   if (FAILURE.test(heading) && !PRECAUTION.test(heading)) return { time: "failure", level };
   if (before !== after) return { time: before ? "before" : "after", level };
   return { time: DURING.test(name) ? "during" : CHECKING.test(name) ? "checking" : null, level };
 };
 
 const ONLY_A_TIME = words(
-  `^(?:before|after|pre|post)(?: ?(?:the )?${EVENT}\\w*)?(?: (?:checks|steps|tasks))?$`,
+  `^(?:before|after|pre|post)(?: ?(?:the )?${EVENT}\\w*)?(?: (?:check(?:s|list)|steps|tasks|verification|validation))?$`,
   "^(?:preparation|roll ?back(?: steps| procedure))$|^rollback$",
   `^(?:${EVENT_JA}[前後]|事[前後]|切り?戻し)(?:準備|作業|確認|手順)?$`,
 );
 
 // "After deploy" is a heading however it is written, and "Check the logs after deploy" is not.
 export const namesOnlyATime = (text) => text.length <= 40 && ONLY_A_TIME.test(bare(text));
+
+const BACKGROUND = words(
+  "^(?:(?:table of )?contents|overview|purpose|scope|background|assumptions|glossary|see also)$",
+  "^(?:\\w+ )?(?:references?|tips|contacts|history)$|^related\\b",
+  "^(?:目次|概要|目的|背景|はじめに|用語集?)$|^(?:参考|関連).{0,6}$|(?:連絡先|[変改更].履歴)$",
+);
+
+export const namesBackground = (heading) => BACKGROUND.test(bare(heading));

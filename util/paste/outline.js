@@ -1,4 +1,5 @@
 // Gives each line a `role`: "item", "section", "note" (of its `owner`), or none, to be left out.
+import { backgroundOf } from "./background";
 import { RANK } from "./headings";
 import { isNumbered, looksLikeCommand } from "./lines";
 import { namesOnlyATime } from "./meaning";
@@ -6,15 +7,20 @@ import { namesOnlyATime } from "./meaning";
 const LABEL_LENGTH = 40;
 const endsInColon = ({ text }) => /[:：]\**$/.test(text.slice(-3));
 
-// A line's `parent` is the nearest line above it that is indented less.
+// A heading within a list also holds the boxes that stand level with it.
+const holds = (outer, line) =>
+  outer.indent < line.indent ||
+  (outer.indent === line.indent && !!outer.rank && line.kind === "box");
+
+// A line's `parent` is the nearest line above that holds it.
 const findParents = (lines) => {
   let open = [];
   lines.forEach((line, index) => {
     if (line.kind === "code" || line.kind === "aside") return;
     const previous = lines[index - 1];
     // A list that is set off from a paragraph is no part of it.
-    if (previous?.kind === "text" && line.kind !== "text" && line.gap) open.pop();
-    while (open.length > 0 && open[open.length - 1].indent >= line.indent) open.pop();
+    if (previous?.kind === "text" && !previous.rank && line.kind !== "text" && line.gap) open.pop();
+    while (open.length > 0 && !holds(open[open.length - 1], line)) open.pop();
     if (!line.ofColumn) line.parent = open[open.length - 1];
     // Under an entry, # starts the comment of a command.
     if (line.kind === "heading" && line.parent) line.kind = "text";
@@ -57,10 +63,12 @@ const makesItem = (line, next, itemKind) => {
 // `above` is the nearest item that a line is indented under.
 const findItems = (lines, marks) => {
   const itemKind = itemKindOf(lines);
+  const background = backgroundOf(lines, itemKind);
   lines.forEach((line, index) => {
     line.above = line.parent?.role === "item" ? line.parent : line.parent?.above;
     line.taken = marks[line.at]?.taken && !line.ofColumn;
-    if (line.taken || makesItem(line, lines[index + 1], itemKind)) line.role = "item";
+    const isTask = !background.has(line) && makesItem(line, lines[index + 1], itemKind);
+    if (line.taken || isTask) line.role = "item";
   });
 };
 
