@@ -30,7 +30,7 @@ export const device = {
   preferredLanguages: () => getLocales().map(({ languageCode }) => languageCode),
   // Null when a browser does not say.
   uses24HourClock: () => getCalendars()[0]?.uses24hourClock ?? null,
-  logError: (error) => console.error(error),
+
   copyText,
   openDatabase,
   exportFile,

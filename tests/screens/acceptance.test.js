@@ -187,7 +187,9 @@ test("10. Markdown share", async () => {
   const { name, text, options } = lastShared();
   expect(name).toBe("release-Spring-release.md");
   expect(options).toEqual({ mimeType: "text/markdown" });
-  expect(text).toMatch(/- \[x\] Tagged \(Required\)\n {2}- Done: .*\n- \[ \] Announced \(Required\)/);
+  expect(text).toMatch(
+    /- \[x\] Tagged \(Required\)\n {2}- Done: .*\n- \[ \] Announced \(Required\)/,
+  );
   expect(text).toContain("Rollback criteria: Errors above 1%");
 });
 
@@ -217,7 +219,14 @@ test("12. Offline use", async () => {
   await tick("Backup taken");
   await tap("Next stage");
   await decide("Go");
-  await tap("Record Go", /^Next stage/, /^Next stage/, "Mark deployed", /^Next stage/, "Close release");
+  await tap(
+    "Record Go",
+    /^Next stage/,
+    /^Next stage/,
+    "Mark deployed",
+    /^Next stage/,
+    "Close release",
+  );
   await tap("More actions", "Share as Markdown", "Back", "Settings", "Export backup");
   await importFile(lastShared().text);
   await tap("Replace all data");

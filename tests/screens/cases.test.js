@@ -3,7 +3,6 @@ import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import {
-  
   button,
   counts,
   decide,
@@ -17,7 +16,8 @@ import {
   openRelease,
   phone,
   pick,
-  restart, returnToApp,
+  restart,
+  returnToApp,
   sees,
   seesNo,
   settle,
@@ -203,7 +203,11 @@ test("a rollback stays the outcome through to complete", async () => {
   await tap("Cancel");
   await nextStage("Close release");
 
-  expect((await onlyRelease()).release).toMatchObject({ stage: "complete", deployedAt: null, outcome: "rolledBack" });
+  expect((await onlyRelease()).release).toMatchObject({
+    stage: "complete",
+    deployedAt: null,
+    outcome: "rolledBack",
+  });
   sees("Rolled back", "Errors at 4%");
 });
 

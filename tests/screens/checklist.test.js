@@ -2,7 +2,32 @@ import { screen } from "@testing-library/react-native";
 import { getCalendars } from "expo-localization";
 import { openDatabaseAsync } from "expo-sqlite";
 import { ScrollView, TextInput } from "react-native";
-import { addItem, button, counts, decide, fill, fire, item, itemTitles, nextStage, onlyRelease, open, openRelease, phone, pick, press, remount, restart, returnToApp, sees, seesNo, tab, tap, tick, toggle } from "../support/app";
+import {
+  addItem,
+  button,
+  counts,
+  decide,
+  fill,
+  fire,
+  item,
+  itemTitles,
+  nextStage,
+  onlyRelease,
+  open,
+  openRelease,
+  phone,
+  pick,
+  press,
+  remount,
+  restart,
+  returnToApp,
+  sees,
+  seesNo,
+  tab,
+  tap,
+  tick,
+  toggle,
+} from "../support/app";
 import { cancelDrag, dragRow } from "../support/dragging";
 import { itemOf } from "../support/driver";
 import { listResponds } from "../support/sortableList";
@@ -13,13 +38,19 @@ const ITEMS = [
   itemOf("Tag", { section: "App", description: "git tag -s" }),
   itemOf("Smoke", { phase: "post" }),
 ];
-const openList = async (items = ITEMS) => openRelease(await phone.data.create({ owner: "Ops" }, items));
+const openList = async (items = ITEMS) =>
+  openRelease(await phone.data.create({ owner: "Ops" }, items));
 
 test("a release goes from creation past a blocker and a Go to complete, on one database connection", async () => {
   await open();
   sees(/nobody can record a Go while a blocking item is open/);
   await tap("New release");
-  await fill({ Title: "Spring", "Service name": "api", Owner: "Ops", "Rollback criteria": "Errors" });
+  await fill({
+    Title: "Spring",
+    "Service name": "api",
+    Owner: "Ops",
+    "Rollback criteria": "Errors",
+  });
   await tap("Save");
   sees(/Mark an item as blocking/);
   await addItem("Backup", { blocking: true });
@@ -86,7 +117,13 @@ test("an item's sheet shows its description, and sets N/A, blocking or the phase
   await tap("Actions for Tag");
   expect(screen.getByText("git tag -s").props.selectable).toBe(true);
   seesNo("Mark N/A");
-  await tap("Make blocking", "Actions for Spare", "Mark N/A", "Actions for Smoke", "Move to pre-release");
+  await tap(
+    "Make blocking",
+    "Actions for Spare",
+    "Mark N/A",
+    "Actions for Smoke",
+    "Move to pre-release",
+  );
   expect((await onlyRelease()).items).toMatchObject([
     {},
     { status: "na" },
@@ -124,7 +161,9 @@ describe("Organize", () => {
   });
 
   test("delete, add, drag and restart give A, E, C, D", async () => {
-    await openList([..."ABCDXY"].map((title) => itemOf(title, { phase: title < "X" ? "pre" : "post" })));
+    await openList(
+      [..."ABCDXY"].map((title) => itemOf(title, { phase: title < "X" ? "pre" : "post" })),
+    );
     const post = (await onlyRelease()).items.slice(4);
     await tick("A");
     await tap("Actions for B", "Delete", "Delete item");
@@ -155,7 +194,12 @@ describe("Organize", () => {
 describe("the meeting", () => {
   const blocker = (title, section) => itemOf(title, { blocking: true, section });
   const openMeeting = async (items) =>
-    openRelease(await phone.data.bringTo(await phone.data.create({ owner: "Ops", version: "4.12" }, items), "decision"));
+    openRelease(
+      await phone.data.bringTo(
+        await phone.data.create({ owner: "Ops", version: "4.12" }, items),
+        "decision",
+      ),
+    );
 
   test("takes three open blockers to a Go in 5 taps, and its summary goes to the clipboard", async () => {
     await openMeeting([blocker("Drop", "Rehearsal"), blocker("Drop", "For real"), blocker("Tag")]);
@@ -166,7 +210,9 @@ describe("the meeting", () => {
     }
     TextInput.prototype.focus.mockClear();
     await tap("Record decision");
-    expect(TextInput.prototype.focus.mock.contexts).toMatchObject([{ props: { "aria-label": "Reason" } }]);
+    expect(TextInput.prototype.focus.mock.contexts).toMatchObject([
+      { props: { "aria-label": "Reason" } },
+    ]);
     await decide("Go", "All is ready");
 
     await tap("Copy summary");
@@ -191,7 +237,9 @@ describe("the meeting", () => {
   });
 
   test("a link mounts a blocker far down the list, and scrolls to where it is laid out", async () => {
-    const steps = Array.from({ length: 60 }, (_, index) => itemOf(`${index}`, { level: "optional" }));
+    const steps = Array.from({ length: 60 }, (_, index) =>
+      itemOf(`${index}`, { level: "optional" }),
+    );
     await openMeeting([...steps, blocker("Far")]);
     await tap("Show in the checklist: Far");
     expect(itemTitles()).toHaveLength(61);

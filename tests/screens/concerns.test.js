@@ -1,7 +1,30 @@
 // The record claims no more than happened.
 import { screen, within } from "@testing-library/react-native";
 import { tones } from "../../constants/tokens";
-import { addItem, button, counts, decide, field, fill, itemTitles, lastShared, nextStage, onlyRelease, open, openRelease, phone, pick, restart, sees, seesNo, tab, tap, tick, toggle, wait } from "../support/app";
+import {
+  addItem,
+  button,
+  counts,
+  decide,
+  field,
+  fill,
+  itemTitles,
+  lastShared,
+  nextStage,
+  onlyRelease,
+  open,
+  openRelease,
+  phone,
+  pick,
+  restart,
+  sees,
+  seesNo,
+  tab,
+  tap,
+  tick,
+  toggle,
+  wait,
+} from "../support/app";
 import { pickDateTime } from "../support/datePicker";
 import { itemOf } from "../support/driver";
 
@@ -64,7 +87,8 @@ test("the status, the Go and the deploy each name a waived blocker, and none is 
   asks("1 blocker waived", "Backup · Reason: No time");
   await tap("Record Go");
   sees("Go stands, with concerns", "1 blocker waived");
-  for (const text of screen.getAllByText(/Go/)) expect(text).not.toHaveStyle({ color: tones.green.ink });
+  for (const text of screen.getAllByText(/Go/))
+    expect(text).not.toHaveStyle({ color: tones.green.ink });
   await nextStage();
   asks("Backup · Reason: No time");
   await tap("Start deploy");
@@ -231,7 +255,11 @@ test("the Markdown tells of an overdue checkpoint, a Go that was once outdated a
   await phone.data.addCheckpoint(await phone.data.bringTo(id, "monitoring"), "Logs", 0);
   await openRelease(id);
   await tap("More actions", "Share as Markdown");
-  for (const part of ["Logs · Pending · Overdue", "This made the Go outdated", "1 item pasted\n  - Blocker added: Backup\n  - Backup"]) {
+  for (const part of [
+    "Logs · Pending · Overdue",
+    "This made the Go outdated",
+    "1 item pasted\n  - Blocker added: Backup\n  - Backup",
+  ]) {
     expect(lastShared().text).toContain(part);
   }
 });
@@ -256,7 +284,11 @@ test("the Dashboard shows a checkpoint that failed during the deploy, and counts
 
 test("a tiny reading shows in full, and a new unit for it asks first", async () => {
   const id = await at("monitoring");
-  await phone.data.addMetric(id, { name: "loss", unit: "%", threshold: 7e-7, direction: "below" }, 5e-7);
+  await phone.data.addMetric(
+    id,
+    { name: "loss", unit: "%", threshold: 7e-7, direction: "below" },
+    5e-7,
+  );
   await openRelease(id);
   sees("0.0000005 %");
   await tap("Actions for loss", "Edit");

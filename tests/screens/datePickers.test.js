@@ -41,7 +41,7 @@ test.each([
   expect((await counts()).events).toBe(1);
 });
 
-test("the deploy time can be corrected, but not into the future", async () => {
+test("the deploy time can be corrected, but not into the future, nor unasked to before the Go", async () => {
   await openRelease(
     await phone.data.bringTo(await phone.data.create(), "monitoring"),
     "Monitoring",
@@ -51,7 +51,7 @@ test("the deploy time can be corrected, but not into the future", async () => {
   await tap("Save");
   sees("This cannot be in the future.");
   await pickDateTime("Deployed", new Date(2027, 0, 10, 9, 15));
-  await tap("Save");
+  await tap("Save", "Use this time");
   expect((await onlyRelease()).release.deployedAt).toBe("2027-01-10T09:15:00.000Z");
 });
 

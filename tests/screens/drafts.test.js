@@ -1,5 +1,20 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { addItem, field, fill, importFile, leaveApp, onlyRelease, open, openRelease, phone, restart, sees, seesNo, tap, wait } from "../support/app";
+import {
+  addItem,
+  field,
+  fill,
+  importFile,
+  leaveApp,
+  onlyRelease,
+  open,
+  openRelease,
+  phone,
+  restart,
+  sees,
+  seesNo,
+  tap,
+  wait,
+} from "../support/app";
 import { itemOf } from "../support/driver";
 
 const RESTORED = "Your unsaved draft was restored.";
@@ -35,25 +50,31 @@ test.each([
   ["/release/:id/rollback", { Reason: "Typed" }, "Record rollback"],
   ["/template", { Name: "Typed" }, "Save"],
   ["/template/:template", { Name: "Typed" }, "Save"],
-])("the draft of %s survives a restart, says so, and goes when it is saved", async (pattern, values, save) => {
-  await open(address(pattern));
-  seesNo(RESTORED);
-  await typeAndRestart(address(pattern), values);
-  sees(RESTORED);
-  for (const [name, text] of Object.entries(values)) expect(field(name).props.value).toBe(text);
+])(
+  "the draft of %s survives a restart, says so, and goes when it is saved",
+  async (pattern, values, save) => {
+    await open(address(pattern));
+    seesNo(RESTORED);
+    await typeAndRestart(address(pattern), values);
+    sees(RESTORED);
+    for (const [name, text] of Object.entries(values)) expect(field(name).props.value).toBe(text);
 
-  const before = await phone.data.exportText();
-  await tap(save);
-  expect(await stored()).toEqual([]);
-  expect(await phone.data.exportText()).not.toBe(before);
-});
+    const before = await phone.data.exportText();
+    await tap(save);
+    expect(await stored()).toEqual([]);
+    expect(await phone.data.exportText()).not.toBe(before);
+  },
+);
 
 test("a template's unsaved items survive a restart", async () => {
   await open("/template");
   await addItem("Backup taken");
   await typeAndRestart("/template", { Name: "Nightly" });
   await tap("Save");
-  expect(await phone.data.releaseStore.list("templates")).toMatchObject([{}, { name: "Nightly", itemCount: 1 }]);
+  expect(await phone.data.releaseStore.list("templates")).toMatchObject([
+    {},
+    { name: "Nightly", itemCount: 1 },
+  ]);
 });
 
 test("a draft is written at once when the app goes to the background, and never by a keystroke", async () => {
@@ -64,18 +85,33 @@ test("a draft is written at once when the app goes to the background, and never 
   expect(await stored()).toMatchObject([{ edits: { title: "Typed" } }]);
 });
 
-test.each([[["Discard draft"]], [["Cancel", "Discard changes"]]])("a draft goes on %j", async (taps) => {
-  await open("/release-form");
-  await typeAndRestart("/release-form", { Title: "Typed" });
-  await tap(...taps);
-  await restart("/release-form");
-  seesNo(RESTORED);
-  expect(field("Title")).toHaveDisplayValue("");
-});
+test.each([[["Discard draft"]], [["Cancel", "Discard changes"]]])(
+  "a draft goes on %j",
+  async (taps) => {
+    await open("/release-form");
+    await typeAndRestart("/release-form", { Title: "Typed" });
+    await tap(...taps);
+    await restart("/release-form");
+    seesNo(RESTORED);
+    expect(field("Title")).toHaveDisplayValue("");
+  },
+);
 
 test.each([
-  ["release", "/release/:id/note/:item", "Note", "/release/:id", ["More actions", "Delete", "Delete release"]],
-  ["template", "/template/:template", "Name", "/templates", ["Delete: Standard", "Delete template"]],
+  [
+    "release",
+    "/release/:id/note/:item",
+    "Note",
+    "/release/:id",
+    ["More actions", "Delete", "Delete release"],
+  ],
+  [
+    "template",
+    "/template/:template",
+    "Name",
+    "/templates",
+    ["Delete: Standard", "Delete template"],
+  ],
 ])("a draft goes when its %s is deleted", async (kind, form, name, page, taps) => {
   await open(address(form));
   await typeAndRestart(address(page), { [name]: "Typed" });

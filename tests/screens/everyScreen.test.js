@@ -83,6 +83,18 @@ test("a backup with only the spec's keys imports, and every screen works on it",
   sees("Blocker of complete", "Preparation");
 });
 
+test("an event of an unknown kind imports, and shows its summary", async () => {
+  const id = await phone.data.create();
+  const backup = JSON.parse(await phone.data.exportText());
+  Object.assign(backup.events[0], { summary: "Signed by legal", detail: { kind: "signed" } });
+  await open("/settings");
+  await importFile(JSON.stringify(backup));
+  await tap("Replace all data");
+  await restart(`/release/${id}`);
+  await tab("Timeline");
+  sees("Signed by legal");
+});
+
 test.each(["en", "ja"])(
   "every control has a role, a name and its state, in %s",
   async (language) => {

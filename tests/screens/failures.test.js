@@ -1,10 +1,12 @@
-// What the user sees when the database refuses.
+// What the user sees, and what is logged, when something fails.
 import { screen } from "@testing-library/react-native";
 import { openDatabaseAsync } from "expo-sqlite";
 import { makeBackup } from "../../bench/makeData";
+import ReleaseSummary from "../../components/releases/ReleaseSummary";
 import { MIGRATIONS } from "../../data/migrations";
 import {
   counts,
+  field,
   fill,
   importFile,
   item,
@@ -12,32 +14,50 @@ import {
   openRelease,
   phone,
   sees,
+  seesNo,
   settle,
   tab,
+  takeLog,
   tap,
   tick,
 } from "../support/app";
 import { itemOf } from "../support/driver";
 import { isWrite } from "../support/sqlite";
 
+jest.mock("../../components/releases/ReleaseSummary", () => ({
+  __esModule: true,
+  default: jest.fn(),
+}));
+
+const FAILED = "That could not be done. Nothing was changed.";
+
+const failWhere = (fails, message = "disk I/O error") => {
+  phone.db.beforeStatement = (sql) => {
+    if (fails(sql)) throw new Error(message);
+  };
+};
+const recover = () => {
+  phone.db.beforeStatement = null;
+  expect(takeLog()).toMatch(/disk/);
+};
+
 describe("a failure", () => {
   test("of a write shows a toast, changes nothing, keeps the draft, and lets the next one work", async () => {
     await openRelease(await phone.data.create({}, [itemOf("A")]));
     const before = await phone.data.exportText();
-    phone.db.beforeStatement = (sql) => {
-      if (sql.includes("INSERT INTO events")) throw new Error("disk I/O error");
-    };
+    failWhere((sql) => sql.includes("INSERT INTO events"));
     await tick("A");
     expect(item("A")).not.toBeChecked();
-    await tap(/Nothing was changed/, "Add item");
+    await tap(FAILED, "Add item");
     await fill({ "Item title": "B" });
     await tap("Save");
-    sees("That could not be done. Nothing was changed.");
+    sees(FAILED);
     expect(await phone.data.exportText()).toBe(before);
 
-    phone.db.beforeStatement = null;
+    recover();
     await tap("Save");
     expect(item("B")).toBeOnTheScreen();
+    seesNo(FAILED);
   });
 
   test("of an import shows a toast and changes nothing", async () => {
@@ -46,28 +66,64 @@ describe("a failure", () => {
     await open("/settings");
     await importFile(await makeBackup(2, 1));
     for (let turn = 0; turn < 3; turn += 1) await settle();
-    phone.db.beforeStatement = (sql) => {
-      if (isWrite(sql) && sql.includes("INTO readings"))
-        throw new Error("database or disk is full");
-    };
+    failWhere((sql) => isWrite(sql) && sql.includes("INTO readings"), "database or disk is full");
     await tap("Replace all data");
     sees("The device is out of space. Nothing was changed.");
+    recover();
     expect(await phone.data.exportText()).toBe(before);
   });
 
-  test("of a read offers to try again", async () => {
-    await open();
-    phone.db.beforeStatement = () => Promise.reject(new Error("disk I/O error"));
-    await tab("Releases");
-    phone.db.beforeStatement = null;
+  describe("of a read", () => {
+    beforeEach(async () => {
+      await phone.data.create();
+      await open();
+      failWhere(() => true);
+      await tab("Releases");
+      sees("The data could not be read");
+      recover();
+    });
+
+    test("offers to try again", async () => {
+      await tap("Try again");
+      sees("Spring release");
+    });
+
+    test("is over once a later read succeeds", async () => {
+      await fill({ Search: "spring" });
+      sees("Spring release");
+      await fill({ Search: "" });
+      sees("Spring release");
+    });
+
+    test("is over on coming back", async () => {
+      await tab("Dashboard");
+      await tab("Releases");
+      sees("Spring release");
+    });
+  });
+
+  test("to draw a screen offers to try again, and loses no draft", async () => {
+    const id = await phone.data.bringTo(await phone.data.create(), "decision");
+    await openRelease(id);
+    await fill({ Reason: "Typed" });
+    ReleaseSummary.mockImplementation(() => {
+      throw new Error("Cannot draw");
+    });
+    await tab("Timeline");
+    sees("Something went wrong");
+    expect(takeLog()).toMatch(/Cannot draw/);
+
+    ReleaseSummary.mockReset();
     await tap("Try again");
-    sees("No releases yet");
+    await tap(/Spring release/);
+    expect(field("Reason")).toHaveDisplayValue("Typed");
   });
 
   test("to open the database gets its own screen", async () => {
     openDatabaseAsync.mockRejectedValueOnce(new Error("file is not a database"));
     await open();
     sees("Your data could not be opened");
+    expect(takeLog()).toMatch(/not a database/);
   });
 
   test("to know a newer database gets its own screen, and wipes nothing", async () => {
@@ -75,6 +131,7 @@ describe("a failure", () => {
     phone.db.engine.exec(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
     await open();
     sees("Update the app");
+    expect(takeLog()).toMatch(/newer/);
     expect((await counts()).releases).toBe(1);
   });
 

@@ -11,6 +11,7 @@ import {
   phone,
   sees,
   seesNo,
+  takeLog,
   tap,
 } from "../support/app";
 import { USERS_FILE, willCancelPick, willPick } from "../support/filePicker";
@@ -110,6 +111,7 @@ describe("an export", () => {
     await tap("Export backup");
     sees(/out of space/);
     expect(disk.files).toEqual(kept);
+    expect(takeLog()).toMatch(/no room/);
   });
 });
 

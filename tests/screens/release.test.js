@@ -124,7 +124,10 @@ describe("the record", () => {
     const blockers = ["Kept", "Restored", "Declined"].map((title) =>
       itemOf(title, { blocking: true }),
     );
-    const id = await phone.data.create({ version: "v1", notes: "Old", changeSummary: "Old", approver: "Lead" }, blockers);
+    const id = await phone.data.create(
+      { version: "v1", notes: "Old", changeSummary: "Old", approver: "Lead" },
+      blockers,
+    );
     const sure = { confirmed: true, reason: "Not this time" };
     await phone.data.advance(id);
     await phone.data.onItem(id, "deleteItems", "Restored", sure);
@@ -142,7 +145,8 @@ describe("the record", () => {
       release: {
         stage: "prep",
         version: null,
-        notes: null, changeSummary: null,
+        notes: null,
+        changeSummary: null,
         approver: "Lead",
         scheduledAt: "2027-01-10T10:00:00.000Z",
         removedBlockers: [{ title: "Declined" }],
@@ -257,7 +261,10 @@ describe("the decision", () => {
     sees(
       "Succeeded, with open issues",
       "Known noise",
-      "1 checkpoint failed", "Logs", "1 metric in breach", "errors",
+      "1 checkpoint failed",
+      "Logs",
+      "1 metric in breach",
+      "errors",
       "The last decision is No-Go",
     );
   });

@@ -1,11 +1,12 @@
 // Runs the real routes on real SQLite, and works them by their accessible names.
+import { format } from "node:util";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { getCalendars, getLocales } from "expo-localization";
 import { renderRouter } from "expo-router/testing-library";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { openDatabaseAsync } from "expo-sqlite";
-import { BackHandler, Platform } from "react-native";
+import { AppState, BackHandler, Platform } from "react-native";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createDriver } from "./driver";
 import { willPick } from "./filePicker";
@@ -15,20 +16,27 @@ import { openTestDatabase } from "./sqlite";
 import "./timeZone";
 
 // `db` is the phone's database, and `data` seeds and reads it behind the screens' back.
-// `clipboard` is the text last copied, and `loggedErrors` is what the app has logged.
+// `clipboard` is the text last copied.
 export const phone = {};
 
-const launch = () => startRuntime((error) => void phone.loggedErrors.push(error));
+const [backListeners, appStateListeners] = [new Set(), new Set()];
+const listenWith = (listeners) => (name, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
 
-const backListeners = new Set();
+// A test fails if the app logs an error or React warns, unless the test takes the message.
+const logged = [];
+export const takeLog = () => logged.splice(0).join("\n");
+afterEach(() => expect(takeLog()).toBe(""));
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date("2027-01-10T09:20:00Z") });
   phone.db = openTestDatabase();
   phone.data = createDriver(await openSqliteStore(phone.db));
   phone.clipboard = null;
-  phone.loggedErrors = [];
-  launch();
+  jest.spyOn(console, "error").mockImplementation((...parts) => logged.push(format(...parts)));
+  startRuntime();
   openDatabaseAsync
     .mockReset()
     .mockImplementation(async (name, options) => openSharedDatabase(phone.db, options));
@@ -41,10 +49,8 @@ beforeEach(async () => {
   isAvailableAsync.mockResolvedValue(true);
   shareAsync.mockReset();
   resetDisk();
-  jest.spyOn(BackHandler, "addEventListener").mockImplementation((name, listener) => {
-    backListeners.add(listener);
-    return { remove: () => backListeners.delete(listener) };
-  });
+  jest.spyOn(BackHandler, "addEventListener").mockImplementation(listenWith(backListeners));
+  AppState.addEventListener.mockImplementation(listenWith(appStateListeners));
 });
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -70,9 +76,13 @@ export const remount = async (url) => {
 // The app is ended and launched again, in a new JavaScript runtime.
 export const restart = async (url) => {
   screen.unmount();
-  launch();
+  startRuntime();
   await open(url);
 };
+
+const becomes = (state) => () =>
+  act(async () => [...appStateListeners].forEach((listener) => listener(state)));
+export const [leaveApp, returnToApp] = [becomes("background"), becomes("active")];
 
 export const openRelease = async (id, segment) => {
   await open(`/release/${id}`);
@@ -94,13 +104,13 @@ const startingWith = (name) =>
 // iOS has no trait for a tab, so there it is a button that is selected or not.
 export const tabNamed = (name) => {
   const [only, ...others] = screen
-    .getAllByRole(Platform.OS === "ios" ? /^(button|tab)$/ : "tab", { name: startingWith(name) })
+    .getAllByRole(Platform.OS === "ios" ? "button" : "tab", { name: startingWith(name) })
     .filter(({ props }) => props.accessibilityState?.selected !== undefined);
   if (!only || others.length > 0) throw new Error(`Expected exactly one tab named ${name}`);
   return only;
 };
 export const field = (name) => screen.getByLabelText(name);
-export const item = (title) => screen.getByRole("checkbox", { name: new RegExp(`^${title},`) });
+export const item = (title) => screen.getByRole("checkbox", { name: startingWith(`${title},`) });
 export const itemTitles = () =>
   screen.queryAllByRole("checkbox").map((box) => box.props.accessibilityLabel.split(",")[0]);
 
@@ -136,6 +146,9 @@ export const decide = async (verdict, reason = "Checked") => {
   await fill({ Reason: reason });
   await tap(verdict);
 };
+
+// Presses Next stage, and then the buttons of any question that it raises.
+export const nextStage = (...answers) => tap(/^Next stage/, ...answers);
 
 export const pressBackButton = async () => {
   await act(async () => void [...backListeners].reverse().some((listener) => listener()));

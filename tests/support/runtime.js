@@ -3,8 +3,8 @@ import { Platform } from "react-native";
 
 export const runtime = {};
 
-export const startRuntime = (logError) => {
-  runtime.device = { ...jest.requireActual("../../device").device, logError };
+export const startRuntime = () => {
+  runtime.device = { ...jest.requireActual("../../device").device };
   runtime.databaseOpens = 0;
 };
 
