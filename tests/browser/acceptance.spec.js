@@ -26,6 +26,7 @@ const createFromTemplate = async (phone) => {
   await phone.fill({
     Title: "Spring release",
     "Service name": "api",
+    Owner: "Payments team",
     "Rollback criteria": "Errors",
   });
   await phone.pick("Standard");
@@ -37,14 +38,14 @@ const createInMonitoring = async (phone, Title = "Spring release") => {
   await phone.addItem("Smoke test");
   await phone.tap("Next stage");
   await phone.fill({ Reason: "Ready" });
-  await phone.tap("Go", "Record Go", "Next stage", "Next stage");
+  await phone.tap("Go", "Record Go", "Next stage", "Next stage", "Mark deployed");
 };
 
 const addBreach = async (phone) => {
   await phone.tap("Add metric");
   await phone.fill({ Name: "error rate", Threshold: "1" });
   await phone.pick("Must stay below");
-  await phone.tap("Save", "Add reading: error rate");
+  await phone.tap("Save", "Add reading");
   await phone.fill({ Value: "2.5" });
   await phone.tap("Save");
 };
@@ -56,7 +57,7 @@ test("1. Blocking item stops Go", async ({ phone }) => {
   await createFromTemplate(phone);
   await phone.tap("Next stage");
   await expect(phone.button("Go")).toBeDisabled();
-  await phone.tap("Backup taken");
+  await phone.tap("Show in the checklist: Backup taken");
   await phone.tick("Backup taken");
   await phone.tab("Decision");
   await expect(phone.button("Go")).toBeEnabled();

@@ -16,14 +16,16 @@ const doubleText = () => {
   }
 };
 
-// Text that sticks out of the screen or of a box that clips it. Sideways scrollers are exempt.
+// Text that sticks out of the screen or of a box that clips it. Sideways scrollers are exempt, and
+// so is the ellipsis of a line whose whole text is under Details.
 const findCutOffText = () => {
   const cut = [];
   for (const text of document.querySelectorAll("[dir=auto]")) {
     if (!text.textContent || text.closest("[aria-hidden=true]") || !text.checkVisibility())
       continue;
     const inner = text.getBoundingClientRect();
-    if (text.scrollWidth > text.clientWidth + 8) cut.push(text.textContent);
+    const shortened = getComputedStyle(text).textOverflow === "ellipsis";
+    if (!shortened && text.scrollWidth > text.clientWidth + 8) cut.push(text.textContent);
     let scrolls = false;
     for (let box = text.parentElement; box; box = box.parentElement) {
       const { overflowX, overflowY } = getComputedStyle(box);

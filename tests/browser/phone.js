@@ -8,7 +8,10 @@ import { createI18n } from "../../locales";
 // Uses the web build by its accessible names, as a person would.
 export const phoneOf = (page) => {
   const named = (role) => (name) => page.getByRole(role, { name, exact: true });
-  const [button, field] = [named("button"), named("textbox")];
+  // A tab's name goes on when it marks trouble, and that of Next stage names its move.
+  const leading = (role) => (name) =>
+    page.getByRole(role, { name: new RegExp(`^${name.replace(/[^\p{L}\d]/gu, "\\$&")}(, |$)`) });
+  const [button, field] = [leading("button"), named("textbox")];
   const tap = async (...names) => {
     for (const name of names) await button(name).click();
   };
@@ -47,7 +50,7 @@ export const phoneOf = (page) => {
     choose,
     sees,
     fill,
-    tab: (name) => named("tab")(name).click(),
+    tab: (name) => leading("tab")(name).click(),
     pick: (name) => named("radio")(name).click(),
     card: (title) => page.getByRole("button", { name: title }).first(),
     tick: async (title) => {
@@ -59,7 +62,7 @@ export const phoneOf = (page) => {
       await fill({ "Item title": title });
       if (blocking) await named("checkbox")("Blocking").click();
       await tap("Save");
-      await expect(button("Add item")).toBeVisible();
+      await expect(field("Item title")).toBeHidden();
     },
     create: async (values) => {
       await tap("New release");

@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 import { test } from "./phone";
 
-const CRITERIA = { "Rollback criteria": "Errors above 1%" };
+const DETAILS = { Owner: "Payments team", "Rollback criteria": "Errors above 1%" };
 
 const decide = async (phone, verdict, reason) => {
   await phone.fill({ Reason: reason });
@@ -10,18 +10,17 @@ const decide = async (phone, verdict, reason) => {
 };
 
 test("an ordinary release, from an empty database to a reload", async ({ phone, page }) => {
-  await phone.create({ Owner: "Payments team", ...CRITERIA });
+  await phone.create(DETAILS);
   await phone.addItem("Backup taken", { blocking: true });
   await phone.tap("Next stage");
   await expect(phone.button("Go")).toBeDisabled();
-  await phone.tap("Backup taken");
   await phone.tick("Backup taken");
-  await phone.tab("Decision");
   await decide(phone, "Go", "Staging is clean");
-  await phone.tap("Next stage", "Next stage", "Next stage", "Close release");
-  await phone.sees("Succeeded");
+  await phone.tap("Next stage", "Next stage", "Mark deployed", "Next stage", "Close release");
+  await phone.sees(/^Succeeded$/);
 
   await page.reload();
+  await phone.tab("Checklist");
   await expect(phone.item("Backup taken")).toBeChecked();
   await phone.tab("Timeline");
   await phone.tap("Newest first");
@@ -31,16 +30,15 @@ test("an ordinary release, from an empty database to a reload", async ({ phone, 
 });
 
 test("No-Go, reschedule, Go, a blocker reopened, a new Go", async ({ phone, page }) => {
-  await phone.create(CRITERIA);
+  await phone.create(DETAILS);
   await phone.addItem("Backup taken", { blocking: true });
   await phone.tap("Next stage");
   await decide(phone, "No-Go", "No backup yet");
   await phone.tap("Reschedule");
-  await page.getByRole("dialog").getByLabel("Scheduled time").fill("2031-02-03T04:05");
-  await phone.tap("Save", "Backup taken");
-  await phone.sees("Mon, Feb 3, 2031, 4:05 AM");
+  await page.getByLabel("Scheduled time").fill("2031-02-03T04:05");
+  await phone.tap("Save");
+  await phone.sees(/^Mon, Feb 3, 2031, 4:05 AM$/);
   await phone.tick("Backup taken");
-  await phone.tab("Decision");
   await decide(phone, "Go", "Backup is there");
 
   await phone.tab("Checklist");
@@ -48,8 +46,8 @@ test("No-Go, reschedule, Go, a blocker reopened, a new Go", async ({ phone, page
   await phone.tap("Reopen item");
   await phone.sees("Decision outdated");
   await phone.tick("Backup taken");
-  await expect(phone.button("Next stage")).toBeDisabled();
-  await phone.tab("Decision");
+  await expect(phone.button("Next stage")).toBeHidden();
+  await phone.tap("Record decision");
   await decide(phone, "Go", "Taken again");
   await phone.tap("Next stage");
   await expect(page.getByRole("img", { name: "Stage 3 of 5: Deploy" })).toBeVisible();
@@ -60,15 +58,12 @@ test("a deploy that is rolled back, read later by an auditor in Japanese", async
   phone,
   page,
 }) => {
-  await phone.tap("New release", "More details");
-  await phone.fill({
-    Title: "Spring release",
+  await phone.create({
+    ...DETAILS,
     "Service name": "auth",
     Owner: "Duty manager",
     Version: "v1.0",
-    ...CRITERIA,
   });
-  await phone.tap("Save");
   await phone.addItem("Load test", { blocking: true });
   await phone.addItem("Tell support");
   await phone.tap("Next stage");
@@ -92,7 +87,6 @@ test("a deploy that is rolled back, read later by an auditor in Japanese", async
   await phone.tab("タイムライン");
   await phone.sees("バージョン: v1.0 → v1.1", "ブロッカーを解除：Load test");
   await phone.tap("判定時の状態を見る");
-  await expect(page.getByRole("dialog")).toContainText(
-    /Duty manager.*The customer is waiting.*v1\.0.*必須項目が未完了：Tell support.*Load test.*No time for it/,
-  );
+  await phone.sees("判定時の状態", "Duty manager", "The customer is waiting", /^v1\.0$/);
+  await phone.sees(/^Tell support$/, /^Load test$/, /^No time for it$/);
 });

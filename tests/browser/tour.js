@@ -53,7 +53,15 @@ export const tour = async (phone, language, inspect) => {
   await tab("dashboard.title");
   await stop("dashboard");
   await phone.card(w.waiting).click();
+  await tab("segment.checklist");
   await stop("checklist");
+  await tap("organize.title");
+  await page.getByRole("checkbox").first().click();
+  await stop("organize");
+  await phone.tap(t("organize.change", { count: 4 }));
+  await stop("selection-menu");
+  await peek("set-section", tap("organize.setSection"));
+  await tap("organize.done");
   await peek("item-form", tap("item.add"));
   await tap("paste.title");
   await phone
@@ -64,19 +72,20 @@ export const tour = async (phone, language, inspect) => {
   await phone.tap(t("common.actionsFor", { subject: w.snapshot }));
   await stop("item-menu");
   await peek("remove-blocker", tap("common.delete"));
+  await phone.tap(t("common.actionsFor", { subject: w.migration }), t("item.addNote"));
+  await phone.field(t("field.note")).fill(w.waived);
+  await peek("note-form", null, "common.save");
   await tab("segment.decision");
   await stop("decision-blocked");
-  await phone.card(w.snapshot).click();
   await phone.tick(w.snapshot);
-  await tab("segment.decision");
+  await tap("decision.record");
   await phone.field(t("field.reason")).fill(w.go);
-  await phone.button("Go").scrollIntoViewIfNeeded();
   await stop("decision-form");
-  await peek("go-warnings", tap("outcome.go"), "question.goWithWarnings.confirm");
-  await phone.sees(t("gate.goStands"));
+  await peek("go-concerns", tap("outcome.go"), "question.go.confirm");
+  await phone.sees(t("gate.goStandsWithConcerns"));
   await stop("decision-go");
   await tab("segment.checklist");
-  await peek("reopen", phone.item(w.snapshot).click(), "question.reopenBlocker.confirm");
+  await peek("reopen", phone.item(w.snapshot).click(), "question.outdateGo.reopened.confirm");
   await tab("segment.decision");
   await stop("decision-outdated");
   await phone.field(t("field.reason")).fill(w.wait);
@@ -91,7 +100,6 @@ export const tour = async (phone, language, inspect) => {
   await tap("common.cancel", "common.back");
 
   await phone.card(w.watched).click();
-  await tab("segment.monitoring");
   await stop("monitoring");
   await peek("checkpoint-form", tap("monitoring.add.checkpoints"));
   await peek("metric-form", tap("monitoring.add.metrics"));

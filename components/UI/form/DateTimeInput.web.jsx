@@ -1,17 +1,26 @@
 import dayjs from "dayjs";
+import { useLayoutEffect, useRef } from "react";
 import { colors, radius, space, TAP_TARGET, type } from "../../../constants/tokens";
 
 // The browser's own picker. It is uncontrolled, since a half-typed date has no value to give back.
-const DateTimeInput = ({ label, value, onChange }) => (
-  <input
-    type="datetime-local"
-    aria-label={label}
-    max="9999-12-31T23:59"
-    defaultValue={value ? dayjs(value).format("YYYY-MM-DDTHH:mm") : ""}
-    onChange={({ target }) => onChange(new Date(target.value).toJSON())}
-    style={style}
-  />
-);
+const DateTimeInput = ({ label, value, onChange }) => {
+  const input = useRef(null);
+  useLayoutEffect(() => {
+    const local = value && dayjs(value).format("YYYY-MM-DDTHH:mm");
+    if (local && input.current.value !== local) input.current.value = local;
+  }, [value]);
+
+  return (
+    <input
+      ref={input}
+      type="datetime-local"
+      aria-label={label}
+      max="9999-12-31T23:59"
+      onChange={({ target }) => onChange(new Date(target.value).toJSON())}
+      style={style}
+    />
+  );
+};
 
 export default DateTimeInput;
 

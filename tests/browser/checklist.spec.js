@@ -1,0 +1,95 @@
+// How much of a 390 by 844 screen the checklist gets, and where it scrolls.
+import { expect } from "@playwright/test";
+import { createMemoryStore } from "../../data/memoryStore";
+import { createDriver, itemOf } from "../support/driver";
+import { PHONE } from "./chromium";
+import { test } from "./phone";
+
+const { width: WIDTH, height: HEIGHT } = PHONE.viewport;
+const TEXTS = [
+  "version",
+  "owner",
+  "approver",
+  "onCall",
+  "impactScope",
+  "changeSummary",
+  "rollbackPlan",
+  "links",
+  "notes",
+];
+const EVERY_FIELD = {
+  ...Object.fromEntries(TEXTS.map((name) => [name, `The ${name}`])),
+  expectedDurationMin: 30,
+  customFields: [{ label: "Change type", value: "Standard" }],
+};
+
+test.beforeEach(async ({ phone, page }) => {
+  const app = createDriver(createMemoryStore());
+  const items = Array.from({ length: 90 }, (_, at) =>
+    itemOf(`Step ${at}`, { blocking: at === 80 }),
+  );
+  const id = await app.create(EVERY_FIELD, items);
+  await phone.restore(await app.exportText());
+  await page.goto(`/release/${id}`);
+  await expect(phone.item("Step 0")).toBeVisible();
+});
+
+// Rows that nothing covers, from their top to their foot.
+const rowsInView = (page) =>
+  page.getByRole("checkbox").evaluateAll(
+    (rows) =>
+      rows.filter((row) => {
+        const { left, top, bottom } = row.getBoundingClientRect();
+        return [top + 1, bottom - 1].every((y) =>
+          row.contains(document.elementFromPoint(left + 20, y)),
+        );
+      }).length,
+  );
+const scrollDown = async (page, distance) => {
+  await page.mouse.move(WIDTH / 2, HEIGHT / 2);
+  await page.mouse.wheel(0, distance);
+};
+
+test("6 rows show on opening and 12 after a scroll, in a slim frame, with room for titles", async ({
+  phone,
+  page,
+}) => {
+  await expect.poll(() => rowsInView(page)).toBeGreaterThanOrEqual(6);
+  const titleRoom = await phone.text("Step 0").locator("..").boundingBox();
+  expect(titleRoom.width / WIDTH).toBeGreaterThanOrEqual(2 / 3);
+
+  await expect(phone.item("Step 25")).toBeAttached();
+  await scrollDown(page, 600);
+  await expect.poll(() => rowsInView(page)).toBeGreaterThanOrEqual(12);
+  await expect(page.getByRole("radio", { name: "Open 90" })).toBeInViewport();
+  const filters = await page.getByRole("radiogroup").boundingBox();
+  const footer = await phone.button("Next stage").locator("..").boundingBox();
+  expect((filters.y + footer.height) / HEIGHT).toBeLessThanOrEqual(0.21);
+});
+
+test("a blocker far down the list is in view after following its link", async ({ phone }) => {
+  await phone.tap("Next stage", "Show in the checklist: Step 80");
+  await expect(phone.item("Step 80")).toBeInViewport();
+});
+
+test("a new item is scrolled into view, and a filter starts at the top", async ({
+  phone,
+  page,
+}) => {
+  await phone.addItem("The newest");
+  await expect(phone.item("The newest")).toBeInViewport();
+  await phone.pick("Blockers 1");
+  await expect(phone.item("Step 80")).toBeInViewport();
+  await phone.pick("All");
+  await expect(phone.item("Step 0")).toBeInViewport();
+  await expect.poll(() => rowsInView(page)).toBeGreaterThanOrEqual(6);
+});
+
+test("the list keeps its place while another segment is in front", async ({ phone, page }) => {
+  await expect(phone.item("Step 25")).toBeAttached();
+  await scrollDown(page, 800);
+  await expect(phone.item("Step 18")).toBeInViewport();
+  await phone.tab("Timeline");
+  await phone.tab("Checklist");
+  await expect(phone.item("Step 18")).toBeInViewport();
+});
