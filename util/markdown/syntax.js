@@ -2,7 +2,7 @@
 
 // Japanese runs on with no space, so it is part of an address only where a path or value starts.
 const ADDRESS =
-  /((?:https?:\/\/|\bwww\.)[a-z\d](?:[!#-;=?-[\]-_a-~]|(?<=[/=#])[^\0-\x7F\s\u3000-\u303F\uFF00-\uFF65]+)*)/i;
+  /(?:https?:\/\/|\bwww\.)[a-z\d](?:[!#-;=?-[\]-_a-~]|(?<=[/=#])[^\0-\x7F\s\u3000-\u303F\uFF00-\uFF65]+)*/i;
 
 const escapeText = (text) =>
   text
@@ -11,20 +11,35 @@ const escapeText = (text) =>
     .replace(/:(?=\/\/)/g, "\\:")
     .replace(/(www)\./gi, "$1\\.");
 
-// Nothing is escaped inside angle brackets or a code span, so the address can be used as it stands.
-const keepAddress = (found) => {
-  const closers = `.,;:!?'${found.includes("(") ? "" : ")"}${found.includes("[") ? "" : "]"}`;
-  let end = found.length;
-  while (closers.includes(found[end - 1])) end -= 1;
-  const address = found.slice(0, end);
-  return (/^www/i.test(address) ? `\`${address}\`` : `<${address}>`) + escapeText(found.slice(end));
+const OPENER_OF = { ")": "(", "]": "[" };
+
+// An address ends before a bracket that it did not open, and before the sentence's punctuation.
+const addressAtStartOf = (found) => {
+  const open = { "(": 0, "[": 0 };
+  let end = 0;
+  for (; end < found.length; end += 1) {
+    const mark = found[end];
+    if (mark in open) open[mark] += 1;
+    if (mark in OPENER_OF && --open[OPENER_OF[mark]] < 0) break;
+  }
+  while (".,;:!?'".includes(found[end - 1])) end -= 1;
+  return found.slice(0, end);
+};
+
+// Nothing is escaped inside angle brackets or a code span, so an address can be used as it stands.
+const escapeAroundAddresses = (line) => {
+  let [escaped, rest] = ["", line];
+  for (let found = ADDRESS.exec(rest); found; found = ADDRESS.exec(rest)) {
+    const address = addressAtStartOf(found[0]);
+    escaped += escapeText(rest.slice(0, found.index));
+    escaped += /^www/i.test(address) ? `\`${address}\`` : `<${address}>`;
+    rest = rest.slice(found.index + address.length);
+  }
+  return escaped + escapeText(rest);
 };
 
 const escapeLine = (line) =>
-  line
-    .split(ADDRESS)
-    .map((part, index) => (index % 2 ? keepAddress(part) : escapeText(part)))
-    .join("")
+  escapeAroundAddresses(line)
     .replace(/^[-+=:]/, "\\$&")
     .replace(/^(\d+)([.)])(?=\s|$)/, "$1\\$2")
     .replace(/^[ \t]+/, (indent) => "&nbsp;".repeat(indent.length));
