@@ -32,7 +32,7 @@ test.each([
   ["0x10", "notNumber"],
   ["1.200,5", "notNumber"],
   ["10²", "notNumber"],
-])("row 14: the reading %j gives %j", (value, expected) => {
+])("the reading %j gives %j", (value, expected) => {
   expect(outcomeOf(readingInput, { value, recordedAt: RELEASE.scheduledAt }, "value")).toBe(
     expected,
   );
@@ -66,6 +66,7 @@ test.each([
   ["notes", "a\0b\r\nc \uD83D", "ab\nc \uFFFD"],
   ["expectedDurationMin", "３０", 30],
   ["expectedDurationMin", "1.5", "outOfRange"],
+  ["expectedDurationMin", "soon", "outOfRange"],
   ["scheduledAt", null, "required"],
 ])("%s typed as %j gives %j", (field, typed, expected) => {
   expect(outcomeOf(releaseInput, { ...RELEASE, [field]: typed }, field)).toBe(expected);

@@ -2,14 +2,15 @@ import { readFileSync } from "node:fs";
 import { randomFrom } from "../../bench/makeData";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createI18n } from "../../locales";
-import { attentionGroups } from "../../rules/attention";
+import { attentionOf } from "../../rules/attention";
+import { cardOf } from "../../rules/cards";
 import { BackupFault } from "../../util/backup/check";
 import { faultText } from "../../util/faultText";
-import { releaseMarkdown } from "../../util/markdown/release";
 import { createDriver } from "../support/driver";
 import { openTestDatabase } from "../support/sqlite";
 
 const { t } = createI18n("en");
+const NOW = "2027-01-15T10:00:00.000Z";
 const SPLINTERS = [
   "",
   "\0",
@@ -106,11 +107,11 @@ test("2,000 damaged backups are each refused with a cause, or imported whole", a
     for (const [table, count] of Object.entries(await app.releaseStore.list("counts"))) {
       expect(incoming[table]).toHaveLength(count);
     }
-    attentionGroups(await app.releaseStore.list("active"), Date.now());
+    const outlines = await app.releaseStore.list("active");
+    const { groups, otherCount } = attentionOf(outlines.map((outline) => cardOf(outline, NOW)));
+    expect(groups.flatMap(({ cards }) => cards)).toHaveLength(outlines.length - otherCount);
     for (const { id } of incoming.releases) {
-      expect(releaseMarkdown(t, await app.get(id), await app.events(id))).not.toMatch(
-        /Invalid Date|\[object/,
-      );
+      expect(await app.markdown(id)).not.toMatch(/Invalid Date|\[object/);
     }
   }
   expect(refusals).toBeGreaterThan(1000);

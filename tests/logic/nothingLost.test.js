@@ -14,7 +14,9 @@ import { everyWrite } from "../support/everyWrite";
 import { openTestDatabase } from "../support/sqlite";
 
 const dumpOf = ({ engine }) =>
-  JSON.stringify([...TABLE_NAMES, "settings"].map((table) => engine.all(`SELECT * FROM ${table}`)));
+  JSON.stringify(
+    [...TABLE_NAMES, "settings", "drafts"].map((table) => engine.all(`SELECT * FROM ${table}`)),
+  );
 
 const openApp = async (file) => {
   const db = openTestDatabase(file);
@@ -29,8 +31,9 @@ test("failing each statement of each kind of write leaves the data as it was", a
     // Each try fails one statement later, until a try has none left to fail and goes through.
     for (let done = false; !done;) {
       let count = 0;
-      db.beforeStatement = () => {
+      db.beforeStatement = (sql) => {
         if (count++ === failures) throw new Error("disk I/O error");
+        if (sql === "COMMIT") db.beforeStatement = null;
       };
       const error = await write().then(
         () => null,
@@ -44,6 +47,19 @@ test("failing each statement of each kind of write leaves the data as it was", a
     }
     expect(failures).toBeGreaterThanOrEqual(3);
   }
+});
+
+test("a delete counts as done although the log cannot be emptied after it", async () => {
+  const { db, app } = await openApp();
+  const id = await app.create();
+  const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+  db.beforeStatement = (sql) => {
+    if (sql.includes("wal_checkpoint")) throw new Error("disk I/O error");
+  };
+  await app.releaseStore.delete("release", id);
+  expect(await app.get(id)).toBeNull();
+  expect(logged).toHaveBeenCalledTimes(1);
+  logged.mockRestore();
 });
 
 test("a migration that fails is tried again on the next start", async () => {

@@ -1,6 +1,9 @@
 import { createMemoryStore } from "../../data/memoryStore";
-import { attentionGroups } from "../../rules/attention";
-import { changesSinceGo, outdatedCauses, removedBlockersOf } from "../../rules/gate";
+import { attentionOf } from "../../rules/attention";
+import { cardOf } from "../../rules/cards";
+import { outdatedCauses, unmetBlockers } from "../../rules/gate";
+import { removedBlockersOf } from "../../rules/removals";
+import { changesSinceGo } from "../../rules/sinceGo";
 import { shownOutcome } from "../../rules/stages";
 import { createDriver, itemOf } from "../support/driver";
 import { specOnlyBackup } from "../support/specOnlyBackup";
@@ -12,6 +15,7 @@ const ITEMS = [
   itemOf("Optional", { level: "optional" }),
   itemOf("After", { blocking: true, phase: "post" }),
 ];
+const NEW_BLOCKER = itemOf("New", { blocking: true });
 let app;
 let id;
 beforeEach(async () => {
@@ -50,17 +54,20 @@ test("only open required pre items count as warnings, and a post blocker never s
 });
 
 test.each([
-  ["reopened", () => app.tick(id, "Blocker", SURE)],
-  ["added", () => app.act(id, "addItem", { fields: itemOf("New", { blocking: true }) })],
-  ["added", () => app.act(id, "pasteItems", { items: [itemOf("New", { blocking: true })] })],
-  ["flagged", () => app.tick(id, "Optional").then(() => edit("Optional", { blocking: true }))],
-  ["movedToPre", () => edit("After", { phase: "pre" })],
-  ["backToPrep", () => app.act(id, "backToPrep", SURE).then(() => app.advance(id))],
-])("a Go is outdated by: %s", async (kind, change) => {
+  ["reopened", (answer) => app.tick(id, "Blocker", answer)],
+  ["added", (answer) => app.act(id, "addItem", { fields: NEW_BLOCKER, ...answer })],
+  ["added", (answer) => app.act(id, "pasteItems", { items: [NEW_BLOCKER], ...answer })],
+  ["flagged", (answer) => edit("Optional", { blocking: true }, answer)],
+  ["movedToPre", (answer) => edit("After", { phase: "pre" }, answer)],
+  ["backToPrep", (answer) => app.act(id, "backToPrep", answer).then(() => app.advance(id))],
+])("a Go is outdated, after a question, by: %s", async (kind, change) => {
+  await app.tick(id, "Optional");
   await giveGo();
-  const record = await change();
+  await expect(change()).rejects.toThrow("outdateGo");
+  const record = await change(SURE);
   expect(outdatedCauses(record)).toMatchObject([{ kind }]);
   expect(shownOutcome(record)).toBe("goOutdated");
+  for (const { title } of unmetBlockers(record)) await app.tick(id, title);
   await expect(app.advance(id, SURE)).rejects.toThrow("outdatedGo");
 });
 
@@ -70,12 +77,12 @@ test("other changes after a Go are listed, and need a confirmation to deploy", a
   await app.tick(id, "Optional");
   await edit("Blocker", { title: "Renamed" });
   const record = await app.onItem(id, "deleteItems", "Required", SURE);
-  expect(changesSinceGo(record)).toEqual([
+  expect(changesSinceGo(record).map(({ change }) => change)).toEqual([
     { field: "risk", from: "medium", to: "high" },
     { field: "title", label: "Renamed", from: "Blocker", to: "Renamed" },
-    { field: "item", from: "Required", to: null },
+    { field: "itemDeleted", from: null, to: "Required" },
   ]);
-  await expect(app.advance(id)).rejects.toThrow("deployWithChanges");
+  await expect(app.advance(id)).rejects.toThrow("startDeploy");
 });
 
 test("removing a blocker needs a reason from the first time that decision is reached", async () => {
@@ -126,11 +133,14 @@ test("an imported Go beside an unmet blocker stays outdated after the blocker is
 });
 
 describe("the dashboard", () => {
-  const groups = async (now = "2027-01-01") =>
-    attentionGroups(await app.releaseStore.list("active"), now).map(({ group, entries }) => [
+  const groups = async () => {
+    const outlines = await app.releaseStore.list("active");
+    const all = outlines.map((outline) => cardOf(outline, "2027-01-01T00:00:00.000Z"));
+    return attentionOf(all).groups.map(({ group, cards }) => [
       group,
-      ...entries.map(({ reasons }) => reasons.map(({ kind }) => kind).join("+")),
+      ...cards.map(({ reasons }) => reasons.join("+")),
     ]);
+  };
 
   test("shows a release once, in its most urgent group, with all its reasons", async () => {
     const at = async (stage, fields) => app.bringTo(await app.create(fields), stage);
@@ -143,10 +153,10 @@ describe("the dashboard", () => {
     await app.act(await at("deploy"), "rollBack", { fields: SURE });
     expect(await groups()).toEqual([
       ["rolledBack", "rolledBack"],
-      ["monitoring", "failedCheckpoints"],
-      ["overdue", "overdue+waiting"],
+      ["monitoring", "failedCheckpoint"],
+      ["overdue", "overdue+awaitsDecision"],
       ["deploying", "deploying"],
-      ["waiting", "waiting"],
+      ["waiting", "awaitsDecision"],
     ]);
   });
 

@@ -5,8 +5,6 @@ import { createDriver, itemOf } from "../support/driver";
 import { scratchFile } from "../support/fixtures";
 import { isWrite, openTestDatabase } from "../support/sqlite";
 
-
-
 // With no statistics to go on, SQLite plans a query the same way at any size.
 describe("among other releases", () => {
   const db = openTestDatabase();
@@ -25,7 +23,11 @@ describe("among other releases", () => {
   };
 
   test("a tick writes 3 rows in 3 statements, beside a timeline of 2,000 events", async () => {
-    const [{ release: { id } }] = await app.releaseStore.list("releases", { limit: 1, search: "Large release" });
+    const [
+      {
+        release: { id },
+      },
+    ] = await app.releaseStore.list("releases", { limit: 1, search: "Large release" });
     const { title } = (await app.get(id)).items.at(-1);
     expect((await app.events(id)).length).toBeGreaterThan(1990);
     const changes = () => db.engine.get("SELECT total_changes() AS n").n;
@@ -55,7 +57,9 @@ describe("among other releases", () => {
     const plans = statements.flatMap(({ sql, params }) =>
       db.engine.all(`EXPLAIN QUERY PLAN ${sql}`, params),
     );
-    const scans = plans.map(({ detail }) => detail).filter((step) => /^SCAN (?!json_each)[a-z]/.test(step));
+    const scans = plans
+      .map(({ detail }) => detail)
+      .filter((step) => /^SCAN (?!json_each)[a-z]/.test(step));
     expect(scans).toEqual(["SCAN releases USING COVERING INDEX releasesBySchedule"]);
   });
 });
@@ -77,7 +81,8 @@ test("a deleted release leaves no text in the database file or its log", async (
     if (round % 30 === 0) await app.decide(ids[index], "nogo", secret(index));
   }
 
-  const holds = (index) => [file, `${file}-wal`].some((one) => readFileSync(one).includes(`secret${index}x`));
+  const holds = (index) =>
+    [file, `${file}-wal`].some((one) => readFileSync(one).includes(`secret${index}x`));
   const left = [];
   for (const [index, id] of ids.entries()) {
     expect(holds(index)).toBe(true);

@@ -58,15 +58,30 @@ describe.each([
     ["_", []],
     ["\\", []],
     ["'", []],
-  ])("searches for %j literally, whatever its case, width, accents and order", async (search, expected) => {
-    await app.create({ title: "One", serviceName: "ＡＰＩゲートウェイ", version: "4.12", approver: "Lead", changeSummary: "Retries", customFields: [{ label: "Team", value: "Ops" }] });
-    await app.create({ title: "100% two", owner: "ÉLODIE" });
-    expect(await titles({ search })).toEqual(expected);
-  });
+  ])(
+    "searches for %j literally, whatever its case, width, accents and order",
+    async (search, expected) => {
+      await app.create({
+        title: "One",
+        serviceName: "ＡＰＩゲートウェイ",
+        version: "4.12",
+        approver: "Lead",
+        changeSummary: "Retries",
+        customFields: [{ label: "Team", value: "Ops" }],
+      });
+      await app.create({ title: "100% two", owner: "ÉLODIE" });
+      expect(await titles({ search })).toEqual(expected);
+    },
+  );
 
   test("lists as active only releases that are not complete, with the items that a card counts", async () => {
     await app.bringTo(await app.create(), "complete");
-    const id = await app.create({}, [itemOf("Done", { blocking: true }), itemOf("Open"), itemOf("Ticked"), itemOf("Extra", { level: "optional" })]);
+    const id = await app.create({}, [
+      itemOf("Done", { blocking: true }),
+      itemOf("Open"),
+      itemOf("Ticked"),
+      itemOf("Extra", { level: "optional" }),
+    ]);
     await app.tick(id, "Ticked");
     await app.bringTo(id, "monitoring");
     await app.addMetric(id, { name: "errors" }, 3);
@@ -113,7 +128,11 @@ describe.each([
     const backup = JSON.parse(await app.exportText());
     backup.events[0].detail = null;
     await app.importText(JSON.stringify(backup));
-    const events = await store.list("events", { releaseId: id, oldestFirst: true, keySubjects: ["B"] });
+    const events = await store.list("events", {
+      releaseId: id,
+      oldestFirst: true,
+      keySubjects: ["B"],
+    });
     expect(events.map(({ summary }) => summary)).toEqual([
       "Release created: Spring release",
       "3 items pasted",
