@@ -1,19 +1,17 @@
 // What Duplicate takes from a release.
 import { pick } from "./changes";
 import { releaseFields } from "./records";
-import {
-  blocksAgain,
-  isSameCheck,
-  isStillMissed,
-  lastOfEachItem,
-  removedBlockersOf,
-} from "./removals";
+import { blocksAgain, isStillMissed, lastOfEachItem, removedBlockersOf } from "./removals";
 
 // These say something of one release only.
 const LEFT_OUT = ["scheduledAt", "version", "changeSummary", "notes"];
 const COPIED = Object.keys(releaseFields).filter((field) => !LEFT_OUT.includes(field));
 
 export const copiedFields = ({ release }) => pick(release, COPIED);
+
+// The same title in two sections is two checks.
+const isSameCheck = (a, b) =>
+  a.title === b.title && (!a.section || !b.section || a.section === b.section);
 
 // The removed blockers that a copy can take back. One that left both phases comes back to pre.
 export const offeredBlockers = (source) => {

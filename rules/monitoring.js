@@ -31,9 +31,11 @@ export const isLaterMinute = (time, other) => time > other && minuteOf(time) !==
 export const isPostdated = (reading, now) =>
   reading.postdated || isLaterMinute(reading.recordedAt, now);
 
+// No reading was entered after its release's last write, however much time has passed since.
+export const lastEntryTime = ({ updatedAt }, now) => (updatedAt < now ? updatedAt : now);
+
 const NONE = [];
 const byMetric = remembered((readings) => groupedBy(readings, ({ metricId }) => metricId));
-const enteredFor = (readings, metric) => byMetric(readings).get(metric.id) ?? NONE;
 
 const newestFirst = remembered((entered) => {
   const byMinute = groupedBy(entered, ({ recordedAt }) => minuteOf(recordedAt));
@@ -44,20 +46,18 @@ const newestFirst = remembered((entered) => {
 });
 
 // Newest first by the time of measurement. Within one minute, the later entry comes first.
-export const readingsOf = (readings, metric) => newestFirst(enteredFor(readings, metric));
+export const readingsOf = (readings, metric) =>
+  newestFirst(byMetric(readings).get(metric.id) ?? NONE);
 
 // The reading that a metric stands on. A postdated one can show a breach, but never ends one.
-export const latestReading = (readings, metric, now) => {
-  const entered = enteredFor(readings, metric);
-  const dated = newestFirst(entered).find((reading) => !isPostdated(reading, now));
-  const alarming = entered
-    .slice(entered.lastIndexOf(dated) + 1)
-    .findLast((reading) => isPostdated(reading, now) && breaches(metric, reading));
-  return alarming ?? dated ?? entered.at(-1);
+export const latestReading = ({ release, readings }, metric, now) => {
+  const all = readingsOf(readings, metric);
+  const limit = lastEntryTime(release, now);
+  return all.find((one) => !isPostdated(one, limit) || breaches(metric, one)) ?? all[0];
 };
 
-export const breachedMetrics = ({ metrics, readings }, now) =>
-  metrics.filter((metric) => {
-    const latest = latestReading(readings, metric, now);
+export const breachedMetrics = (record, now) =>
+  record.metrics.filter((metric) => {
+    const latest = latestReading(record, metric, now);
     return !!latest && breaches(metric, latest);
   });

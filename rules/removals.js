@@ -22,10 +22,6 @@ export const removalEntry = (items, item, circumstances) => ({
 export const blocksAgain = (entry, item) =>
   !!item && (entry.phase === "pre" ? isBlocker(item) : item.blocking);
 
-// The same title in two sections is two checks.
-export const isSameCheck = (a, b) =>
-  a.title === b.title && (!a.section || !b.section || a.section === b.section);
-
 export const removedBlockersOf = ({ release, items }) => {
   if (release.removedBlockers.length === 0) return [];
   const blocking = new Map(items.filter((item) => item.blocking).map((item) => [item.id, item]));
@@ -50,18 +46,27 @@ export const waivedBlockers = (record) =>
     (entry) => isStillMissed(entry) && !isDone(entry),
   );
 
-// A deleted blocker that is typed in again is the same check, so its entries follow the new item.
-// An item that was there all along, or is renamed, never stands in for it.
-export const relinked = ({ release, items }, added) => {
+// A deleted blocker that is typed in again is the same check: the new item takes over its entries
+// and its template. An item that was there all along, or is renamed, never stands in for it.
+export const takeOverRemovals = ({ release, items }, typed) => {
   const present = new Set(items.map(({ id }) => id));
-  const free = new Set(added);
+  const deleted = lastOfEachItem(release.removedBlockers).filter(
+    ({ itemId }) => !present.has(itemId),
+  );
   const successors = new Map();
-  for (const entry of lastOfEachItem(release.removedBlockers)) {
-    const item = !present.has(entry.itemId) && [...free].find((one) => isSameCheck(entry, one));
-    if (free.delete(item)) successors.set(entry.itemId, item.id);
-  }
-  return release.removedBlockers.map((entry) => ({
+  const added = typed.map((item) => {
+    const alike = deleted.filter(
+      ({ itemId, title, section }) =>
+        title === item.title && section === item.section && !successors.has(itemId),
+    );
+    const entry = alike.findLast(({ phase }) => phase === item.phase) ?? alike.at(-1);
+    if (!entry) return item;
+    successors.set(entry.itemId, item.id);
+    return { ...item, sourceTemplateId: entry.sourceTemplateId };
+  });
+  const removedBlockers = release.removedBlockers.map((entry) => ({
     ...entry,
     itemId: successors.get(entry.itemId) ?? entry.itemId,
   }));
+  return { added, removedBlockers };
 };

@@ -9,7 +9,12 @@ export const isMonitored = ({ release }) => release.stage === "monitoring";
 export const isDeploying = (record) => record.release.stage === "deploy" && !isRolledBack(record);
 export const hasEnded = (record) => isComplete(record) || isRolledBack(record);
 
-// An imported release has no mark until its first change.
+// An imported release has neither of these marks until its first change. Being complete proves
+// nothing, since a release can be closed from preparation.
+export const hasReachedDecision = ({ release, decisions }) =>
+  release.reachedDecision ||
+  !["prep", "complete"].includes(release.stage) ||
+  decisions.some(({ verdict }) => verdict === "go");
 export const hasEnteredDeploy = ({ release }) =>
   release.enteredDeploy || ["deploy", "monitoring"].includes(release.stage);
 

@@ -16,10 +16,3 @@ export const fitsIn = (text, max) =>
 
 export const shorten = (text, max) =>
   fitsIn(text, max) ? text : `${[...text.slice(0, max * 2)].slice(0, max - 1).join("")}…`;
-
-// Lower case makes a word's last sigma a different letter, so a prefix would stop matching.
-export const foldForSearch = (text) =>
-  cleanText(text).normalize("NFKC").toLowerCase().replace(/ς/g, "σ");
-
-export const searchTextOf = ({ title, serviceName, owner }) =>
-  foldForSearch([title, serviceName, owner ?? ""].join("\n"));

@@ -1,10 +1,11 @@
 import { outdatedCauses } from "../gate";
-import { isPostdated } from "../monitoring";
-import { hasEnteredDeploy } from "../stages";
+import { isPostdated, lastEntryTime } from "../monitoring";
+import { hasEnteredDeploy, hasReachedDecision } from "../stages";
 import { EVENT_TYPE_OF_KIND } from "../values";
 
-const withPostdatedMarks = (readings, now) => {
-  const needsMark = (reading) => !reading.postdated && isPostdated(reading, now);
+const withPostdatedMarks = ({ release, readings }, now) => {
+  const limit = lastEntryTime(release, now);
+  const needsMark = (reading) => !reading.postdated && isPostdated(reading, limit);
   if (!readings.some(needsMark)) return readings;
   return readings.map((reading) =>
     needsMark(reading) ? { ...reading, postdated: true } : reading,
@@ -13,20 +14,16 @@ const withPostdatedMarks = (readings, now) => {
 
 // Writes down what can be seen now but must outlast the present state. An imported record
 // arrives without these marks, so they are set before every action as well as after it.
-export const withHistoryMarks = (record, now) => {
-  const { release, decisions } = record;
-  const hadGo = decisions.some(({ verdict }) => verdict === "go");
-  return {
-    ...record,
-    readings: withPostdatedMarks(record.readings, now),
-    release: {
-      ...release,
-      reachedDecision: release.reachedDecision || release.stage !== "prep" || hadGo,
-      enteredDeploy: hasEnteredDeploy(record),
-      goOutdatedBy: outdatedCauses(record),
-    },
-  };
-};
+export const withHistoryMarks = (record, now) => ({
+  ...record,
+  readings: withPostdatedMarks(record, now),
+  release: {
+    ...record.release,
+    reachedDecision: hasReachedDecision(record),
+    enteredDeploy: hasEnteredDeploy(record),
+    goOutdatedBy: outdatedCauses(record),
+  },
+});
 
 // Applies a handler's result and adds the action's one event.
 // `release` is a patch, `outdatedBy` lists causes that void a Go, and the rest replaces lists.

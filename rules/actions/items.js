@@ -4,32 +4,33 @@ import { isBlocker, isDone, itemsOfPhase, mustBeDone, nextStatus, renumbered } f
 import { itemInput, readInput } from "../inputs";
 import { newItems } from "../newItems";
 import { Refusal } from "../refusals";
-import { relinked } from "../removals";
+import { takeOverRemovals } from "../removals";
 import { rowById, withRow, withRows } from "../rows";
 import { gatheredInSections, movedInSection, nameOf } from "../sections";
 import { LIMITS } from "../values";
 
-const made = ({ release, items }, inputs, context) => {
+const made = (record, inputs, context) => {
   const sources = inputs.map((input) => readInput(itemInput, input));
-  return newItems(release.id, items, sources, context);
+  return takeOverRemovals(record, newItems(record.release.id, record.items, sources, context));
 };
 
-const addition = (record, added, items) => ({
+const addition = ({ added, removedBlockers }, items) => ({
   items,
-  release: { removedBlockers: relinked(record, added) },
+  release: { removedBlockers },
   outdatedBy: added
     .filter(isBlocker)
     .map((item) => ({ kind: "added", subject: nameOf(items, item) })),
 });
 
 export const addItem = (record, { fields }, context) => {
-  const [item] = made(record, [fields], context);
+  const typed = made(record, [fields], context);
+  const [item] = typed.added;
   const ordered = [...itemsOfPhase(record.items, item.phase), item];
   const placed = item.section ? renumbered(gatheredInSections(ordered, new Set([item.id]))) : [];
   const items = withRows([...record.items, item], placed);
   const changes = changesBetween(null, item, ["phase", "section", "level", "blocking", "note"]);
   return {
-    ...addition(record, [item], items),
+    ...addition(typed, items),
     detail: { kind: "itemAdded", subject: nameOf(items, item), changes },
   };
 };
@@ -39,13 +40,14 @@ export const pasteItems = (record, action, context) => {
   if (action.items.length > LIMITS.pastedItems) {
     throw new Refusal("tooManyItems", { max: LIMITS.pastedItems });
   }
-  const added = made(record, action.items, context);
+  const typed = made(record, action.items, context);
+  const { added } = typed;
   const items = [...record.items, ...added];
   const titles = added.map((item) => nameOf(items, item));
   const changes = added
     .filter((item) => item.blocking)
     .map((item) => ({ field: "blockerAdded", to: nameOf(items, item) }));
-  return { ...addition(record, added, items), detail: { kind: "itemsPasted", titles, changes } };
+  return { ...addition(typed, items), detail: { kind: "itemsPasted", titles, changes } };
 };
 
 const marked = ({ items }, item, status, now) => {

@@ -1,10 +1,12 @@
 import { createMemoryStore } from "../../data/memoryStore";
 import { attentionOf } from "../../rules/attention";
 import { cardOf } from "../../rules/cards";
+import { concernsAt } from "../../rules/concerns";
 import { outdatedCauses, unmetBlockers } from "../../rules/gate";
-import { removedBlockersOf } from "../../rules/removals";
+import { removedBlockersOf, waivedBlockers } from "../../rules/removals";
 import { changesSinceGo } from "../../rules/sinceGo";
-import { shownOutcome } from "../../rules/stages";
+import { shownOutcome, stageProgress } from "../../rules/stages";
+import { STAGES } from "../../rules/values";
 import { createDriver, itemOf } from "../support/driver";
 import { specOnlyBackup } from "../support/specOnlyBackup";
 
@@ -102,6 +104,74 @@ test("No-Go in deploy returns to decision, and closing then reads as stopped", a
   expect((await app.decide(id, "nogo")).release.stage).toBe("decision");
   const closed = await app.act(id, "close", SURE);
   expect([closed.release.outcome, shownOutcome(closed)]).toEqual(["nogo", "stoppedDuringDeploy"]);
+});
+
+test("a release closed from preparation never claims to have reached decision", async () => {
+  await app.decide(id, "nogo");
+  const { release } = await app.act(id, "close", SURE);
+  const progress = STAGES.map((stage) => stageProgress(release, stage));
+  expect(progress).toEqual(["stopped", "unseen", "unseen", "unseen", "current"]);
+});
+
+describe("a deleted blocker that is typed in again", () => {
+  const backup = (traits) => itemOf("Backup", { blocking: true, section: "Database", ...traits });
+  const add = (traits) => app.act(id, "addItem", { fields: backup(traits) });
+  const remove = () => app.onItem(id, "deleteItems", "Backup", SURE);
+
+  test("is still its template's, so deleting it once more waives it", async () => {
+    id = await app.create({}, [], { templates: [await app.addTemplate("T", "pre", [backup()])] });
+    expect(waivedBlockers(await remove())).toHaveLength(1);
+    expect(waivedBlockers(await add())).toHaveLength(0);
+    expect(waivedBlockers(await remove())).toHaveLength(1);
+  });
+
+  test("ends its waiver only in its own section", async () => {
+    id = await app.bringTo(await app.create({}, [backup()]), "decision");
+    await remove();
+    expect(waivedBlockers(await add({ section: "Files" }))).toHaveLength(1);
+    expect(waivedBlockers(await add({ section: null }))).toHaveLength(1);
+    expect(waivedBlockers(await add())).toHaveLength(0);
+  });
+
+  test("stands for the twin that was deleted last in its phase", async () => {
+    id = await app.create({}, [backup(), backup(), backup({ phase: "post" })]);
+    await remove();
+    await app.advance(id);
+    await remove();
+    expect(waivedBlockers(await remove())).toHaveLength(1);
+    expect(waivedBlockers(await add())).toHaveLength(0);
+  });
+});
+
+describe("a breach stays a concern", () => {
+  const at = (hour) => `2027-01-15T${hour}:00:00.000Z`;
+  const ERRORS = { name: "errors", threshold: 1, direction: "below" };
+  let now;
+  const concerns = async () => concernsAt("close", await app.get(id), { now });
+  beforeEach(async () => {
+    now = at(10);
+    app = createDriver(createMemoryStore(), { now: () => now });
+    id = await app.bringTo(await app.create(), "monitoring");
+  });
+
+  test("when the clock passes a stored postdated reading with no write in between", async () => {
+    await app.addMetric(id, ERRORS, 0.2, 40);
+    const stored = JSON.parse(await app.exportText());
+    stored.readings[0].recordedAt = at(22);
+    await app.importText(JSON.stringify(stored));
+    now = at(23);
+    expect(await concerns()).toEqual([{ kind: "breach", subject: "errors" }]);
+    expect(shownOutcome(await app.advance(id, SURE))).toBe("succeededWithIssues");
+  });
+
+  test("when the clock is set back to between it and a backdated reading", async () => {
+    now = at(13);
+    const metric = await app.addMetric(id, ERRORS, 40);
+    const fields = { value: 0.2, recordedAt: at(11) };
+    await app.act(id, "addReading", { metricId: metric.id, fields });
+    now = at(12);
+    expect(await concerns()).toEqual([{ kind: "breach", subject: "errors" }]);
+  });
 });
 
 test("a rollback keeps the criteria as they read then, and allows no Go", async () => {

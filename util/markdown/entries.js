@@ -64,14 +64,14 @@ export const checkpointLines = (t, checkpoint, release, now) => {
   return entry(line, [labelled(t, "note", checkpoint.note)]);
 };
 
-export const metricLines = (t, metric, latest, now) => {
+export const metricLines = (t, metric, latest, enteredBy) => {
   const value = latest ? measureText(latest.value, metric.unit) : t("monitoring.noReadings");
   const line = dotted(
     `${metric.name}: ${value}`,
     latest && breaches(metric, latest) && t("monitoring.breach"),
     thresholdText(t, metric),
     when(t, latest?.recordedAt),
-    latest && isPostdated(latest, now) && t("monitoring.postdated"),
+    latest && isPostdated(latest, enteredBy) && t("monitoring.postdated"),
   );
   return entry(line, [labelled(t, "note", latest?.note)]);
 };

@@ -1,7 +1,7 @@
 import { isBlocker, itemsOfPhase, progressOf } from "../../rules/checklist";
 import { concernsOf } from "../../rules/concerns";
 import { latestDecision, outdatedCauses } from "../../rules/gate";
-import { byDueTime, latestReading } from "../../rules/monitoring";
+import { byDueTime, lastEntryTime, latestReading } from "../../rules/monitoring";
 import { removedBlockersOf } from "../../rules/removals";
 import { depthsOf, sectionsOf } from "../../rules/sections";
 import { isComplete, shownOutcome } from "../../rules/stages";
@@ -66,7 +66,7 @@ const phaseBlocks = (t, items, phase) => {
 
 // `decisions` are whole, with their snapshots, and `events` are oldest first.
 export const releaseMarkdown = (t, record, { decisions, events, now }) => {
-  const { release, items, checkpoints, metrics, readings } = record;
+  const { release, items, checkpoints, metrics } = record;
   const facts = factsOf(t, release, ALL_FACTS, "zoned").filter(({ field }) => field !== "title");
   const concerns = concernsOf(
     record,
@@ -87,7 +87,7 @@ export const releaseMarkdown = (t, record, { decisions, events, now }) => {
       checkpointLines(t, row, release, now),
     ),
     ...listOf("table.metrics", metrics, (row) =>
-      metricLines(t, row, latestReading(readings, row, now), now),
+      metricLines(t, row, latestReading(record, row, now), lastEntryTime(release, now)),
     ),
     ...listOf("segment.timeline", events, (row) => eventLines(t, row, outcome)),
   ];
