@@ -1,134 +1,161 @@
-// The gate's promises, stated again without the app's rules, and checked after every action.
-import assert from "node:assert/strict";
+// A release as the product's rules describe it. Neither this file nor modelActions.js imports
+// anything of the app, so that the two can disagree.
 
-const blockersOf = ({ items }) => items.filter((item) => item.blocking && item.phase === "pre");
-const unmetOf = (record) => blockersOf(record).filter((item) => item.status !== "done");
-const text = JSON.stringify;
-const contentOf = ({ events, ...record }) => text(record);
-const butNotes = (record) =>
-  contentOf({ ...record, release: { ...record.release, notes: null, updatedAt: null } });
-const ALLOWED_MOVES =
-  /^(prep>(decision|complete)|decision>(prep|deploy|complete)|deploy>(decision|monitoring|complete)|monitoring>complete)$/;
+export const newModel = (fields, parts) => ({
+  fields,
+  stage: "prep",
+  visited: new Set(["prep"]),
+  // The latest one, with the fields and items that it was made on.
+  decision: null,
+  outdated: false,
+  rolledBack: false,
+  deployedAt: null,
+  closedAs: null,
+  items: [],
+  removals: [],
+  checkpoints: [],
+  metrics: [],
+  readings: [],
+  ...parts,
+});
 
-const checkHistory = ({ accepted, before, after }) => {
-  for (const list of ["decisions", "events"]) {
-    assert.equal(
-      text(after[list].slice(0, before[list].length)),
-      text(before[list]),
-      `past ${list} changed`,
-    );
+export const minuteOf = (time) => Math.floor(Date.parse(time) / 60_000);
+export const isBlocker = (item) => !!item?.blocking && item.phase === "pre";
+export const isNeeded = (item) => !!item && (item.blocking || item.level === "required");
+export const goStands = (model) => model.decision?.verdict === "go" && !model.outdated;
+export const decidingBegan = (model) => model.visited.has("decision") || !!model.decision;
+export const mayRollBack = (model) =>
+  model.visited.has("deploy") && !model.rolledBack && model.stage !== "complete";
+
+export const standsFor = (removal, item) =>
+  removal.phase === "pre" ? isBlocker(item) : !!item?.blocking;
+
+export const isMissed = (model, removal) =>
+  !!(removal.reason || removal.sourceTemplateId) &&
+  !model.items.some((item) => item.id === removal.itemId && standsFor(removal, item));
+
+const waived = (model) => {
+  const ofBlockers = model.removals.filter(({ phase }) => phase === "pre");
+  return ofBlockers.filter(
+    (removal) =>
+      removal === ofBlockers.findLast(({ itemId }) => itemId === removal.itemId) &&
+      removal.status !== "done" &&
+      isMissed(model, removal),
+  );
+};
+
+export const isOver = ({ threshold, direction }, { value }) =>
+  direction === "below" ? value > threshold : value < threshold;
+
+export const isAhead = (reading, now) =>
+  reading.postdated || minuteOf(reading.recordedAt) > minuteOf(now);
+
+// `readings` are in the order of entry, which decides within one minute.
+export const latestOf = (readings) =>
+  readings.reduce(
+    (best, next) => (minuteOf(next.recordedAt) >= minuteOf(best.recordedAt) ? next : best),
+    readings[0],
+  );
+
+export const inBreach = (model, metric, now) => {
+  const own = model.readings.filter(({ metricId }) => metricId === metric.id);
+  const latest = latestOf(own.filter((one) => isOver(metric, one) || !isAhead(one, now)));
+  return !!latest && isOver(metric, latest);
+};
+
+const WATCHED = [
+  "serviceName",
+  "scheduledAt",
+  "risk",
+  "impactScope",
+  "changeSummary",
+  "rollbackCriteria",
+  "rollbackPlan",
+];
+
+const changedSince = (go, model) => {
+  const changes = WATCHED.filter((field) => go.fields[field] !== model.fields[field]);
+  for (const id of new Set([...go.items, ...model.items].map((item) => item.id))) {
+    const [then, now] = [go, model].map(({ items }) => items.find((item) => item.id === id));
+    if (!isNeeded(then) && !isNeeded(now)) continue;
+    if (!then || !now) {
+      const { title, blocking } = then ?? now;
+      changes.push(`${title} ${blocking ? "blocker" : "item"}${now ? "Added" : "Deleted"}`);
+      continue;
+    }
+    for (const field of ["title", "level", "blocking", "phase", "status"]) {
+      const expected = field === "status" && now.phase === "post";
+      if (then[field] !== now[field] && !expected) changes.push(`${now.title} ${field}`);
+    }
   }
-  const changed = contentOf(after) !== contentOf(before);
-  assert.equal(
-    after.events.length - before.events.length,
-    changed ? 1 : 0,
-    "not one event a change",
-  );
-  assert.ok(accepted || !changed, "a refused action changed the release");
-  if (before.release.stage === "complete") {
-    assert.equal(butNotes(after), butNotes(before), "a complete release changed");
-  }
+  return changes;
 };
 
-const checkBlockerTraces = (model, { before, after }) => {
-  const remaining = blockersOf(after).map(({ id }) => id);
-  const left = blockersOf(before).filter(({ id }) => !remaining.includes(id));
-  const known = before.release.removedBlockers.length;
-  const listed = after.release.removedBlockers;
-  assert.equal(
-    text(listed.slice(0, known)),
-    text(before.release.removedBlockers),
-    "a trace was lost",
-  );
-  assert.equal(
-    text(listed.slice(known).map(({ title }) => title)),
-    text(left.map(({ title }) => title)),
-    "a blocker left without a trace",
-  );
-  if (left.length === 0) return;
-  assert.equal(after.events.at(-1).detail.kind, "blockerRemoved");
-  assert.ok(!model.reachedDecision || listed.at(-1).reason, "a blocker left without a reason");
+const [REFUSES, REASON, ASKS] = ["refuses", "reason", "asks"];
+const STEPS = ["go", "startDeploy", "markDeployed", "close"];
+const TABLE = {
+  unmetBlocker: [REFUSES, REFUSES, REASON, REASON],
+  outdatedGo: [null, REFUSES, REASON, REASON],
+  standingNoGo: [null, REFUSES, null, REASON],
+  waivedBlocker: [ASKS, ASKS, null, null],
+  openRequired: [ASKS, null, null, null],
+  noRollbackCriteria: [ASKS, null, null, null],
+  noDecider: [ASKS, null, null, null],
+  changedSinceGo: [null, ASKS, ASKS, null],
+  otherVersion: [null, ASKS, REASON, REASON],
+  openBlocking: [null, null, null, REASON],
+  openRequiredPost: [null, null, null, REASON],
+  failedCheckpoint: [null, null, null, REASON],
+  pendingCheckpoint: [null, null, null, REASON],
+  breach: [null, null, null, REASON],
 };
 
-const checkDecision = (model, { action, accepted, before, after }) => {
-  const { stage } = before.release;
-  const mayGo =
-    unmetOf(before).length === 0 && ["decision", "deploy"].includes(stage) && !model.rolledBack;
-  const allowed =
-    !!action.fields.reason.trim() && (action.verdict === "go" ? mayGo : stage !== "complete");
-  assert.ok(allowed || !accepted, `${action.verdict} was recorded where it may not be`);
-  assert.ok(
-    accepted || !allowed || !action.confirmed,
-    `${action.verdict} was refused without cause`,
-  );
-  if (!accepted) return;
-  const { snapshot } = after.decisions.at(-1);
-  const seen = (items) =>
-    text(items.map(({ id, status, blocking }) => [id, status, blocking]).sort());
-  assert.equal(seen(snapshot.items), seen(before.items.filter(({ phase }) => phase === "pre")));
-  assert.equal(text(snapshot.removedBlockers), text(before.release.removedBlockers));
-  Object.assign(model, { verdict: action.verdict, outdated: false });
-};
-
-const checkStage = (model, { action, before, after }) => {
-  const [from, to] = [before.release.stage, after.release.stage];
-  const mayDeploy = model.verdict === "go" && !model.outdated && unmetOf(before).length === 0;
-  if (action.type === "advance" && action.confirmed && from === "decision" && mayDeploy) {
-    assert.equal(to, "deploy", "deploy was refused on a standing Go");
-  }
-  if (from === to) return;
-  assert.match(`${from}>${to}`, ALLOWED_MOVES);
-  assert.ok(to !== "deploy" || mayDeploy, "deploy was entered without a standing Go");
-  if (to !== "complete") return;
-  const stopped = model.rolledBack || model.verdict === "nogo";
-  assert.ok(from === "monitoring" || stopped, "closed before its deploy with no No-Go");
-  const looseEnds =
-    model.verdict === "nogo" ||
-    model.outdated ||
-    after.items.some((item) => item.blocking && item.status !== "done");
-  assert.ok(!looseEnds || after.release.closing.reason, "closed over open issues without a reason");
-};
-
-// `seen` counts the states that the stories reached.
-export const createGateModel = (seen) => {
-  let model;
-  return {
-    began() {
-      model = { verdict: null, outdated: false, rolledBack: false, reachedDecision: false };
-    },
-    acted(step) {
-      const { action, accepted, before, after } = step;
-      checkHistory(step);
-      checkBlockerTraces(model, step);
-      if (action.type === "decide") checkDecision(model, step);
-      if (action.type === "rollBack" && accepted) model.rolledBack = true;
-      checkStage(model, step);
-
-      const { stage, outcome, goOutdatedBy } = after.release;
-      const was = new Map(blockersOf(before).map(({ id, status }) => [id, status]));
-      const raised = blockersOf(after).some(
-        ({ id, status }) => !was.has(id) || (was.get(id) === "done" && status !== "done"),
-      );
-      if (model.verdict === "go" && (raised || stage === "prep")) model.outdated = true;
-      model.reachedDecision ||= stage !== "prep";
-
-      assert.equal(goOutdatedBy.length > 0, model.outdated, "the Go's standing is wrong");
-      const causes = goOutdatedBy.map(({ kind }) => kind);
-      assert.ok(!causes.includes("unmet"), "the Go is outdated with no cause on record");
-      assert.ok(stage !== "prep" || !model.outdated || causes.includes("backToPrep"));
-      assert.equal(outcome === "rolledBack", model.rolledBack, "a rollback did not last");
-      assert.ok(outcome !== "succeeded" || stage === "complete");
-      assert.ok(
-        !after.items.some((item) => item.blocking && item.status === "na"),
-        "a blocker is n/a",
-      );
-      for (const key of [
-        `${stage}/${outcome}`,
-        model.outdated && `${stage}/outdated`,
-        accepted && action.type,
-      ]) {
-        seen[key] = (seen[key] ?? 0) + 1;
-      }
-    },
+// Every concern, as { kind, about }.
+export const concernsIn = (model, now, decider) => {
+  const { fields, decision } = model;
+  const go = decision?.verdict === "go" && decision;
+  const once = (holds) => (holds ? [""] : []);
+  const open = (phase, blocking) =>
+    model.items
+      .filter((item) => item.phase === phase && item.blocking === blocking)
+      .filter((item) => isNeeded(item) && item.status !== "done")
+      .map(({ title }) => title);
+  const checkpoints = (wanted) =>
+    model.checkpoints.filter(({ status }) => status === wanted).map(({ label }) => label);
+  const found = {
+    unmetBlocker: open("pre", true),
+    outdatedGo: once(model.outdated),
+    standingNoGo: once(decision?.verdict === "nogo"),
+    waivedBlocker: waived(model).map(({ title }) => title),
+    openRequired: open("pre", false),
+    noRollbackCriteria: once(!fields.rollbackCriteria),
+    noDecider: once(decider === null),
+    changedSinceGo: go ? changedSince(go, model) : [],
+    otherVersion: go && go.fields.version !== fields.version ? ["version"] : [],
+    openBlocking: open("post", true),
+    openRequiredPost: open("post", false),
+    failedCheckpoint: checkpoints("failed"),
+    pendingCheckpoint: checkpoints("pending"),
+    breach: model.metrics.filter((one) => inBreach(model, one, now)).map(({ name }) => name),
   };
+  return Object.keys(found).flatMap((kind) => found[kind].map((about) => ({ kind, about })));
+};
+
+// What one of the four steps makes of its column.
+export const columnAt = (step, model, now, decider) => {
+  const cell = ({ kind }) => TABLE[kind][STEPS.indexOf(step)];
+  const concerns = concernsIn(model, now, decider).filter(cell);
+  return {
+    step,
+    concerns,
+    refused: concerns.some((one) => cell(one) === REFUSES),
+    needsReason: concerns.some((one) => cell(one) === REASON),
+    asks: concerns.length > 0 || step === "markDeployed" || step === "close",
+  };
+};
+
+export const outcomeIn = (model) => {
+  if (model.closedAs) return model.closedAs;
+  if (model.rolledBack) return "rolledBack";
+  return model.outdated ? "goOutdated" : (model.decision?.verdict ?? "none");
 };

@@ -1,125 +1,192 @@
-// Random steps that cover every user action. A step names its target by a number, so that it
-// makes sense in whatever state the earlier steps left.
+// Random steps that cover every user action. A step names its target by a number and its times
+// by minutes from now, so that it makes sense in whatever state the earlier steps left.
 import * as fc from "fast-check";
-import { CHECKPOINT_STATUSES, DIRECTIONS, LEVELS, RISKS } from "../../rules/values";
+import { CHECKPOINT_STATUSES, DIRECTIONS, LEVELS, RISKS, STAGES } from "../../rules/values";
+import { goStands, isBlocker } from "./gateModel";
+
+export const FIRST_FIELDS = {
+  title: "Spring release",
+  serviceName: "checkout",
+  scheduledAt: "2027-01-15T12:00:00.000Z",
+  risk: "medium",
+  rollbackCriteria: "Errors above 1%",
+  version: "v1",
+  changeSummary: "Retries",
+  notes: "Ask first",
+  impactScope: null,
+  rollbackPlan: null,
+  approver: null,
+  expectedDurationMin: null,
+  links: null,
+  customFields: [],
+};
 
 const any = (values) => fc.constantFrom(...values);
-const often = any([true, true, true, true, false]);
-const words = any([
-  "Backup",
-  "本番 ✅",
-  'a"b\\c',
-  "- [x] <b>",
-  "two\nlines",
-  "'; DROP TABLE releases",
-]);
-const reason = fc.oneof(
-  { weight: 6, arbitrary: words },
-  { weight: 1, arbitrary: any(["", "\u3000"]) },
-);
-const time = fc
-  .date({ min: new Date("2026-01-01"), max: new Date("2026-12-31"), noInvalidDate: true })
-  .map((date) => date.toISOString());
+const WORDS = ["Backup", "本番 ✅", 'a"b\\c', "- [x] <b>", "two\nlines", "'; DROP TABLE releases"];
+const words = any(WORDS);
+const wordsOrNone = any([...WORDS, null]);
+const reason = any([...WORDS, ...WORDS, "", "\u3000"]);
 const some = (fields) => fc.record(fields, { requiredKeys: [] });
+const oneOf = (fields) =>
+  fc.oneof(...Object.entries(fields).map(([key, value]) => fc.record({ [key]: value })));
 
-const traits = {
-  title: words,
+const ofSelection = {
   phase: any(["pre", "pre", "post"]),
   level: any(LEVELS),
   blocking: fc.boolean(),
+  section: any([null, null, "Database", "Web"]),
 };
-const item = fc.record({ ...traits, description: fc.option(words) });
-const details = some({
-  version: fc.option(words),
+const traits = { ...ofSelection, title: words, description: wordsOrNone, indent: fc.nat(1) };
+const item = fc.record(traits);
+const details = {
+  serviceName: words,
+  scheduledAt: any(["2026-06-01T00:00:00.000Z", "2027-01-16T00:00:00.000Z"]),
   risk: any(RISKS),
-  scheduledAt: time,
-  rollbackCriteria: fc.option(words),
+  impactScope: wordsOrNone,
+  changeSummary: wordsOrNone,
+  rollbackCriteria: any(["Errors above 5%", null]),
+  rollbackPlan: wordsOrNone,
   approver: words,
   expectedDurationMin: fc.nat(600),
-  links: fc.string({ unit: "binary", maxLength: 12 }),
-  customFields: fc.array(fc.record({ label: words, value: fc.option(words) }), { maxLength: 3 }),
-});
+  links: fc.string({ unit: "grapheme", maxLength: 6 }).map((text) => `<${text}>`),
+  customFields: fc.array(fc.record({ label: words, value: wordsOrNone }), { maxLength: 3 }),
+  notes: wordsOrNone,
+};
+const metric = fc.record({ name: words, threshold: any([-1, 0, 1]), direction: any(DIRECTIONS) });
+const value = any([-1e21, -2.5, -1, 0, 5e-7, 1, 2.5, 40]);
 
 const step = (weight, type, fields) => ({
   weight,
   arbitrary: fc.record({
     type: fc.constant(type),
-    target: fc.nat(20),
-    confirmed: often,
+    target: fc.nat(255),
+    confirmed: any([true, true, true, true, true, true, true, false]),
     reason,
     ...fields,
   }),
 });
 const decision = (verdict) => ({
   verdict: fc.constant(verdict),
-  fields: fc.record({ reason, decider: fc.option(words) }),
+  fields: fc.record({ reason, decider: wordsOrNone }),
+});
+const inBulk = { bulk: fc.constant(true) };
+const rollBack = step(2, "rollBack", { fields: fc.record({ reason }) });
+// Steps that chance alone would too seldom put in a row.
+const inARow = (weight, ...steps) => ({
+  weight,
+  arbitrary: fc.tuple(...steps.map(({ arbitrary }) => arbitrary)),
 });
 
 const anyStep = fc.oneof(
-  step(9, "advance"),
-  step(8, "decide", decision("go")),
+  step(20, "onward"),
+  step(5, "advance"),
+  step(1, "advance", { from: any(STAGES) }),
+  step(4, "decide", decision("go")),
   step(2, "decide", decision("nogo")),
+  inARow(1, step(1, "decide", decision("nogo")), rollBack),
+  inARow(1, step(1, "decide", decision("nogo")), step(1, "close")),
+  step(2, "backToPrep"),
+  step(2, "close"),
+  rollBack,
   step(6, "cycleItem"),
-  step(4, "tickBlocker"),
-  step(2, "addItem", { fields: item }),
-  step(1, "pasteItems", { items: fc.array(item, { minLength: 1, maxLength: 3 }) }),
-  step(4, "editItems", { fields: some(traits) }),
-  step(2, "deleteItems"),
+  step(1, "markNotApplicable"),
   step(1, "moveItem", { index: fc.nat(4) }),
-  step(2, "editDetails", { fields: details }),
-  step(1, "editDetails", { fields: fc.record({ notes: words }) }),
-  step(1, "correctDeployTime", { fields: fc.record({ deployedAt: time }) }),
-  step(1, "backToPrep"),
-  step(1, "close"),
-  step(2, "rollBack", { fields: fc.record({ reason }) }),
+  step(2, "addItem", { fields: item }),
+  step(4, "typeAgain", { fields: any([{}, {}, {}, { blocking: false }, { section: null }]) }),
+  step(1, "pasteItems", { items: fc.array(item, { minLength: 1, maxLength: 3 }) }),
+  step(3, "editItems", { fields: some(traits) }),
+  step(2, "editItems", { fields: fc.record({ note: wordsOrNone }) }),
+  step(5, "editItems", { ...inBulk, fields: oneOf({ ...ofSelection, status: any(["done"]) }) }),
+  step(2, "editItems", { ...inBulk, fields: any([{ blocking: true }, { phase: "pre" }]) }),
+  step(3, "deleteItems"),
+  step(2, "deleteItems", inBulk),
+  step(2, "editDetails", { fields: fc.oneof(oneOf(details), oneOf(details), some(details)) }),
+  step(2, "editDetails", { fields: fc.record({ version: any(["v1", "v2", null]) }) }),
+  step(2, "correctDeployTime", { minutes: any([-600, -1, 0, 0.25, 5]) }),
   step(2, "saveCheckpoint", {
     edit: fc.boolean(),
     fields: fc.record({
       label: words,
       dueOffsetMin: fc.nat(10_080),
       status: any(CHECKPOINT_STATUSES),
+      note: wordsOrNone,
     }),
   }),
   step(1, "deleteCheckpoint"),
-  step(2, "saveMetric", {
-    edit: fc.boolean(),
-    fields: fc.record({
-      name: words,
-      threshold: fc.integer({ min: -2, max: 2 }),
-      direction: any(DIRECTIONS),
-    }),
-  }),
+  step(1, "saveMetric", { edit: fc.boolean(), fields: metric }),
   step(1, "deleteMetric"),
-  step(2, "addReading", {
-    fields: fc.record({
-      value: fc.double({ noNaN: true, noDefaultInfinity: true }),
-      recordedAt: time,
-    }),
-  }),
+  step(8, "addReading", { metric, value, minutes: any([0, 0, 0, -0.5, -5, -900, 0.25, 720]) }),
+  step(4, "storePostdated", { metric, value, minutes: any([2, 720]) }),
   step(1, "deleteReading"),
+  step(3, "moveClock", { minutes: any([-60, -3, 5, 1440]) }),
   step(1, "reimport"),
   step(1, "duplicate"),
 );
 
 export const story = fc.record({
+  template: fc.array(item, { maxLength: 3 }),
   items: fc.array(item, { maxLength: 4 }),
-  steps: fc.array(anyStep, { minLength: 10, maxLength: 45, size: "max" }),
+  headStart: any(["prep", "prep", "decision", "deploy", "monitoring"]),
+  steps: fc.noBias(fc.array(anyStep, { maxLength: 50, size: "max" })),
 });
 
-// Resolves a step's target against the record. Returns null when there is nothing to aim at.
-export const actionOf = ({ target, edit, ...action }, record) => {
-  const aim = (key, rows, rest) =>
-    rows.length > 0 ? { ...action, [key]: rows[target % rows.length].id, ...rest } : null;
+export const minutesFrom = (time, minutes) =>
+  new Date(Date.parse(time) + Math.round(minutes * 60_000)).toISOString();
+
+// The next thing that somebody who wants to ship would do, so that stories get far.
+const onward = (model, target) => {
+  if (model.closedAs) return { type: "duplicate", declines: target };
+  const advance = { type: "advance", from: model.stage };
+  if (model.stage !== "decision" || model.rolledBack || goStands(model)) return advance;
+  const unmet = model.items.find((one) => isBlocker(one) && one.status !== "done");
+  if (unmet) return { type: "cycleItem", itemId: unmet.id };
+  return { type: "decide", verdict: "go", fields: { reason: "Checked", decider: "Lead" } };
+};
+
+const LIST_OF = { Checkpoint: "checkpoints", Metric: "metrics", Reading: "readings" };
+
+// Resolves a step against the model. Returns null when there is nothing to aim at.
+export const actionOf = ({ target, edit, bulk, ...action }, model, now) => {
   const { type } = action;
-  if (type === "advance") return { ...action, from: record.release.stage };
-  if (type === "tickBlocker") {
-    const open = record.items.filter(({ blocking, status }) => blocking && status === "open");
-    return aim("itemId", open, { type: "cycleItem" });
+  const aim = (rows, at) =>
+    rows.length > 0 ? { ...action, ...at(rows[target % rows.length]) } : null;
+  const time = () => minutesFrom(now, action.minutes);
+  switch (type) {
+    case "onward":
+      return { ...action, ...onward(model, target) };
+    case "advance":
+      return { from: model.stage, ...action };
+    case "duplicate":
+      return { ...action, declines: target };
+    case "correctDeployTime":
+      return { ...action, fields: { deployedAt: time() } };
+    case "cycleItem":
+    case "markNotApplicable":
+    case "moveItem":
+      return aim(model.items, ({ id }) => ({ itemId: id }));
+    case "editItems":
+    case "deleteItems":
+      return aim(model.items, (first) => ({
+        itemIds: model.items
+          .filter((one, index) => one === first || (bulk && (target >> index) & 1))
+          .map(({ id }) => id),
+      }));
+    case "typeAgain":
+      return aim(model.removals, (removal) => {
+        const typed = Object.fromEntries(Object.keys(traits).map((key) => [key, removal[key]]));
+        return { type: "addItem", fields: { ...typed, blocking: true, ...action.fields } };
+      });
+    case "addReading":
+    case "storePostdated": {
+      if (model.metrics.length === 0) return { type: "saveMetric", fields: action.metric };
+      const fields = { value: action.value, recordedAt: type === "addReading" ? time() : now };
+      return aim(model.metrics, ({ id }) => ({ metricId: id, fields, aheadAt: time() }));
+    }
+    default: {
+      const list = LIST_OF[type.replace(/^(save|delete)/, "")];
+      return list && (edit || type.startsWith("delete"))
+        ? aim(model[list], ({ id }) => ({ id }))
+        : action;
+    }
   }
-  if (/^(cycle|edit|delete|move)Item$/.test(type)) return aim("itemId", record.items);
-  if (type === "addReading") return aim("metricId", record.metrics);
-  const list = { Checkpoint: "checkpoints", Metric: "metrics", Reading: "readings" }[
-    /[A-Z]\w+$/.exec(type)
-  ];
-  return list && (edit || type.startsWith("delete")) ? aim("id", record[list]) : action;
 };
