@@ -4,7 +4,7 @@ import { cardOf } from "../../rules/cards";
 import { concernsAt } from "../../rules/concerns";
 import { outdatedCauses, unmetBlockers } from "../../rules/gate";
 import { removedBlockersOf, waivedBlockers } from "../../rules/removals";
-import { changesSinceGo } from "../../rules/sinceGo";
+import { changesSinceGo, versionSinceGo } from "../../rules/sinceGo";
 import { shownOutcome, stageProgress } from "../../rules/stages";
 import { STAGES } from "../../rules/values";
 import { createDriver, itemOf } from "../support/driver";
@@ -71,6 +71,12 @@ test.each([
   expect(shownOutcome(record)).toBe("goOutdated");
   for (const { title } of unmetBlockers(record)) await app.tick(id, title);
   await expect(app.advance(id, SURE)).rejects.toThrow("outdatedGo");
+});
+
+test("a deploy that is refused names the open blocker before the Go that it outdated", async () => {
+  await giveGo();
+  await app.tick(id, "Blocker", SURE);
+  await expect(app.advance(id, SURE)).rejects.toThrow("unmetBlocker");
 });
 
 test("other changes after a Go are listed, and need a confirmation to deploy", async () => {
@@ -186,6 +192,12 @@ test("a rollback keeps the criteria as they read then, and allows no Go", async 
   });
 });
 
+test("a selection with an item that has gone is refused whole", async () => {
+  const itemIds = (await app.get(id)).items.map((item) => item.id);
+  await app.onItem(id, "deleteItems", "Optional", SURE);
+  await expect(app.act(id, "deleteItems", { itemIds, ...SURE })).rejects.toThrow("gone");
+});
+
 test("a save that changes nothing logs nothing", async () => {
   const before = await app.exportText();
   await app.act(id, "editDetails", { fields: { title: " Spring release ", owner: "" } });
@@ -200,6 +212,12 @@ test("an imported Go beside an unmet blocker stays outdated after the blocker is
   await expect(app.advance("decision", SURE)).rejects.toThrow("outdatedGo");
   await app.decide("decision", "go");
   expect((await app.advance("decision")).release.stage).toBe("deploy");
+});
+
+test("an imported Go without a snapshot names no version to differ from", async () => {
+  await app.importText(specOnlyBackup());
+  const record = await app.act("deploy", "editDetails", { fields: { version: "v2" } });
+  expect(versionSinceGo(record)).toEqual([]);
 });
 
 describe("the dashboard", () => {

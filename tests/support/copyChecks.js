@@ -55,10 +55,15 @@ export const modelOfCopy = (source, { taken, declined, now }, view) => {
   sameRows(record.checkpoints, unchecked, ["label", "dueOffsetMin", "status", "note"], "checks");
   sameRows(record.metrics, source.metrics, ["name", "threshold", "direction"], "the metrics");
   const leftOut = { how: "leftOut", status: "open", reason: null, at: now };
+  // One that is still on the list must stay tied to its item, or flagging it would restore nothing.
+  const tiedIn = ({ items }, entry) => ({
+    ...entry,
+    tiedTo: items.find(({ id }) => id === entry.itemId)?.title,
+  });
   sameRows(
-    release.removedBlockers,
-    declined.map((offer) => ({ ...offer, ...leftOut })),
-    [...TRAITS, "sourceTemplateId", ...Object.keys(leftOut)],
+    release.removedBlockers.map((entry) => tiedIn(record, entry)),
+    declined.map((offer) => ({ ...tiedIn(source, offer), ...leftOut })),
+    [...TRAITS, "sourceTemplateId", "tiedTo", ...Object.keys(leftOut)],
     "the blockers left out",
   );
 

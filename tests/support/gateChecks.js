@@ -6,10 +6,11 @@ import { concernsOf } from "../../rules/concerns";
 import { outdatedCauses } from "../../rules/gate";
 import { canRollBack, shownOutcome, stageProgress } from "../../rules/stages";
 import { gateState } from "../../rules/status";
-import { columnAt, concernsIn, mayRollBack, outcomeIn } from "./gateModel";
+import { columnAt, concernsIn, goStands, mayRollBack, outcomeIn } from "./gateModel";
 
 export const TRAITS = ["title", "description", "phase", "level", "section", "indent"];
 const STATE = ["title", "phase", "level", "section", "blocking", "status", "doneAt", "note"];
+const ITEM = ["id", "sourceTemplateId", ...new Set([...STATE, ...TRAITS])];
 const REMOVAL = ["itemId", "title", "phase", "section", "status", "how", "reason", "at"];
 
 // As text, which is many times faster than a deep comparison.
@@ -51,10 +52,12 @@ const sameConcerns = (actual, expected, what) =>
 
 const countOf = (concerns, wanted) => concerns.filter(({ kind }) => kind === wanted).length;
 
-export const checkQuestion = (model, expected, { detail }) => {
+export const checkQuestion = (model, expected, { code, detail }) => {
   same(!!detail.needsReason, !!expected.needsReason, "whether it asks for a reason");
   sameConcerns(detail.concerns ?? [], expected.concerns ?? [], "the concerns that it names");
   same(detail.outcome, expected.outcome, "the outcome that it announces");
+  const undeployed = ["closedUndeployed", "stoppedDuringDeploy"].includes(expected.outcome);
+  same(code === "closeUndeployed", undeployed, "whether it speaks of closing without deploying");
   same(detail.offersRollback, expected.offersRollback, "whether it offers a rollback");
   if (expected.removes && expected.needsReason) same(detail.count, expected.removes, "its count");
   if (!expected.outdates) return;
@@ -111,12 +114,29 @@ export const checkTrace = (model, { action, expected, reason, now }, view) => {
 };
 
 const ALARMS = ["breach", "failedCheckpoint", "otherVersion", "waivedBlocker"];
+const WATCHED = ["unmetBlocker", "standingNoGo", "outdatedGo", "openBlocking"];
+const AWAITED = ["awaitsDecision", "awaitsNewDecision", "awaitsDeploy"];
+const among = (kinds, wanted) => kinds.filter((kind) => wanted.includes(kind)).sort();
+
+const checkCard = (model, card, kinds) => {
+  same(card.outcome, outcomeIn(model), "the card's outcome");
+  same(card.blockingCount, among(kinds, ["unmetBlocker"]).length, "the card's open blockers");
+  if (model.closedAs) return;
+  same([...card.alarms].sort(), among(kinds, ALARMS), "the card's alarms");
+  if (model.stage === "monitoring") {
+    same(among(card.reasons, WATCHED), among(kinds, WATCHED), "the Dashboard's reasons");
+  }
+  if (model.stage === "decision" && !model.rolledBack) {
+    const awaited = AWAITED[Number(!!model.decision) + Number(goStands(model))];
+    same(among(card.reasons, AWAITED), [awaited], "what the card waits for");
+  }
+};
 
 export const checkState = (model, { record, outline }, now) => {
   const { release } = record;
   const concerns = concernsIn(model, now);
   sameConcerns(concernsOf(record, { now }), concerns, "the concerns");
-  sameRows(record.items, model.items, ["id", ...STATE, ...TRAITS], "the items");
+  sameRows(record.items, model.items, ITEM, "the items");
   sameRows(release.removedBlockers, model.removals, REMOVAL, "the removed blockers").forEach(
     (place, index) => (model.removals[index].place = place),
   );
@@ -124,14 +144,12 @@ export const checkState = (model, { record, outline }, now) => {
   same([release.stage, release.deployedAt], [model.stage, model.deployedAt], "the stage");
   same(canRollBack(record), mayRollBack(model), "whether a rollback is on offer");
 
-  const card = cardOf(outline, now);
   same(shownOutcome(record), outcomeIn(model), "the header's outcome");
-  same(card.outcome, outcomeIn(model), "the card's outcome");
-  same(card.blockingCount, countOf(concerns, "unmetBlocker"), "the card's open blockers");
-  const alarms = concerns.map(({ kind }) => kind).filter((kind) => ALARMS.includes(kind));
-  if (!model.closedAs) same([...card.alarms].sort(), alarms.sort(), "the card's alarms");
+  const kinds = concerns.map(({ kind }) => kind);
+  checkCard(model, cardOf(outline, now), kinds);
   if (gateState(record, now) === "goStands") {
-    same([], [...alarms, ...columnAt("startDeploy", model, now).concerns], "beside a green Go");
+    const asked = columnAt("startDeploy", model, now).concerns;
+    same([], [...among(kinds, ALARMS), ...asked], "beside a green Go");
   }
   assert.ok(
     outdatedCauses(record).every(({ kind }) => kind !== "unmet"),

@@ -217,7 +217,12 @@ const ACTIONS = {
   close,
 
   saveCheckpoint: saveRow("checkpoints"),
-  saveMetric: saveRow("metrics"),
+  saveMetric: (model, action) => ({
+    ...saveRow("metrics")(model, action),
+    asks:
+      model.readings.some(({ metricId }) => metricId === action.id) &&
+      byId(model.metrics, action.id).unit !== action.fields.unit,
+  }),
   deleteCheckpoint: deleteRow("checkpoints"),
   deleteMetric: deleteRow("metrics"),
   deleteReading: deleteRow("readings"),

@@ -30,7 +30,7 @@ const responseTo = async (desk, action) => {
     await desk.act(action);
     return { kind: "goes ahead" };
   } catch (error) {
-    if (error instanceof Question) return { kind: "asks", detail: error.detail };
+    if (error instanceof Question) return { kind: "asks", code: error.code, detail: error.detail };
     if (error instanceof Refusal || error instanceof InvalidInput) return { kind: "refuses" };
     throw error;
   }

@@ -1,7 +1,14 @@
 // Random steps that cover every user action. A step names its target by a number and its times
 // by minutes from now, so that it makes sense in whatever state the earlier steps left.
 import * as fc from "fast-check";
-import { CHECKPOINT_STATUSES, DIRECTIONS, LEVELS, RISKS, STAGES } from "../../rules/values";
+import {
+  CHECKPOINT_STATUSES,
+  DIRECTIONS,
+  LEVELS,
+  RISKS,
+  STAGES,
+  VERDICTS,
+} from "../../rules/values";
 import { goStands, isBlocker } from "./gateModel";
 
 export const FIRST_FIELDS = {
@@ -52,7 +59,12 @@ const details = {
   customFields: fc.array(fc.record({ label: words, value: wordsOrNone }), { maxLength: 3 }),
   notes: wordsOrNone,
 };
-const metric = fc.record({ name: words, threshold: any([-1, 0, 1]), direction: any(DIRECTIONS) });
+const metric = fc.record({
+  name: words,
+  unit: any(["%", null]),
+  threshold: any([-1, 0, 1]),
+  direction: any(DIRECTIONS),
+});
 const value = any([-1e21, -2.5, -1, 0, 5e-7, 1, 2.5, 40]);
 
 const step = (weight, type, fields) => ({
@@ -88,11 +100,15 @@ const anyStep = fc.oneof(
   step(2, "backToPrep"),
   step(2, "close"),
   rollBack,
+  inARow(1, rollBack, step(1, "decide", { ...decision("go"), verdict: any(VERDICTS) })),
   step(6, "cycleItem"),
   step(1, "markNotApplicable"),
   step(1, "moveItem", { index: fc.nat(4) }),
   step(2, "addItem", { fields: item }),
-  step(4, "typeAgain", { fields: any([{}, {}, {}, { blocking: false }, { section: null }]) }),
+  step(4, "typeAgain", {
+    bulk: any([false, false, true]),
+    fields: any([{}, {}, {}, { blocking: false }, { section: null }]),
+  }),
   step(1, "pasteItems", { items: fc.array(item, { minLength: 1, maxLength: 3 }) }),
   step(3, "editItems", { fields: some(traits) }),
   step(2, "editItems", { fields: fc.record({ note: wordsOrNone }) }),
@@ -117,6 +133,11 @@ const anyStep = fc.oneof(
   step(1, "deleteMetric"),
   step(8, "addReading", { metric, value, minutes: any([0, 0, 0, -0.5, -5, -900, 0.25, 720]) }),
   step(4, "storePostdated", { metric, value, minutes: any([2, 720]) }),
+  inARow(
+    1,
+    step(1, "storePostdated", { metric, value, minutes: any([720]) }),
+    step(1, "moveClock", { minutes: any([1440]) }),
+  ),
   step(1, "deleteReading"),
   step(3, "moveClock", { minutes: any([-60, -3, 5, 1440]) }),
   step(1, "reimport"),
@@ -174,7 +195,8 @@ export const actionOf = ({ target, edit, bulk, ...action }, model, now) => {
     case "typeAgain":
       return aim(model.removals, (removal) => {
         const typed = Object.fromEntries(Object.keys(traits).map((key) => [key, removal[key]]));
-        return { type: "addItem", fields: { ...typed, blocking: true, ...action.fields } };
+        const fields = { ...typed, blocking: true, ...action.fields };
+        return bulk ? { type: "pasteItems", items: [fields, fields] } : { type: "addItem", fields };
       });
     case "addReading":
     case "storePostdated": {
