@@ -4,6 +4,7 @@ import { openSqliteStore } from "../../data/sqliteStore";
 import { createI18n } from "../../locales";
 import { attentionOf } from "../../rules/attention";
 import { cardOf } from "../../rules/cards";
+import { TABLE_NAMES, TABLES } from "../../rules/records";
 import { BackupFault } from "../../util/backup/check";
 import { faultText } from "../../util/faultText";
 import { createDriver } from "../support/driver";
@@ -84,25 +85,35 @@ const mutateByte = ({ below }, text) => {
   return bytes;
 };
 
+const rowsOfRelease = (backup, id) => {
+  const ids = new Set([id]);
+  return TABLE_NAMES.flatMap((table) => {
+    const own = backup[table].filter((row) => ids.has(row[TABLES[table].parent?.key ?? "id"]));
+    own.forEach((row) => ids.add(row.id));
+    return own;
+  });
+};
+
 test("2,000 damaged backups are each refused with a cause, or imported whole", async () => {
   const clean = readFileSync("tests/fixtures/version-1.json", "utf8");
   const random = randomFrom(11);
-  const app = createDriver(await openSqliteStore(openTestDatabase()));
-  let stored = await app.exportText();
+  const db = openTestDatabase();
+  const app = createDriver(await openSqliteStore(db), { now: () => NOW });
+  const rowsWritten = () => db.engine.get("SELECT total_changes() AS count").count;
+  const shared = new Set();
   let refusals = 0;
 
   for (let round = 0; round < 2000; round += 1) {
     const damaged = random.any([mutateText, mutateValue, mutateByte])(random, clean);
+    const before = rowsWritten();
     const error = await app.importText(damaged).catch((thrown) => thrown);
-    const now = await app.exportText();
     if (error) {
       refusals += 1;
       expect(error).toBeInstanceOf(BackupFault);
       expect(faultText(t, error)).not.toMatch(/backupFault|undefined/);
-      expect(now === stored).toBe(true);
+      expect(rowsWritten()).toBe(before);
       continue;
     }
-    stored = now;
     const incoming = JSON.parse(Buffer.from(damaged).toString());
     for (const [table, count] of Object.entries(await app.releaseStore.list("counts"))) {
       expect(incoming[table]).toHaveLength(count);
@@ -111,9 +122,13 @@ test("2,000 damaged backups are each refused with a cause, or imported whole", a
     const { groups, otherCount } = attentionOf(outlines.map((outline) => cardOf(outline, NOW)));
     expect(groups.flatMap(({ cards }) => cards)).toHaveLength(outlines.length - otherCount);
     for (const { id } of incoming.releases) {
+      // Most releases of a damaged file are intact, and need not be shared yet again.
+      const rows = JSON.stringify(rowsOfRelease(incoming, id));
+      if (shared.has(rows)) continue;
+      shared.add(rows);
       expect(await app.markdown(id)).not.toMatch(/Invalid Date|\[object/);
     }
   }
   expect(refusals).toBeGreaterThan(1000);
   expect(refusals).toBeLessThan(1950);
-}, 600_000);
+});

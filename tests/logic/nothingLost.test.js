@@ -1,7 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { rmSync } from "node:fs";
 import path from "node:path";
 import { buildSync } from "esbuild";
 import { makeBackup } from "../../bench/makeData";
@@ -9,8 +8,9 @@ import { openSqliteStore } from "../../data/sqliteStore";
 import { createI18n } from "../../locales";
 import { TABLE_NAMES } from "../../rules/records";
 import { faultText } from "../../util/faultText";
-import { createDriver, itemOf } from "../support/driver";
+import { createDriver, itemOf, RELEASE } from "../support/driver";
 import { everyWrite } from "../support/everyWrite";
+import { scratchFile } from "../support/fixtures";
 import { openTestDatabase } from "../support/sqlite";
 
 const dumpOf = ({ engine }) =>
@@ -113,43 +113,53 @@ test("a full disk refuses the write with its cause, and writing works again once
   expect((await app.act(id, "pasteItems", { items })).items).toHaveLength(200);
 });
 
-test("a database whose writer is killed 50 times opens whole, each change with its event", async () => {
-  const folder = mkdtempSync(path.join(tmpdir(), "release-kill-"));
-  const [file, writer] = [path.join(folder, "killed.db"), path.join(folder, "writer.js")];
+test("a database opens whole, each change with its event, after each of 50 kills of its writer", async () => {
+  const writer = `${scratchFile()}.js`;
   buildSync({
     entryPoints: ["tests/support/endlessWriter.js"],
     outfile: writer,
     bundle: true,
     platform: "node",
-    packages: "external",
+    external: ["node-sqlite3-wasm"],
   });
+  const items = Array.from({ length: 30 }, (_, index) => itemOf(`Item ${index}`));
+  const release = JSON.stringify({ fields: RELEASE, items });
   const env = { ...process.env, NODE_PATH: path.resolve("node_modules") };
 
-  for (let round = 0; round < 50; round += 1) {
-    const child = spawn(process.execPath, [writer, file], {
-      env,
-      stdio: ["ignore", "pipe", "inherit"],
-    });
+  // Resolves to the release and the tick that the writer last reported as stored.
+  const killWriter = async (file, afterMs) => {
+    const stdio = ["ignore", "pipe", "inherit"];
+    const child = spawn(process.execPath, [writer, file, release], { env, stdio });
     let printed = "";
     child.stdout.on("data", (data) => (printed += data));
     await once(child.stdout, "data");
-    setTimeout(() => child.kill("SIGKILL"), (round * 7) % 40);
+    setTimeout(() => child.kill("SIGKILL"), afterMs);
     await once(child, "close");
     // This engine's lock is a folder, which the system does not release for a dead process.
     rmSync(`${file}.lock`, { recursive: true, force: true });
+    return printed.trim().split("\n").at(-1).split(" ");
+  };
 
+  const expectWhole = async (file, [lastId, lastTick]) => {
     const { db, app } = await openApp(file);
     expect(db.engine.all("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
     expect(db.engine.all("PRAGMA foreign_key_check")).toEqual([]);
-    const ticksOf = ({ items }) => items.filter(({ status }) => status === "done").length;
+    const ticksOf = (record) => record.items.filter(({ status }) => status === "done").length;
     for (const { id } of db.engine.all("SELECT id FROM releases")) {
       const record = await app.get(id);
       expect([0, 30]).toContain(record.items.length);
       expect(await app.events(id)).toHaveLength(1 + record.items.length / 30 + ticksOf(record));
     }
-    const [lastId, lastTick] = printed.trim().split("\n").at(-1).split(" ");
     expect(ticksOf(await app.get(lastId))).toBeGreaterThanOrEqual(Number(lastTick));
     db.engine.close();
-  }
-  rmSync(folder, { recursive: true });
-}, 300_000);
+  };
+
+  // Five databases side by side, since most of a round is the wait for Node to start.
+  const lanes = Array.from({ length: 5 }, async (_, lane) => {
+    const file = scratchFile();
+    for (let round = lane; round < 50; round += 5) {
+      await expectWhole(file, await killWriter(file, (round * 7) % 40));
+    }
+  });
+  await Promise.all(lanes);
+});

@@ -66,7 +66,9 @@ describe("among other releases", () => {
 
 test("a deleted release leaves no text in the database file or its log", async () => {
   const file = scratchFile();
-  const app = createDriver(await openSqliteStore(openTestDatabase(file)));
+  const db = openTestDatabase(file);
+  db.engine.exec("PRAGMA synchronous = OFF");
+  const app = createDriver(await openSqliteStore(db));
   const { below, words } = randomFrom(3);
   const ids = [];
   const secret = (index) => `secret${index}x ${words(below(12))}`.trim();
@@ -74,9 +76,10 @@ test("a deleted release leaves no text in the database file or its log", async (
     const items = Array.from({ length: 40 }, () => itemOf(secret(index)));
     ids.push(await app.create({ title: secret(index), owner: secret(index) }, items));
   }
+  const records = await Promise.all(ids.map(app.get));
   for (let round = 0; round < 900; round += 1) {
     const index = below(30);
-    const itemIds = [(await app.get(ids[index])).items[below(40)].id];
+    const itemIds = [records[index].items[below(40)].id];
     await app.act(ids[index], "editItems", { itemIds, fields: { note: secret(index) } });
     if (round % 30 === 0) await app.decide(ids[index], "nogo", secret(index));
   }
