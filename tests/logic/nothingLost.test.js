@@ -124,7 +124,7 @@ test("a database opens whole, each change with its event, after each of 50 kills
   });
   const items = Array.from({ length: 30 }, (_, index) => itemOf(`Item ${index}`));
   const release = JSON.stringify({ fields: RELEASE, items });
-  const env = { ...process.env, NODE_PATH: path.resolve("node_modules") };
+  const env = { NODE_PATH: path.resolve("node_modules") };
 
   // Resolves to the release and the tick that the writer last reported as stored.
   const killWriter = async (file, afterMs) => {

@@ -93,6 +93,13 @@ test("other changes after a Go are listed, and need a confirmation to deploy", a
   await expect(app.advance(id)).rejects.toThrow("startDeploy");
 });
 
+test("a done blocker that is deleted after the Go is listed as a blocker, with the reason", async () => {
+  await giveGo();
+  expect(changesSinceGo(await app.onItem(id, "deleteItems", "Blocker", SURE))).toEqual([
+    { change: { field: "blockerDeleted", from: null, to: "Blocker" }, reason: "Agreed" },
+  ]);
+});
+
 test("removing a blocker needs a reason from the first time that decision is reached", async () => {
   await edit("Blocker", { blocking: false });
   await edit("Blocker", { blocking: true });
