@@ -58,6 +58,8 @@ test.each([
   "Post-release tasks",
   "After the deploy",
   "One week after",
+  "Ａｆｔｅｒ",
+  "ﾘﾘｰｽ後",
   "リリース後",
   "3. 事後確認",
 ])("“%s” is post-release", (heading) => expect(phasesOf(under(heading))).toEqual(["post"]));

@@ -101,7 +101,7 @@ test("a line that was taken in by mistake goes back under Left out", async () =>
 
 test("all of a runbook's headings with commands are taken in with one tap", async () => {
   await paste("- Get approval\n## Stop\n```\nsvc stop\n```\n## Start\n```\nsvc start\n```");
-  await tap("Make items: All 2 headings with commands");
+  await tap("Make items: 2 steps with commands");
   expect(await added()).toMatchObject([
     { title: "Get approval" },
     { title: "Stop", description: "svc stop" },

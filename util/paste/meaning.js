@@ -48,7 +48,8 @@ export const levelTagOf = (title) => levelOf(LEVEL_TAG.exec(title)?.[0] ?? "");
 const bare = (heading) =>
   heading
     .slice(0, 200)
-    .replace(/[(（][^()（）]*[)）]|\b(?:phase|step|stage) \d+/gi, "")
+    .normalize("NFKC")
+    .replace(/\([^()]*\)|\b(?:phase|step|stage) \d+/gi, "")
     .replace(/[^a-z\u3041-\u30FF\u4E00-\u9FFF]+/gi, " ")
     .trim();
 

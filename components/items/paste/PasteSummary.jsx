@@ -43,6 +43,7 @@ export default PasteSummary;
 
 const styles = StyleSheet.create({
   line: {
+    alignContent: "center",
     justifyContent: "space-between",
     width: "100%",
     minHeight: 40,
