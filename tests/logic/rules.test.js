@@ -199,6 +199,15 @@ test("a rollback keeps the criteria as they read then, and allows no Go", async 
   });
 });
 
+test("a release rolled back after a No-Go in deploy can only be closed", async () => {
+  await app.bringTo(id, "deploy");
+  await app.decide(id, "nogo");
+  await app.act(id, "rollBack", { fields: { reason: "Errors" } });
+  await expect(app.act(id, "backToPrep", SURE)).rejects.toThrow("wrongStage");
+  const { release } = await app.advance(id, { confirmed: true });
+  expect(release).toMatchObject({ stage: "complete", outcome: "rolledBack" });
+});
+
 test("a selection with an item that has gone is refused whole", async () => {
   const itemIds = (await app.get(id)).items.map((item) => item.id);
   await app.onItem(id, "deleteItems", "Optional", SURE);
