@@ -10,16 +10,21 @@ const MANNER = {
   error: { position: "top", visibilityTime: 10_000 },
 };
 
-let lastShown = null;
+let showing = false;
+
 const show = (type, text1) => {
-  lastShown = type;
+  showing = true;
   Toast.show({ type, text1, ...MANNER[type] });
 };
 
+export const dismissToast = () => {
+  if (showing) Toast.hide();
+  showing = false;
+};
+
 const attempt = async (t, work) => {
-  // An old error would read as the result of this attempt.
-  if (lastShown === "error") Toast.hide();
-  lastShown = null;
+  // An old message would read as the result of this attempt, and cover what it brings up.
+  dismissToast();
   try {
     await work();
     return true;

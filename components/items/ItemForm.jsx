@@ -21,7 +21,13 @@ const ItemForm = ({ item, items, phase, fixedPhase, draft, ...page }) => {
   return (
     <FormPage title={t(item ? "item.edit" : "item.new")} form={form} {...page}>
       <Card style={layout.fields}>
-        <TextField {...form.field("title")} label={t("item.title")} required autoFocus={!item} />
+        <TextField
+          {...form.field("title")}
+          label={t("item.title")}
+          required
+          wraps
+          autoFocus={!item}
+        />
         <CheckField
           {...form.field("blocking")}
           hint={t(`item.blockingHint.${form.values.phase}`)}

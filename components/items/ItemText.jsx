@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Blocker, Description } from "../../constants/icons";
-import { colors, toneOf, tones } from "../../constants/tokens";
+import { toneOf, tones } from "../../constants/tokens";
 import { briefTime } from "../../util/time";
 import { dotted } from "../../util/wording/values";
 import AppText from "../UI/AppText";
@@ -25,9 +25,9 @@ const ItemText = ({ item, title = item.title, today, whole }) => {
       {item.blocking && (
         <Icon
           icon={Blocker}
-          size={20}
-          color={colors.card}
-          fill={tones[settled ? "grey" : "red"].ink}
+          size={18}
+          strokeWidth={2.5}
+          color={tones[settled ? "grey" : "red"].ink}
         />
       )}
       {!!item.description && <Icon icon={Description} size={14} />}

@@ -4,10 +4,11 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { More } from "../../constants/icons";
 import { layout } from "../../constants/layout";
+import { dismissToast } from "../../hooks/useFeedback";
 import { useNow } from "../../hooks/useNow";
 import { isComplete } from "../../rules/stages";
 import { troubleOf } from "../../rules/status";
-import { referenceOf } from "../../util/wording/values";
+
 import Pane from "../UI/page/Pane";
 import Screen from "../UI/page/Screen";
 import ChecklistSegment from "./checklist/ChecklistSegment";
@@ -16,6 +17,7 @@ import DecisionSegment from "./decision/DecisionSegment";
 import CloseAfterRollback from "./monitoring/CloseAfterRollback";
 import MonitoringSegment from "./monitoring/MonitoringSegment";
 import NextStageBar from "./NextStageBar";
+import ReleaseReference from "./ReleaseReference";
 import SegmentTabs from "./SegmentTabs";
 import TimelineSegment from "./timeline/TimelineSegment";
 import { useReleaseMenu } from "./useReleaseMenu";
@@ -36,6 +38,7 @@ const ReleaseDetail = ({ record }) => {
   });
 
   const show = (next, request) => {
+    dismissToast();
     if (!request?.deciding) Keyboard.dismiss();
     setView((view) => ({
       segment: next,
@@ -49,7 +52,7 @@ const ReleaseDetail = ({ record }) => {
   return (
     <Screen
       title={release.title}
-      overline={referenceOf(release)}
+      overline={<ReleaseReference serviceName={release.serviceName} version={release.version} />}
       onBack={router.back}
       action={{ icon: More, label: t("common.moreActions"), onPress: openMenu }}
       underTitle={<SegmentTabs value={segment} onChange={show} {...troubleOf(record, now)} />}

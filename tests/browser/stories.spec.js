@@ -83,7 +83,7 @@ test("a deploy that is rolled back, read later by an auditor in Japanese", async
 
   await page.goto("/releases");
   await phone.card("Spring release").click();
-  await phone.sees("切り戻し済み", "Sign-in broke", "当時の切り戻し基準", "auth · v1.1");
+  await phone.sees("切り戻し済み", "Sign-in broke", "当時の切り戻し基準", /^· v1\.1$/);
   await phone.tab("タイムライン");
   await phone.sees("バージョン: v1.0 → v1.1", "ブロッカーを解除：Load test");
   await phone.tap("判定時の状態を見る");

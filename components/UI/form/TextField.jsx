@@ -7,7 +7,15 @@ import LabelledField from "./LabelledField";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
 
+const WRAPPING = {
+  multiline: true,
+  rows: Platform.select({ web: 1 }),
+  submitBehavior: "blurAndSubmit",
+  enterKeyHint: "done",
+};
+
 // Paper's input in the house look. It has no maxLength, which would cut Japanese composition short.
+// With `wraps` it holds one line of text, and grows to show all of it.
 const TextField = ({
   label,
   value,
@@ -16,6 +24,7 @@ const TextField = ({
   hint,
   required,
   verbatim,
+  wraps,
   focusRequest,
   ...input
 }) => {
@@ -37,9 +46,10 @@ const TextField = ({
         autoComplete="off"
         error={!!error}
         value={String(value ?? "")}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(wraps ? text.replace(/[\r\n]+/g, " ") : text)}
         style={styles.input}
-        contentStyle={input.multiline ? styles.lines : styles.line}
+        contentStyle={[(wraps || input.multiline) && styles.lines, !input.multiline && styles.line]}
+        {...(wraps && WRAPPING)}
         {...(verbatim && VERBATIM)}
         {...input}
       />

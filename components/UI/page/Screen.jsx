@@ -19,16 +19,7 @@ const Screen = ({ title, overline, large, onBack, action, underTitle, children }
             <IconAction icon={Back} label={t("common.back")} color={colors.text} onPress={onBack} />
           )}
           <View style={[layout.fill, !onBack && styles.inset]}>
-            {overline && (
-              <AppText
-                variant="caption"
-                muted
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
-                numberOfLines={1}
-              >
-                {overline}
-              </AppText>
-            )}
+            {overline}
             <AppText
               variant={large ? "section" : "heading"}
               role="heading"

@@ -18,12 +18,11 @@ import DeciderField from "./DeciderField";
 
 // Brings the end of `view` to the foot of `scroller`, which keeps in sight all that fits above it.
 const scrollToEndOf = (view, scroller) =>
-  scroller
-    .measure((left, top, across, visible) =>
-      view.measureLayout(scroller.getInnerViewRef(), (x, y, width, height) =>
-        scroller.scrollTo({ y: Math.max(0, y + height + space.sm - visible), animated: false }),
-      ),
-    );
+  scroller.measure((left, top, across, visible) =>
+    view.measureLayout(scroller.getInnerViewRef(), (x, y, width, height) =>
+      scroller.scrollTo({ y: Math.max(0, y + height + space.sm - visible), animated: false }),
+    ),
+  );
 
 // Who decides and why, with Go and No-Go. Each new `request` puts the caret in the reason.
 const DecisionForm = ({ record, scroll, request }) => {

@@ -21,7 +21,7 @@ const CustomFieldRow = ({ row, index, onChange, errorProps }) => {
     <View style={styles.row}>
       <View style={[layout.fill, layout.stack]}>
         <TextField {...cell("label")} />
-        <TextField {...cell("value")} />
+        <TextField {...cell("value")} wraps />
       </View>
       <IconAction
         icon={Trash}

@@ -21,7 +21,7 @@ const MainFields = ({ form, sourceTime, children }) => {
   return (
     <>
       <Card style={layout.fields}>
-        <TextField {...form.field("title")} required />
+        <TextField {...form.field("title")} required wraps />
         <SuggestingField
           {...form.field("serviceName")}
           used={used?.serviceName}

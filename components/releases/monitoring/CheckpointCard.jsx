@@ -5,6 +5,7 @@ import { useFeedback } from "../../../hooks/useFeedback";
 import { dueAt, isCheckpointOverdue } from "../../../rules/monitoring";
 import { CHECKPOINT_STATUSES } from "../../../rules/values";
 import { formatTime } from "../../../util/time";
+import { dotted } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
 import CardTitle from "../../UI/CardTitle";
@@ -25,7 +26,7 @@ const CheckpointCard = ({ checkpoint, release, now, perform, readOnly }) => {
     <Card>
       <CardTitle
         title={label}
-        caption={timing.filter(Boolean).join(" · ")}
+        caption={dotted(...timing)}
         readOnly={readOnly}
         onEdit={() => openReleasePage(checkpoint.releaseId, `checkpoint?row=${id}`)}
         onDelete={() => perform({ type: "deleteCheckpoint", id })}

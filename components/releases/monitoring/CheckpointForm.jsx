@@ -19,7 +19,7 @@ const CheckpointForm = ({ record, row }) => {
   return (
     <FormPage title={t(row ? "monitoring.editCheckpoint" : "monitoring.add.checkpoints")} {...page}>
       <Card style={layout.fields}>
-        <TextField {...form.field("label")} required autoFocus={!row} />
+        <TextField {...form.field("label")} required wraps autoFocus={!row} />
         <NumberField
           {...form.field("dueOffsetMin")}
           label={t("monitoring.offsetLabel")}

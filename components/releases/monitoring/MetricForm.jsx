@@ -18,7 +18,7 @@ const MetricForm = ({ record, row }) => {
     <FormPage title={t(row ? "monitoring.editMetric" : "monitoring.add.metrics")} {...page}>
       <Card style={layout.fields}>
         <TextField {...form.field("name")} required autoFocus={!row} />
-        <TextField {...form.field("unit")} autoCapitalize="none" autoCorrect={false} />
+        <TextField {...form.field("unit")} verbatim />
         <NumberField {...form.field("threshold")} hint={t("monitoring.thresholdHint")} />
         <ChoiceField {...form.field("direction")} of="direction" options={DIRECTIONS} />
       </Card>
