@@ -120,7 +120,8 @@ export const readJson = async (db, [expression, ...params]) => {
   return JSON.parse(json);
 };
 
-const PAGE_ROWS = 250;
+// A decision holds a whole checklist, so a page takes few of them.
+const pageRowsOf = (table) => (table === "decisions" ? 20 : 250);
 const pageSql = (table) =>
   `SELECT group_concat(body, ',' || char(10) ORDER BY seq) AS json, count(*) AS count,
     max(seq) AS last FROM (SELECT seq, body FROM ${table} WHERE seq > ? ORDER BY seq LIMIT ?)`;
@@ -129,7 +130,7 @@ const pageSql = (table) =>
 export const forEachPage = async (db, table, onPage) => {
   let page = { last: 0 };
   do {
-    page = await db.getFirstAsync(pageSql(table), [page.last, PAGE_ROWS]);
+    page = await db.getFirstAsync(pageSql(table), [page.last, pageRowsOf(table)]);
     await onPage({ table, json: page.json ?? "", count: page.count });
-  } while (page.count === PAGE_ROWS);
+  } while (page.count === pageRowsOf(table));
 };

@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { useScreenful } from "../../../hooks/useScreenful";
-import { byDueTime, readingsOf } from "../../../rules/monitoring";
+import { byDueTime, lastEntryTime, readingsOf } from "../../../rules/monitoring";
 import { isComplete } from "../../../rules/stages";
 import ReleaseNotices from "../ReleaseNotices";
 import ReleaseSummary from "../ReleaseSummary";
@@ -45,11 +45,12 @@ const MonitoringSegment = ({ record, now }) => {
   );
 
   const unfold = useCallback((id) => setUnfolded((all) => ({ ...all, [id]: !all[id] })), []);
+  const enteredBy = lastEntryTime(release, now);
   const renderRow = useCallback(
     ({ item: { key, Row, ...row } }) => (
-      <Row {...row} now={now} perform={perform} readOnly={readOnly} onUnfold={unfold} />
+      <Row {...row} enteredBy={enteredBy} perform={perform} readOnly={readOnly} onUnfold={unfold} />
     ),
-    [now, perform, readOnly, unfold],
+    [enteredBy, perform, readOnly, unfold],
   );
   const heading = (group, page) => (
     <GroupHeading

@@ -12,7 +12,7 @@ import CardSlice from "../../UI/CardSlice";
 import IconAction from "../../UI/IconAction";
 
 // One reading. A breach is red, and says so.
-const ReadingRow = ({ metric, reading, now, perform, readOnly }) => {
+const ReadingRow = ({ metric, reading, enteredBy, perform, readOnly }) => {
   const { t } = useTranslation();
   const breached = breaches(metric, reading);
   const measure = measureText(reading.value, metric.unit);
@@ -32,7 +32,7 @@ const ReadingRow = ({ metric, reading, now, perform, readOnly }) => {
         <AppText variant="caption" muted>
           {dotted(
             formatTime(t, reading.recordedAt),
-            isPostdated(reading, now) && t("monitoring.postdated"),
+            isPostdated(reading, enteredBy) && t("monitoring.postdated"),
           )}
         </AppText>
         {reading.note && <AppText variant="secondary">{reading.note}</AppText>}
