@@ -1,5 +1,6 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useSyncExternalStore } from "react";
+import { InteractionManager, Platform } from "react-native";
 import { Provider } from "react-redux";
 import AppFrame from "../components/shell/AppFrame";
 import AppStack from "../components/shell/AppStack";
@@ -15,6 +16,8 @@ import { logUnexpected } from "../util/log";
 export const unstable_settings = { anchor: "(tabs)" };
 
 SplashScreen.preventAutoHideAsync();
+// Otherwise a list waits for an idle callback to draw more rows, and Chromium may never send one.
+if (Platform.OS === "web") InteractionManager.setDeadline(16);
 
 const useStartup = () => {
   const { subscribe, getState } = startOnce(device, openSqliteStore);

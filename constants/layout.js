@@ -11,8 +11,9 @@ export const fillOf = weakMapMemoize(
 
 // Arrangements that most views share.
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // Without minWidth, a browser keeps text as wide as its longest word.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   page: { flex: 1, backgroundColor: colors.page },
   content: { padding: space.lg, gap: space.lg },
   // Leaves the last card clear of the floating button.

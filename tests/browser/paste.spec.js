@@ -44,6 +44,20 @@ test("the count of Left out leads to it from the middle of 500 rows", async ({ p
   await expect(phone.button("Make an item: Ask Ops first.")).toBeInViewport();
 });
 
+test("the preview draws further rows though the browser is never idle", async ({ phone, page }) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await page.reload();
+  await paste(phone, boxes(500));
+  await expect(page.getByRole("checkbox", { name: "Step 25", exact: true })).toBeAttached();
+});
+
+test("a long path wraps within its row", async ({ phone, page }) => {
+  const path = "apps/storefront/src/constants/release/checkout/version.js";
+  await paste(phone, `- [ ] ${path}`);
+  const row = page.getByRole("checkbox", { name: path });
+  expect(await row.evaluate((box) => box.scrollWidth - box.clientWidth)).toBe(0);
+});
+
 test("a text over the limit is refused without being laid out", async ({ phone }) => {
   await paste(phone, boxes(50_000));
   await phone.sees("more than 200,000 characters");

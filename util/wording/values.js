@@ -31,7 +31,8 @@ export const valueText = (t, field, value, timePattern) => {
       ? t("common.minutes", { count: value })
       : plainNumber(value);
   }
-  if (field.endsWith("At") && toUtc(value)) return formatTime(t, value, timePattern);
+  const time = field.endsWith("At") && toUtc(value);
+  if (time) return formatTime(t, time, timePattern);
   return CHOICE_FIELDS.includes(field) ? wordFor(t, field, value) : value;
 };
 
