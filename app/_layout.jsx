@@ -20,8 +20,8 @@ SplashScreen.preventAutoHideAsync();
 if (Platform.OS === "web") InteractionManager.setDeadline(16);
 
 const useStartup = () => {
-  const { subscribe, getState } = startOnce(device, openSqliteStore);
-  return useSyncExternalStore(subscribe, getState);
+  const { subscribe, get } = startOnce(device, openSqliteStore);
+  return useSyncExternalStore(subscribe, get);
 };
 
 // Stands in for a screen that could not be drawn. Data and drafts live outside it, and stay.

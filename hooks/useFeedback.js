@@ -1,8 +1,8 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import Toast from "react-native-toast-message";
 import { faultText } from "../util/faultText";
 import { logUnexpected } from "../util/log";
+import { useWords } from "./useWords";
 
 // An error shows at the top, where no keyboard can cover it.
 const MANNER = {
@@ -38,7 +38,7 @@ const attempt = async (t, work) => {
 // The one place that shows toasts.
 // `report` runs some work, tells the user if it fails, and resolves to whether it succeeded.
 export const useFeedback = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   return useMemo(
     () => ({
       announce: (key, values) => show("success", t(key, values)),

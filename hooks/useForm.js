@@ -1,10 +1,10 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useSelector, useStore } from "react-redux";
 import { InvalidInput } from "../rules/refusals";
 import { draftEdited, dropDrafts } from "../store/drafts";
 import { fieldFaultText } from "../util/faultText";
+import { useWords } from "./useWords";
 
 const NONE = {};
 const asTyped = (value) =>
@@ -18,7 +18,7 @@ const withoutErrorsOf = (field) => (errors) => {
 // A form's values and errors. What differs from `initial` is its draft, kept under `key`.
 // While `initial` is the same object, so is each field's handler, and a key redraws one field.
 export const useForm = (initial, key) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const store = useStore();
   const draft = useSelector((state) => state.drafts[key]);
   const [restored, setRestored] = useState(!!draft);

@@ -1,20 +1,19 @@
 import { useFocusEffect, useNavigation } from "expo-router";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useRef } from "react";
+import { useLatest } from "./useLatest";
 
 // Calls `onReturn` each time that the screen comes back into view.
 export const useReturn = (onReturn) => {
-  const latest = useRef(onReturn);
+  const handleReturn = useLatest(onReturn);
   // A screen under one that was opened by its address starts out of view.
   const hasLeft = useRef(!useNavigation().isFocused());
-  useEffect(() => {
-    latest.current = onReturn;
-  });
+
   useFocusEffect(
     useCallback(() => {
-      if (hasLeft.current) latest.current();
+      if (hasLeft.current) handleReturn();
       return () => {
         hasLeft.current = true;
       };
-    }, []),
+    }, [handleReturn]),
   );
 };

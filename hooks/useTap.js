@@ -1,18 +1,18 @@
 import { createContext, useContext, useRef } from "react";
-import { useFeedback } from "./useFeedback";
+import { useLatest } from "./useLatest";
 
-// Shields the screen for the length of a double tap, and resolves when that is over.
-export const TapShieldContext = createContext(null);
+// Runs a handler, reports its failure, and shields the screen for the length of a double tap.
+// Resolves when both are over.
+export const TapContext = createContext(null);
 
-// Makes a press handler that runs once for two fast taps, and reports its failure.
+// Makes a press handler that runs once for two fast taps.
 export const useTap = (handler) => {
-  const shield = useContext(TapShieldContext);
-  const { report } = useFeedback();
+  const runShielded = useContext(TapContext);
   const busy = useRef(false);
-  return async () => {
+  return useLatest(async () => {
     if (busy.current) return;
     busy.current = true;
-    await Promise.all([shield(), report(handler)]);
+    await runShielded(handler);
     busy.current = false;
-  };
+  });
 };

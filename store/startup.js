@@ -1,22 +1,21 @@
 import { createI18n, firstLanguage } from "../locales";
 import { logUnexpected } from "../util/log";
+import { createObservable } from "../util/observable";
 import { createAppStore } from ".";
 import { readDrafts } from "./draftKeeper";
 
+// Its state is { i18n } while the database opens, with `percent` while it migrates, and then
+// with `store` or `error`.
 const start = (device, openStore) => {
   // Until a language is chosen, the app follows the phone.
   const i18n = createI18n(firstLanguage(device.preferredLanguages()), device.uses24HourClock());
-  const listeners = new Set();
-  let state = { i18n };
-  const become = (next) => {
-    state = { i18n, ...next };
-    listeners.forEach((listener) => listener());
-  };
+  const state = createObservable({ i18n });
+  const become = (next) => state.set({ i18n, ...next });
 
   const open = async () => {
     const releaseStore = await openStore(await device.openDatabase(), (fraction) => {
       const percent = Math.floor(fraction * 100);
-      if (percent !== state.percent) become({ percent });
+      if (percent !== state.get().percent) become({ percent });
     });
     const language = await releaseStore.get("setting", "language");
     if (language) await i18n.changeLanguage(language.setting.value);
@@ -29,14 +28,7 @@ const start = (device, openStore) => {
     become({ error });
   });
 
-  return {
-    // { i18n } while the database opens, with `percent` while it migrates, then `store` or `error`.
-    getState: () => state,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  return state;
 };
 
 const startups = new WeakMap();

@@ -1,11 +1,11 @@
 import { Tabs } from "expo-router/js-tabs";
-import { useTranslation } from "react-i18next";
 import TabBar from "../../components/shell/TabBar";
 import { Dashboard, ListChecks, Rocket } from "../../constants/icons";
+import { useWords } from "../../hooks/useWords";
 
 // Dashboard, Releases and Templates.
 const TabsLayout = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: t("dashboard.title"), icon: Dashboard }} />

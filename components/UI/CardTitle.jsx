@@ -1,15 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { More, Pencil, Trash } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import AppText from "./AppText";
 import IconAction from "./IconAction";
 import { useMenu } from "./overlay/useMenu";
 
 // A card's title and caption, with a menu to edit or delete it.
 const CardTitle = ({ title, caption, readOnly, onEdit, onDelete }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const showMenu = useMenu();
   const openMenu = () =>
     showMenu(title, [

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../hooks/useWords";
 import Disclosure from "./Disclosure";
 
 // Shows the first few of `rows` through `children(rows)`, and the rest on request.
 const ShowMore = ({ rows, atFirst = 5, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [open, setOpen] = useState(false);
   // One hidden row would take no less room than the line that offers it.
   if (rows.length <= atFirst + 1) return children(rows);

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Platform, Pressable, StyleSheet } from "react-native";
 import { colors, TAP_TARGET } from "../../constants/tokens";
 
@@ -14,7 +15,7 @@ const Tappable = ({ role = "button", style, ...props }) => (
   />
 );
 
-export default Tappable;
+export default memo(Tappable);
 
 const styles = StyleSheet.create({
   target: { minHeight: TAP_TARGET, minWidth: TAP_TARGET, overflow: "hidden" },

@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, space, toneOf, tones } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { tally } from "../../rules/changes";
 import AppText from "../UI/AppText";
 
 // Every reason why a release is on the dashboard. A concern is worded as it is everywhere else.
 const AttentionReasons = ({ reasons }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View style={styles.reasons}>
       {tally(reasons).map(([kind, count]) => {

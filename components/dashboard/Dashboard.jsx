@@ -1,12 +1,12 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { CheckCircle } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { useList } from "../../hooks/useList";
 import { useNow } from "../../hooks/useNow";
-import { useScreenful } from "../../hooks/useScreenful";
+
+import { useWords } from "../../hooks/useWords";
 import { attentionOf } from "../../rules/attention";
 import { cardOf } from "../../rules/cards";
 import ReleaseCard from "../releases/ReleaseCard";
@@ -15,6 +15,7 @@ import AppButton from "../UI/AppButton";
 import EmptyState from "../UI/page/EmptyState";
 import FloatingButton from "../UI/page/FloatingButton";
 import LoadingOrFailed from "../UI/page/LoadingOrFailed";
+import RowList from "../UI/page/RowList";
 import TabScreen from "../UI/page/TabScreen";
 import Section from "../UI/Section";
 import AttentionReasons from "./AttentionReasons";
@@ -24,23 +25,23 @@ const keyOf = ({ card }) => card.release.id;
 
 // The releases that need attention, most urgent group first.
 const Dashboard = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const now = useNow();
-  const screenful = useScreenful(CARD_HEIGHT);
+
   const { rows: outlines, failed, retry } = useList("active");
   const { groups, otherCount } = attentionOf((outlines ?? []).map((one) => cardOf(one, now)));
   const rows = groups.flatMap(({ group, cards }) =>
     cards.map((card, index) => ({ card, opens: index === 0 && group, count: cards.length })),
   );
 
-  const renderRow = ({ item: { card, opens, count }, index }) => {
+  const renderRow = ({ card, opens, count }) => {
     const view = <ReleaseCard card={card} footer={<AttentionReasons reasons={card.reasons} />} />;
     if (!opens) return view;
     return (
       <Section
         title={t(`dashboard.group.${opens}`)}
         aside={count}
-        style={index > 0 && styles.laterGroup}
+        style={opens !== groups[0]?.group && styles.laterGroup}
       >
         {view}
       </Section>
@@ -58,11 +59,11 @@ const Dashboard = () => {
       {!outlines || failed ? (
         <LoadingOrFailed failed={failed} retry={retry} />
       ) : (
-        <FlatList
-          {...screenful}
-          data={rows}
-          keyExtractor={keyOf}
-          renderItem={renderRow}
+        <RowList
+          rows={rows}
+          keyOf={keyOf}
+          renderRow={renderRow}
+          rowHeight={CARD_HEIGHT}
           ListEmptyComponent={
             <EmptyState
               icon={CheckCircle}

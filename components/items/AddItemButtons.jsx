@@ -1,13 +1,13 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Paste, Plus } from "../../constants/icons";
 import { layout } from "../../constants/layout";
+import { useWords } from "../../hooks/useWords";
 import AppButton from "../UI/AppButton";
 
 // The two ways to add to a checklist, given the routes of their forms.
 const AddItemButtons = ({ addRoute, pasteRoute }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const button = (icon, label, route) => (
     <AppButton
       look="outlined"

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { layout } from "../../constants/layout";
 import { useForm } from "../../hooks/useForm";
+import { useWords } from "../../hooks/useWords";
 import { sectionLabels } from "../../rules/sections";
 import { LEVELS, PHASES } from "../../rules/values";
 import Card from "../UI/Card";
@@ -15,7 +15,7 @@ const NEW_ITEM = { level: "required", blocking: false, indent: 0 };
 
 // Adds an item to `items`, or edits one. A template's items cannot leave its phase.
 const ItemForm = ({ item, items, phase, fixedPhase, draft, ...page }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [initial] = useState({ ...NEW_ITEM, phase, ...item });
   const form = useForm(initial, draft);
   return (

@@ -1,8 +1,8 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { ChevronRight } from "../../constants/icons";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useWords } from "../../hooks/useWords";
 import CardSlice from "../UI/CardSlice";
 import Icon from "../UI/Icon";
 import Tappable from "../UI/Tappable";
@@ -13,19 +13,12 @@ import RowButton from "./RowButton";
 import { rowBody } from "./rowStyles";
 
 // One item of a release or a template. With `onShow`, its button leads to it in the checklist.
-const ItemRow = ({
-  item,
-  title = item.title,
-  depth = 0,
-  opens,
-  closes,
-  today,
-  children,
-  ...on
-}) => {
-  const { t } = useTranslation();
+// `name` replaces its title away from the list.
+const ItemRow = ({ item, name, depth = 0, opens, closes, today, children, ...on }) => {
+  const t = useWords();
   const { report } = useFeedback();
   const { onPress, onMenu, onShow } = on;
+  const title = name ?? item.title;
   const checked = CHECKED[item.status];
   const hasSheet = !!(onPress || item.description || item.note);
   return (
@@ -41,7 +34,7 @@ const ItemRow = ({
         style={rowBody[depth]}
       >
         {item.status && <TickBox checked={checked} />}
-        <ItemText item={item} title={title} today={today} />
+        <ItemText item={item} name={name} today={today} />
       </Tappable>
       {onShow ? (
         <RowButton label={t("item.show", { subject: title })} onPress={() => onShow(item.id)}>

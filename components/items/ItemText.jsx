@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Blocker, Description } from "../../constants/icons";
 import { toneOf, tones } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { briefTime } from "../../util/time";
 import { dotted } from "../../util/wording/values";
 import AppText from "../UI/AppText";
@@ -10,8 +10,8 @@ import Icon from "../UI/Icon";
 
 // An item's title, followed by its level and flags, and by when it was done and its note.
 // A settled item recedes. `whole` shows all of a long note.
-const ItemText = ({ item, title = item.title, today, whole }) => {
-  const { t } = useTranslation();
+const ItemText = ({ item, name, today, whole }) => {
+  const t = useWords();
   const { status, level, note } = item;
   const settled = status === "done" || status === "na";
   const doneAt = status === "done" && item.doneAt && briefTime(t, item.doneAt, today);
@@ -19,7 +19,7 @@ const ItemText = ({ item, title = item.title, today, whole }) => {
   return (
     <View style={styles.flow}>
       <AppText variant="item" muted={settled} style={styles.part}>
-        {title}
+        {name ?? item.title}
       </AppText>
       <Badge small label={t(`level.${level}`)} tone={settled ? "grey" : toneOf.level[level]} />
       {item.blocking && (

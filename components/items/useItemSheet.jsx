@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { ArrowDown, ArrowUp, Blocker, Pencil, Trash } from "../../constants/icons";
+import { useWords } from "../../hooks/useWords";
 import { neighboursOf } from "../../rules/sections";
 import { factsOf } from "../../util/wording/values";
 import FactList from "../UI/FactList";
@@ -8,7 +8,7 @@ import { useMenu } from "../UI/overlay/useMenu";
 // Opens the sheet of an item of the list `ordered`: its texts, and what can be done with it.
 // `actions` is { edit, change, move, remove }, with a release's own choices `first` and `last`.
 export const useItemSheet = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const showMenu = useMenu();
 
   const choicesOf = (item, ordered, { edit, change, move, remove, first = [], last = [] }) => {

@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { briefTime, localDayOf } from "../../util/time";
 import { ALL_FACTS, dotted, factsOf } from "../../util/wording/values";
 import Disclosure from "../UI/Disclosure";
@@ -9,7 +9,7 @@ import FactList from "../UI/FactList";
 
 // One line until it is opened, and then every filled field, whole.
 const DetailsFold = ({ release, now }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [open, setOpen] = useState(false);
   const time = briefTime(t, release.scheduledAt, localDayOf(now), "today");
   return (

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { BAR_TEXT_SCALE, tones } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { unmetBlockers } from "../../rules/gate";
 import { deployObstacle, isDecisionDue, nextStep } from "../../rules/stages";
 import AppButton from "../UI/AppButton";
@@ -11,7 +11,7 @@ import { useReleaseAction } from "./useReleaseAction";
 // The one fixed action, beside what stands in its way: Record decision while one is due, and
 // otherwise Next stage, which names its move.
 const NextStageBar = ({ record, onDecide, onEntered }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id, stage } = record.release;
   const perform = useReleaseAction(id);
   const count = unmetBlockers(record).length;

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useForm } from "../../hooks/useForm";
+import { useWords } from "../../hooks/useWords";
 import { formatTime } from "../../util/time";
 import { describeChange } from "../../util/wording/changes";
 import BulletList from "../UI/BulletList";
@@ -33,7 +33,7 @@ const wordingOf = (t, { code, detail }) => {
 
 // A question from the rules, with all that it names, and a reason where one is needed.
 const QuestionDialog = ({ releaseId, question, draft, onAnswer, close }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const form = useForm(BLANK, draft);
   const answer = ({ reason }) => onAnswer({ confirmed: true, reason });
   const { save, cancel } = useDialogForm(form, answer, close);

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../constants/layout";
 import { space, tones } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { isComplete } from "../../rules/stages";
 import { formatTime } from "../../util/time";
 import { referenceOf } from "../../util/wording/values";
@@ -12,7 +12,7 @@ import StatusBadges from "./StatusBadges";
 
 // A release in a list, with the Dashboard's reasons as its `footer`. It opens Release Detail.
 const ReleaseCard = ({ card, footer }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { release, outcome, alarms } = card;
   const figure = (key, count, tone) => (
     <AppText

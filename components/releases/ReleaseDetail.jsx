@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { More } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { dismissToast } from "../../hooks/useFeedback";
 import { useNow } from "../../hooks/useNow";
+import { useWords } from "../../hooks/useWords";
 import { isComplete } from "../../rules/stages";
 import { troubleOf } from "../../rules/status";
 
@@ -27,7 +27,7 @@ const segmentFor = (stage) =>
 
 // One release: a slim frame around its four segments.
 const ReleaseDetail = ({ record }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { release } = record;
   const now = useNow();
   const openMenu = useReleaseMenu(record);

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { space } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { STAGES } from "../../rules/values";
 import { filterChanged } from "../../store/filter";
 import Pill from "../UI/Pill";
@@ -9,7 +9,7 @@ import SearchBar from "../UI/form/SearchBar";
 
 // The search bar and the stage filter of the Releases list.
 const ReleaseFilter = ({ search, stage }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   return (
     <View>

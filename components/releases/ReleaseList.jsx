@@ -1,18 +1,19 @@
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { Rocket, Search } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { usePagedList } from "../../hooks/useList";
 import { useNow } from "../../hooks/useNow";
-import { useScreenful } from "../../hooks/useScreenful";
+
+import { useWords } from "../../hooks/useWords";
 import { cardOf } from "../../rules/cards";
 import { filterChanged } from "../../store/filter";
 import EmptyState from "../UI/page/EmptyState";
 import FloatingButton from "../UI/page/FloatingButton";
 import LoadingOrFailed from "../UI/page/LoadingOrFailed";
+import RowList from "../UI/page/RowList";
 import TabScreen from "../UI/page/TabScreen";
 import ReleaseCard from "./ReleaseCard";
 import ReleaseFilter from "./ReleaseFilter";
@@ -23,11 +24,11 @@ const keyOf = ({ release }) => release.id;
 
 // All releases, newest scheduled first, read a page at a time.
 const ReleaseList = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   const list = useRef(null);
   const now = useNow();
-  const screenful = useScreenful(CARD_HEIGHT, FILTER_HEIGHT);
+
   const filter = useSelector((state) => state.filter);
   const { rows, loadMore, ...load } = usePagedList("releases", filter);
   const filtered = !!filter.search || !!filter.stage;
@@ -35,6 +36,7 @@ const ReleaseList = () => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
+  const renderRow = (outline) => <ReleaseCard card={cardOf(outline, now)} />;
   const clearFilter = () => dispatch(filterChanged({ search: "", stage: null }));
   const empty = filtered ? (
     <EmptyState
@@ -58,12 +60,13 @@ const ReleaseList = () => {
       {!rows || load.failed ? (
         <LoadingOrFailed {...load} />
       ) : (
-        <FlatList
-          {...screenful}
+        <RowList
           ref={list}
-          data={rows}
-          keyExtractor={keyOf}
-          renderItem={({ item }) => <ReleaseCard card={cardOf(item, now)} />}
+          rows={rows}
+          keyOf={keyOf}
+          renderRow={renderRow}
+          rowHeight={CARD_HEIGHT}
+          above={FILTER_HEIGHT}
           ListEmptyComponent={empty}
           onEndReached={loadMore}
           onEndReachedThreshold={1}

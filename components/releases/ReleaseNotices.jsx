@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { Flag, Rollback, Warning } from "../../constants/icons";
+import { useWords } from "../../hooks/useWords";
 import { outdatedCauses } from "../../rules/gate";
 import { canEverGoAgain, hasEnded, shownOutcome } from "../../rules/stages";
 import { alarmsOf } from "../../rules/status";
@@ -17,7 +17,7 @@ import { outcomeTone } from "./outcomeTone";
 
 // How the release ended, and whether its Go is outdated.
 const ReleaseNotices = ({ record, now }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { rollback, closing, completedAt } = record.release;
   const causes = outdatedCauses(record);
   const outcome = shownOutcome(record);

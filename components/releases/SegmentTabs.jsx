@@ -1,7 +1,7 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BAR_TEXT_SCALE, colors, space, tones } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import AppText from "../UI/AppText";
 import Tappable from "../UI/Tappable";
 
@@ -9,7 +9,7 @@ const SEGMENTS = ["checklist", "decision", "monitoring", "timeline"];
 
 // Switches between the four parts of a release. A prop named after one marks trouble there.
 const SegmentTabs = ({ value, onChange, ...trouble }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View role="tablist" style={styles.tabs}>
       {SEGMENTS.map((segment) => {

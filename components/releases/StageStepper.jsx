@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { fillOf } from "../../constants/layout";
 import { colors, tones } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { stageProgress } from "../../rules/stages";
 import { STAGES } from "../../rules/values";
 
@@ -12,10 +12,24 @@ const DOTS = {
   unseen: fillOf(colors.card, colors.border),
 };
 
+const Step = ({ state, before, endTone }) => (
+  <>
+    {before && <View style={[styles.link, before === "passed" && DOTS.passed]} />}
+    <View
+      style={[
+        styles.dot,
+        state === "current" && styles.current,
+        state === "stopped" && styles.stopped,
+        state === "current" && endTone ? fillOf(endTone.ink, endTone.ink) : DOTS[state],
+      ]}
+    />
+  </>
+);
+
 // The five stages. One that the release stopped in is a red square, one that it never saw stays
 // empty, and the last takes the `tone` of its outcome.
 const StageStepper = ({ release, outcome, tone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { stage } = release;
   const progress = STAGES.map((one) => stageProgress(release, one));
   const place = t("release.stageOf", {
@@ -30,23 +44,14 @@ const StageStepper = ({ release, outcome, tone }) => {
       aria-label={ended ? `${place}, ${t(`outcome.${outcome}`)}` : place}
       style={styles.steps}
     >
-      {progress.flatMap((state, index) => [
-        index > 0 && (
-          <View
-            key={`to ${index}`}
-            style={[styles.link, progress[index - 1] === "passed" && DOTS.passed]}
-          />
-        ),
-        <View
+      {progress.map((state, index) => (
+        <Step
           key={index}
-          style={[
-            styles.dot,
-            state === "current" && styles.current,
-            state === "stopped" && styles.stopped,
-            state === "current" && ended ? fillOf(tones[tone].ink, tones[tone].ink) : DOTS[state],
-          ]}
-        />,
-      ])}
+          state={state}
+          before={progress[index - 1]}
+          endTone={ended && tones[tone]}
+        />
+      ))}
     </View>
   );
 };

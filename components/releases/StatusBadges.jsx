@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { toneOf } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { tally } from "../../rules/changes";
 import Badge from "../UI/Badge";
 import { outcomeTone } from "./outcomeTone";
 
 // The chips of a release's stage, outcome and risk, and of its `alarms` unless they are listed.
 const StatusBadges = ({ stage, risk, outcome, alarms, alarmsListed }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const tone = outcomeTone(outcome, alarms.length);
   const stageTone = stage === "complete" && tone !== "green" ? "grey" : toneOf.stage[stage];
   return (

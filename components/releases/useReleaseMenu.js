@@ -1,9 +1,9 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { Copy, Pencil, Share, Trash } from "../../constants/icons";
 import { useAsk } from "../../hooks/useAsk";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useWords } from "../../hooks/useWords";
 import { deleteRecord } from "../../store/records";
 import { shareMarkdown } from "../../store/sharing";
 import DangerDialog from "../UI/overlay/DangerDialog";
@@ -12,7 +12,7 @@ import { useReleaseMoves } from "./useReleaseMoves";
 
 // Opens a release's "More actions".
 export const useReleaseMenu = (record) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   const ask = useAsk();
   const showMenu = useMenu();

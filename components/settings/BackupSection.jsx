@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { Download, Upload } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { useAsk } from "../../hooks/useAsk";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useWords } from "../../hooks/useWords";
 import { exportBackup, importBackup } from "../../store/backup";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
@@ -15,7 +15,7 @@ import ImportPreview from "./ImportPreview";
 
 // Export and import. An import's progress covers the whole app instead.
 const BackupSection = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   const ask = useAsk();
   const { announce } = useFeedback();

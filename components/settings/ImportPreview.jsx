@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../constants/layout";
 import { colors, space } from "../../constants/tokens";
+import { useWords } from "../../hooks/useWords";
 import { TABLE_NAMES } from "../../rules/records";
 import { formatTime } from "../../util/time";
 import AppText from "../UI/AppText";
@@ -9,7 +9,7 @@ import DangerDialog from "../UI/overlay/DangerDialog";
 
 // What is on the device beside what the backup holds, before the one replaces the other.
 const ImportPreview = ({ exportedAt, present, incoming, close }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const line = (name, now, then, variant) => (
     <View key={name} accessible style={[layout.wrap, styles.line]}>
       <AppText variant="secondary" muted style={[layout.share, layout.shrink]}>

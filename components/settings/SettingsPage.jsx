@@ -1,7 +1,7 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useWords } from "../../hooks/useWords";
 import { LANGUAGES } from "../../locales";
 import { chooseLanguage, readAppVersion } from "../../store/settings";
 import AppText from "../UI/AppText";
@@ -15,7 +15,7 @@ import BackupSection from "./BackupSection";
 
 // Language, backup and About.
 const SettingsPage = () => {
-  const { t, i18n } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   const { report } = useFeedback();
 
@@ -29,7 +29,7 @@ const SettingsPage = () => {
                 <Pill
                   key={code}
                   label={name}
-                  selected={code === i18n.language}
+                  selected={code === t("formats.locale")}
                   onPress={() => report(() => dispatch(chooseLanguage(code)))}
                 />
               ))}

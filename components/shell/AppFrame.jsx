@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { I18nextProvider } from "react-i18next";
+
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
@@ -7,18 +7,19 @@ import { layout } from "../../constants/layout";
 import { paperTheme } from "../../constants/paperTheme";
 import TapShield from "../UI/overlay/TapShield";
 import ToastHost from "../UI/overlay/ToastHost";
+import WordsProvider from "./WordsProvider";
 
 // The providers that the root layout and its error boundary share.
 const AppFrame = ({ i18n, children }) => (
   <GestureHandlerRootView style={layout.page}>
     <KeyboardProvider>
-      <I18nextProvider i18n={i18n}>
+      <WordsProvider i18n={i18n}>
         <PaperProvider theme={paperTheme}>
           <StatusBar style="dark" />
           <TapShield>{children}</TapShield>
         </PaperProvider>
         <ToastHost />
-      </I18nextProvider>
+      </WordsProvider>
     </KeyboardProvider>
   </GestureHandlerRootView>
 );

@@ -1,8 +1,8 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { AppState, Platform } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
+import { useWords } from "../../hooks/useWords";
 import { appLeft } from "../../store/draftKeeper";
 import { followPhoneClock } from "../../store/settings";
 import OverlayHost from "../UI/overlay/OverlayHost";
@@ -12,7 +12,7 @@ const selectImport = ({ backup: { task } }) => (task?.step === "exporting" ? nul
 
 // The screens, which draw their own headers, under the overlays.
 const AppStack = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   const task = useSelector(selectImport);
 

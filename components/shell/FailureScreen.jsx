@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { AlertCircle } from "../../constants/icons";
+import { useWords } from "../../hooks/useWords";
 import EmptyState from "../UI/page/EmptyState";
 import PageScroll from "../UI/page/PageScroll";
 import Screen from "../UI/page/Screen";
 
 // Says why the app cannot go on, and offers to try again.
 const FailureScreen = ({ cause, onRetry }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Screen title={t("app.name")}>
       <PageScroll>

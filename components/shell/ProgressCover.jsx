@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { useBackButton } from "../../hooks/useBackButton";
+import { useWords } from "../../hooks/useWords";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
 import OverlayTitle from "../UI/overlay/OverlayTitle";
@@ -12,7 +12,7 @@ const stay = () => {};
 
 // Covers the app while all of its data is being rewritten. `label` is a key of the locales.
 const ProgressCover = ({ label, percent }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   useBackButton(stay);
   return (
     <View role="dialog" aria-modal aria-label={t(label)} style={[layout.page, styles.cover]}>

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import { Copy, Trash } from "../../constants/icons";
 import { radius, space } from "../../constants/tokens";
 import { useAsk } from "../../hooks/useAsk";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useWords } from "../../hooks/useWords";
 import { deleteRecord } from "../../store/records";
 import { duplicateTemplate } from "../../store/templates";
 import ActionArea from "../UI/ActionArea";
@@ -16,7 +16,7 @@ import IconAction from "../UI/IconAction";
 
 // A template in the list. It opens the editor, and has buttons to duplicate and delete it.
 const TemplateCard = ({ template }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   const ask = useAsk();
   const { announce } = useFeedback();

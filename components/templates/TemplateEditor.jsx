@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useWords } from "../../hooks/useWords";
 import { PHASES } from "../../rules/values";
 import { makeId } from "../../store";
 import { saveTemplate } from "../../store/templates";
@@ -19,7 +19,7 @@ import { useTemplateDraft } from "./useTemplateDraft";
 
 // Edits a template's name, phase and items. The template itself changes only on Save.
 const TemplateEditor = ({ stored }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   const { announce } = useFeedback();
   const [id] = useState(() => stored?.template.id ?? dispatch(makeId()));

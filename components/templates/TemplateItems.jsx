@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useAsk } from "../../hooks/useAsk";
+import { useWords } from "../../hooks/useWords";
 import { withoutRow, withRow } from "../../rules/rows";
 import { movedInSection } from "../../rules/sections";
 import ItemRow from "../items/ItemRow";
@@ -14,7 +14,7 @@ import DangerDialog from "../UI/overlay/DangerDialog";
 
 // The items of a template's draft, with their handles always in view.
 const TemplateItems = ({ value: items, onChange, routeOf, header }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const ask = useAsk();
   const showSheet = useItemSheet();
   const [focusId, setFocusId] = useState(null);

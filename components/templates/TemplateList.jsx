@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import { useTranslation } from "react-i18next";
 import { FlatList } from "react-native";
 
 import { ListChecks } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { useList } from "../../hooks/useList";
+import { useWords } from "../../hooks/useWords";
 import { withDistinctLabels } from "../../rules/templates";
 import EmptyState from "../UI/page/EmptyState";
 import FloatingButton from "../UI/page/FloatingButton";
@@ -14,7 +14,7 @@ import TemplateCard from "./TemplateCard";
 
 // The reusable checklists.
 const TemplateList = () => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { rows, failed, retry } = useList("templates");
   const create = { label: t("templates.new"), onPress: () => router.push("/template") };
   return (

@@ -1,8 +1,8 @@
 // Dialogs and sheets, apart from any screen.
 import { render, screen } from "@testing-library/react-native";
-import { I18nextProvider } from "react-i18next";
 import { AccessibilityInfo, Text } from "react-native";
 import { PaperProvider } from "react-native-paper";
+import WordsProvider from "../../components/shell/WordsProvider";
 import ActionSheet from "../../components/UI/overlay/ActionSheet";
 import AppDialog from "../../components/UI/overlay/AppDialog";
 import TapShield from "../../components/UI/overlay/TapShield";
@@ -12,11 +12,11 @@ import { sees, tap, wait } from "../support/app";
 
 const show = async (overlay) => {
   render(
-    <I18nextProvider i18n={createI18n("en")}>
+    <WordsProvider i18n={createI18n("en")}>
       <PaperProvider>
         <TapShield>{overlay}</TapShield>
       </PaperProvider>
-    </I18nextProvider>,
+    </WordsProvider>,
   );
   await wait(500);
 };

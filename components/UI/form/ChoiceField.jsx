@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import LabelledField from "./LabelledField";
 import Pill from "../Pill";
 import PillRow from "../PillRow";
 
 // One choice among `options`, worded by the locale group `of` or by `labelOf`.
 const ChoiceField = ({ label, value, onChange, error, hint, options, of, labelOf }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <LabelledField label={label} error={error} hint={hint}>
       <PillRow role="radiogroup" aria-label={label}>

@@ -1,10 +1,10 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Calendar } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { colors, radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { formatTime } from "../../../util/time";
 import ActionArea from "../ActionArea";
 import AppText from "../AppText";
@@ -24,7 +24,7 @@ const pick = (options) =>
 // Android has no combined picker, so the date opens first and then the time.
 // The dialogs take their 12 or 24 hours, and the calendar's language, from the phone.
 const DateTimeInput = ({ label, value, onChange }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const shown = formatTime(t, value);
 
   const pickBoth = async () => {

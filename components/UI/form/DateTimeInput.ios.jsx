@@ -1,15 +1,15 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import { colors, TAP_TARGET } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { readUses24HourClock } from "../../../store/clock";
 
 // iOS's compact picker, which holds both the date and the time.
 const DateTimeInput = ({ label, value, onChange }) => {
-  const { i18n } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   // A picker that is given a language ignores the phone's clock setting, unless the locale names it.
   const [hours] = useState(() => (dispatch(readUses24HourClock()) ? "h23" : "h12"));
@@ -20,7 +20,7 @@ const DateTimeInput = ({ label, value, onChange }) => {
       themeVariant="light"
       accentColor={colors.primary}
       accessibilityLabel={label}
-      locale={`${i18n.language}@hours=${hours}`}
+      locale={`${t("formats.locale")}@hours=${hours}`}
       value={new Date(value)}
       onValueChange={(event, date) => onChange(dayjs(date).startOf("minute").toISOString())}
       style={styles.picker}

@@ -1,13 +1,13 @@
 import { router, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE } from "../../../constants/tokens";
 import { useBrowserBack } from "../../../hooks/useBrowserBack";
+import { useWords } from "../../../hooks/useWords";
 import AppButton from "../AppButton";
 import Footer from "../page/Footer";
 import PageScroll from "../page/PageScroll";
@@ -32,7 +32,7 @@ const FormPage = ({
   children,
   ...footer
 }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const leave = useLeave(parent);

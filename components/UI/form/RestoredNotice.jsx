@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE, colors, radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import ActionArea from "../ActionArea";
 import AppText from "../AppText";
 
@@ -9,7 +9,7 @@ const TEXT = { color: colors.onPrimaryTint, maxFontSizeMultiplier: BAR_TEXT_SCAL
 
 // Says that a form opened with what was typed earlier, and offers to discard that.
 const RestoredNotice = ({ form, style }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (!form.restored) return null;
   return (
     <View style={[layout.row, styles.notice, style]}>

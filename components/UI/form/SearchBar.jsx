@@ -1,14 +1,14 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { Clear, Search } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { colors, shadow, space, TAP_TARGET, type } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import Icon from "../Icon";
 import IconAction from "../IconAction";
 
 // The pill search bar.
 const SearchBar = ({ value, onChange, placeholder }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View style={[layout.row, styles.pill]}>
       <Icon icon={Search} />

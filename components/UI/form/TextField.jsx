@@ -1,8 +1,8 @@
 import { memo, useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { TextInput } from "react-native-paper";
 import { colors, TAP_TARGET } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import LabelledField from "./LabelledField";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false };
@@ -28,7 +28,7 @@ const TextField = ({
   focusRequest,
   ...input
 }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const ref = useRef(null);
   useEffect(() => {
     if (focusRequest) ref.current?.focus();

@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../../../constants/layout";
 import { colors, radius, space } from "../../../constants/tokens";
 import { useBackButton } from "../../../hooks/useBackButton";
+import { useWords } from "../../../hooks/useWords";
 import MenuRow from "../MenuRow";
 import OverlayTitle from "./OverlayTitle";
 
@@ -15,7 +15,7 @@ const Handle = () => <View style={styles.handle} />;
 // A bottom sheet of { icon, label, danger, run } choices. Closes with the one that was chosen.
 // `header` stands under the title. All of it scrolls, since a title can take 200 characters.
 const ActionSheet = ({ title, header, choices, close }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { top, bottom } = useSafeAreaInsets();
   const dismiss = () => close(null);
   useBackButton(dismiss);

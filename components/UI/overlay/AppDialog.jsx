@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Modal } from "react-native-paper";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE, colors, radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import AppButton from "../AppButton";
 import AppText from "../AppText";
 import OverlayTitle from "./OverlayTitle";
@@ -20,7 +20,7 @@ const AppDialog = ({
   field,
   children,
 }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const shared = { style: layout.share, textScale: BAR_TEXT_SCALE };
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import DangerDialog from "./DangerDialog";
 
 // Asks before typed text is thrown away.
 const DiscardDialog = ({ close }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <DangerDialog
       title={t("discard.title")}

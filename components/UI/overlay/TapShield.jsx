@@ -1,24 +1,27 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { TapShieldContext } from "../../../hooks/useTap";
+import { useFeedback } from "../../../hooks/useFeedback";
+import { TapContext } from "../../../hooks/useTap";
 
 const DOUBLE_TAP_MS = 300;
 
 // Catches the second half of a double tap, which would hit whatever the first half brought up.
 const TapShield = ({ children }) => {
   const [raised, setRaised] = useState(0);
-  const shield = useCallback(async () => {
+  const { report } = useFeedback();
+  const shield = async () => {
     setRaised((count) => count + 1);
     await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     setRaised((count) => count - 1);
-  }, []);
+  };
+  const runShielded = (handler) => Promise.all([shield(), report(handler)]);
   return (
-    <TapShieldContext value={shield}>
+    <TapContext value={runShielded}>
       {children}
       {raised > 0 && (
         <View testID="tap-shield" collapsable={false} style={StyleSheet.absoluteFill} />
       )}
-    </TapShieldContext>
+    </TapContext>
   );
 };
 

@@ -1,13 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
 import { Database } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import EmptyState from "./EmptyState";
 
 // Stands in for data that is still being read, or that could not be.
 const LoadingOrFailed = ({ failed, retry }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View style={layout.content}>
       {failed ? (

@@ -1,15 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Back } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE, colors, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import AppText from "../AppText";
 import IconAction from "../IconAction";
 
 // A page under a white header that clears the status bar. Under an `overline`, the title has one line.
 const Screen = ({ title, overline, large, onBack, action, underTitle, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { top } = useSafeAreaInsets();
   return (
     <View style={layout.page}>

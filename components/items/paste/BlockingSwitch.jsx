@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BAR_TEXT_SCALE, colors, radius, space, tones } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import AppText from "../../UI/AppText";
 import Tappable from "../../UI/Tappable";
 
 // A small switch that is red only when it is on. The system's is too wide for so dense a list.
 const BlockingSwitch = ({ subject, on, onToggle }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Tappable
       role="switch"

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { shorten } from "../../../rules/text";
 import ChoiceField from "../../UI/form/ChoiceField";
 
@@ -8,7 +8,7 @@ const NAME_LENGTH = 24;
 
 // Which column of a table gives the titles.
 const ColumnChoice = ({ at, column, columns, onMark }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View style={styles.inset}>
       <ChoiceField

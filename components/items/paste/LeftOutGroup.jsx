@@ -1,13 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import AppText from "../../UI/AppText";
 import TextAction from "./TextAction";
 
 // Heads left-out lines that stood together, and takes them in at once.
 const LeftOutGroup = ({ heading, count, starts, onMark }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const name = heading ?? t("paste.lines", { count });
   return (
     <View style={[layout.row, styles.inset]}>

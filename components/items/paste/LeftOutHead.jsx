@@ -1,13 +1,13 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { radius, space, tones } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import AppText from "../../UI/AppText";
 import Section from "../../UI/Section";
 import LeftOutGroup from "./LeftOutGroup";
 
 // Opens the lines that will not be added. A runbook's steps among them are taken in all at once.
 const LeftOutHead = ({ count, steps, onMark }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <>
       <View style={styles.head}>

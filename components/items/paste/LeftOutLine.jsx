@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { layout } from "../../../constants/layout";
 import { radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { shorten } from "../../../rules/text";
 import { LIMITS } from "../../../rules/values";
 import ActionArea from "../../UI/ActionArea";
@@ -10,7 +10,7 @@ import Sign from "./Sign";
 
 // A line that will not be added, until a tap makes it an item.
 const LeftOutLine = ({ at, text, grouped, onMark }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const subject = shorten(text, LIMITS.note);
   return (
     <ActionArea

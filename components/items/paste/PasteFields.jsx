@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import { PHASES } from "../../../rules/values";
 import { faultText } from "../../../util/faultText";
 import { marksAfterEdit } from "../../../util/paste/marks";
@@ -10,7 +10,7 @@ import { useLengthGuard } from "./useLengthGuard";
 
 // The text itself, and the phase of all the sections that give no hint of their own.
 const PasteFields = ({ form, result, fixedPhase }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { refusal: tooLong, admits } = useLengthGuard();
   const { text, marks } = form.values;
 

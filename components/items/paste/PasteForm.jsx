@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useForm } from "../../../hooks/useForm";
+import { useWords } from "../../../hooks/useWords";
 import { emptyPaste, itemsOfPaste } from "../../../util/paste";
 import FormPage from "../../UI/form/FormPage";
 import PasteEditor from "./PasteEditor";
@@ -8,7 +8,7 @@ import PasteSummary from "./PasteSummary";
 
 // Turns pasted text into items.
 const PasteForm = ({ phase, fixedPhase, draft, onSave, parent }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const initial = useMemo(() => emptyPaste(phase), [phase]);
   const form = useForm(initial, draft);
   return (

@@ -1,9 +1,9 @@
 import { useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { ChevronRight } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE, radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { resultOfPaste } from "../../../util/paste";
 import AppText from "../../UI/AppText";
 import Badge from "../../UI/Badge";
@@ -12,7 +12,7 @@ import Tappable from "../../UI/Tappable";
 
 // How many items a paste will add, and how many lines it will not, which leads to them.
 const PasteSummary = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { sections, items, leftOutCount } = resultOfPaste(useDeferredValue(form.values));
   if (sections.length + leftOutCount === 0) return null;
 

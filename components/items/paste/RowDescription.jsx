@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { colors, radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { shorten } from "../../../rules/text";
 import AppText from "../../UI/AppText";
 import PillRow from "../../UI/PillRow";
@@ -11,7 +11,7 @@ const [SHORT_LINES, SHORT_LENGTH] = [4, 160];
 
 // What will describe an item: its start, or all of it on request.
 const RowDescription = ({ subject, text, onSplit }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [open, setOpen] = useState(false);
   const start = shorten(text.split("\n", SHORT_LINES).join("\n"), SHORT_LENGTH);
   const hasActions = start !== text || onSplit;

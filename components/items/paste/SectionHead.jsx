@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Sort } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { colors, radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { LEVELS, PHASES } from "../../../rules/values";
 import AppText from "../../UI/AppText";
 import Icon from "../../UI/Icon";
@@ -23,7 +23,7 @@ const SectionHead = ({
   fixedPhase,
   onMark,
 }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const subject = name ?? t("paste.noSection");
   const segment = (label, choice, selected, change) => ({
     label,

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BAR_TEXT_SCALE, colors, radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { ITEM_FILTERS } from "../../../rules/checklist";
 import AppText from "../../UI/AppText";
 import Tappable from "../../UI/Tappable";
@@ -8,7 +8,7 @@ import FilterChip from "./FilterChip";
 
 // All, Open and Blockers with their counts, and the way into Organize.
 const ChecklistFilter = ({ list, filter, onChoose, onOrganize, ...counts }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const choose = (name) => {
     list.current.scrollToOffset({ offset: 0, animated: false });
     onChoose(name);

@@ -1,14 +1,15 @@
 import { useCallback, useRef } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { TAP_TARGET } from "../../../constants/tokens";
-import { useScreenful } from "../../../hooks/useScreenful";
+
 import { ITEM_FILTERS } from "../../../rules/checklist";
 import { isComplete } from "../../../rules/stages";
 import { localDayOf } from "../../../util/time";
 import AddItemButtons from "../../items/AddItemButtons";
 import ItemRow from "../../items/ItemRow";
 import { useNewItem } from "../../items/useNewItem";
+import RowList from "../../UI/page/RowList";
 import ReleaseNotices from "../ReleaseNotices";
 import ReleaseSummary from "../ReleaseSummary";
 import { releasePath } from "../routes";
@@ -33,13 +34,13 @@ const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrg
   const list = useRef(null);
   const readOnly = isComplete(record);
   const today = localDayOf(now);
-  const screenful = useScreenful(TAP_TARGET, ABOVE_ROWS);
+
   const { rows, targetIndex, filter, choose, fold } = useChecklistView(items, targetId);
   const { onPress, onMenu } = useItemActions(id, readOnly);
   useNewItem(items, onTarget);
 
   const renderRow = useCallback(
-    ({ item: { key, ...row } }) => {
+    ({ key, ...row }) => {
       if (row.item) {
         return (
           <ItemRow {...row} today={today} onPress={onPress} onMenu={onMenu}>
@@ -73,18 +74,18 @@ const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrg
   const filterRow = { ...FILTER_ROW, filter, open: count("open"), blockers: count("blockers") };
   const addRow = readOnly ? [] : [ADD_ROW];
   return (
-    <FlatList
-      {...screenful}
+    <RowList
       ref={list}
-      data={items.length > 0 ? [filterRow].concat(addRow, rows) : addRow}
-      keyExtractor={keyOfRow}
-      renderItem={renderRow}
-      strictMode
+      rows={items.length > 0 ? [filterRow].concat(addRow, rows) : addRow}
+      keyOf={keyOfRow}
+      renderRow={renderRow}
+      rowHeight={TAP_TARGET}
+      above={ABOVE_ROWS}
       // Rows have no fixed height, so all above a target are laid out to find where it is.
-      initialNumToRender={screenful.initialNumToRender + targetIndex + 1}
+      extraRows={targetIndex + 1}
       stickyHeaderIndices={STICKY}
       removeClippedSubviews={false}
-      ListHeaderComponent={
+      header={
         <View style={layout.stack}>
           <ReleaseSummary record={record} now={now} />
           <ReleaseNotices record={record} now={now} />

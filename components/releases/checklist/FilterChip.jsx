@@ -1,13 +1,13 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { BAR_TEXT_SCALE, colors, radius } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import AppText from "../../UI/AppText";
 import Tappable from "../../UI/Tappable";
 
 // One of the checklist's filters. It is narrower than a Pill, so that all three fit a small phone.
 const FilterChip = ({ name, total, selected, onChoose }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Tappable
       role="radio"

@@ -1,12 +1,12 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { ChevronDown, ChevronUp } from "../../../constants/icons";
+import { useWords } from "../../../hooks/useWords";
 import SectionHeader from "../../items/SectionHeader";
 import Icon from "../../UI/Icon";
 
 // The header of a section, which folds its items away.
 const FoldingHeader = ({ id, label, folded, settled, total, onFold }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <SectionHeader
       label={label}

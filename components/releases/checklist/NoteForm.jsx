@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import { nameOf } from "../../../rules/sections";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
@@ -9,7 +9,7 @@ import { useActionForm } from "../useActionForm";
 
 // Writes down the evidence for the item `row`.
 const NoteForm = ({ record, row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const action = { type: "editItems", itemIds: [row.id] };
   const page = useActionForm(record, { action, draft: ["items", row.id, "note"], row });
   return (

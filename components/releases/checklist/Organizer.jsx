@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE } from "../../../constants/tokens";
 import { useBackButton } from "../../../hooks/useBackButton";
 import { useFeedback } from "../../../hooks/useFeedback";
+import { useWords } from "../../../hooks/useWords";
 import { itemsOfPhase, progressOf } from "../../../rules/checklist";
 import { PHASES } from "../../../rules/values";
 import { localDayOf } from "../../../util/time";
@@ -20,7 +20,7 @@ import { useSelectionMenu } from "./useSelectionMenu";
 
 // The checklist with drag handles and selection boxes in place of its ticks.
 const Organizer = ({ record, now, onDone }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { report } = useFeedback();
   const { items, release } = record;
   const perform = useReleaseAction(release.id);

@@ -1,14 +1,14 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import AppText from "../../UI/AppText";
 import ProgressBar from "../../UI/ProgressBar";
 
 // The title and the progress of one phase. It is `empty` when no row is shown under it.
 const PhaseHeader = ({ phase, settled, total, empty }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const title = t(`phase.${phase}`);
   return (
     <View style={styles.header}>

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useForm } from "../../../hooks/useForm";
+import { useWords } from "../../../hooks/useWords";
 import RestoredNotice from "../../UI/form/RestoredNotice";
 import SuggestingField from "../../UI/form/SuggestingField";
 import { useDialogForm } from "../../UI/form/useDialogForm";
@@ -9,7 +9,7 @@ const BLANK = { section: "" };
 
 // Asks which section the selected items belong to.
 const SectionDialog = ({ labels, draft, onSave, close }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const form = useForm(BLANK, draft);
   const { save, cancel } = useDialogForm(form, onSave, close);
   const label = t("organize.setSection");

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import SectionHeader from "../../items/SectionHeader";
 import SelectionMark from "./SelectionMark";
 
 // A section's header in Organize, which selects all of its items or none.
 const SelectableHeader = ({ label, ids, chosen, onSelect }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const all = ids.every((id) => chosen.has(id));
   const checked = all || (ids.some((id) => chosen.has(id)) && "mixed");
   return (

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import ItemText from "../../items/ItemText";
 import { rowBody } from "../../items/rowStyles";
 import CardSlice from "../../UI/CardSlice";
@@ -7,7 +7,7 @@ import SelectionMark from "./SelectionMark";
 
 // An item in Organize. A tap selects it, and `children` is its drag handle.
 const SelectableRow = ({ item, depth, closes, today, selected, onSelect, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <CardSlice closes={closes}>
       <Tappable

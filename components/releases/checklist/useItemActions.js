@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 import { Minus, Note, Phase } from "../../../constants/icons";
+import { useWords } from "../../../hooks/useWords";
 import { itemsOfPhase, mustBeDone } from "../../../rules/checklist";
 import { selectRelease } from "../../../store/records";
 import { useItemSheet } from "../../items/useItemSheet";
@@ -10,7 +10,7 @@ import { useReleaseAction } from "../useReleaseAction";
 // What a tap on an item's row and on its menu do. Neither changes with the items, so a tick
 // redraws no other row.
 export const useItemActions = (releaseId, readOnly) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const store = useStore();
   const perform = useReleaseAction(releaseId);
   const showSheet = useItemSheet();

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { Blocker, Flag, Phase, SectionLabel, Trash } from "../../../constants/icons";
 import { useAsk } from "../../../hooks/useAsk";
 import { useFeedback } from "../../../hooks/useFeedback";
+import { useWords } from "../../../hooks/useWords";
 import { sectionLabels } from "../../../rules/sections";
 import { LEVELS, PHASES } from "../../../rules/values";
 import { draftKey } from "../../../store/drafts";
@@ -11,7 +11,7 @@ import SectionDialog from "./SectionDialog";
 
 // Opens the sheet of what would change the `selected` items. Each choice is one action.
 export const useSelectionMenu = ({ release, items }, selected, onChanged) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const ask = useAsk();
   const showMenu = useMenu();
   const { announce } = useFeedback();

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import { concernsOf } from "../../../rules/concerns";
 import { concernGroups } from "../../../util/wording/gate";
 import BulletList from "../../UI/BulletList";
@@ -7,7 +7,7 @@ import Section from "../../UI/Section";
 
 // What is no longer as it was when the Go was given, old beside new.
 const ChangedSinceGo = ({ record }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const concerns = concernsOf(record, {}, ["otherVersion", "changedSinceGo"]);
   if (concerns.length === 0) return null;
   return (

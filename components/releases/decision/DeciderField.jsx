@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useWords } from "../../../hooks/useWords";
 import { labelled } from "../../../util/wording/values";
 import TextField from "../../UI/form/TextField";
 import Pill from "../../UI/Pill";
@@ -7,7 +7,7 @@ import PillRow from "../../UI/PillRow";
 
 // The decider's name, with each of the other likely `people` one tap away.
 const DeciderField = ({ field, ...people }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const names = Object.values(people);
   const offers = Object.entries(people).filter(
     ([, name], index) => name && name !== field.value && names.indexOf(name) === index,

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Scale } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { copyDecisionSummary } from "../../../store/sharing";
 import { formatTime } from "../../../util/time";
 import { tallyText } from "../../../util/wording/gate";
@@ -19,7 +19,7 @@ import { openReleasePage } from "../routes";
 // Who decided what, why, when, on which version, and with what still open.
 // `opened` is for the head of the page that shows the decision as it stood.
 const DecisionCard = ({ release, decision, opened }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id, verdict, decider, reason, decidedAt, version, waivedCount } = decision;
   const time = formatTime(t, decidedAt, opened ? "zoned" : "dateTime");
   const tally = tallyText(t, decision);

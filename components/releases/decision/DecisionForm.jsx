@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useMemo, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { Blocker, Check, Clear } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useForm } from "../../../hooks/useForm";
+import { useWords } from "../../../hooks/useWords";
 import { goObstacle } from "../../../rules/stages";
 import { draftKey } from "../../../store/drafts";
 import AppButton from "../../UI/AppButton";
@@ -26,7 +26,7 @@ const scrollToEndOf = (view, scroller) =>
 
 // Who decides and why, with Go and No-Go. Each new `request` puts the caret in the reason.
 const DecisionForm = ({ record, scroll, request }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { announce } = useFeedback();
   const { id, owner, approver } = record.release;
   const view = useRef(null);

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { isOutdated, latestDecision } from "../../../rules/gate";
 import { isComplete, isDeploying } from "../../../rules/stages";
 import PageScroll from "../../UI/page/PageScroll";
@@ -26,7 +26,7 @@ const VERDICT_CLEARANCE = 150;
 
 // Reads from the top: can we go, what stops us, what are we accepting, how do we get back.
 const DecisionSegment = ({ record, now, visit, deciding, onShowItem }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { release, decisions } = record;
   const scroll = useRef(null);
   const moves = useReleaseMoves(record);

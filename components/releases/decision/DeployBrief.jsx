@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import { factsOf } from "../../../util/wording/values";
 import Card from "../../UI/Card";
 import FactList from "../../UI/FactList";
@@ -7,7 +7,7 @@ import WayBack from "./WayBack";
 
 // What someone who is deploying needs at hand: since when, for how long, whom to call, when to stop.
 const DeployBrief = ({ release, rollBack }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const start = release.deployStartedAt ? "deployStartedAt" : "scheduledAt";
   return (
     <Card>

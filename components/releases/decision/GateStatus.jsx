@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { Blocker, CheckCircle, CrossCircle, Info, Warning } from "../../../constants/icons";
+import { useWords } from "../../../hooks/useWords";
 import { isBlocker, progressOf } from "../../../rules/checklist";
 import { concernsOf } from "../../../rules/concerns";
 import { alarmsOf, gateState } from "../../../rules/status";
@@ -25,7 +25,7 @@ const COUNTED = ["changedSinceGo", "openRequired"];
 
 // The answer to "can we go?", with the counts behind it and every alarm by name.
 const GateStatus = ({ record, now }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const state = gateState(record, now);
   if (!state) return null;
 

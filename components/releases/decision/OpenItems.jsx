@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../../constants/tokens";
 import { useLingering } from "../../../hooks/useLingering";
+import { useWords } from "../../../hooks/useWords";
 import { inListOrder } from "../../../rules/checklist";
 import { openBlocking, openRequired } from "../../../rules/gate";
 import { nameOf } from "../../../rules/sections";
@@ -22,7 +22,7 @@ const GROUPS = {
 
 // One group of open items. Each can be ticked in place, and then stays for the rest of the `visit`.
 const OpenItems = ({ group, record, now, visit, onShow }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { items, release } = record;
   const actions = useItemActions(release.id, isComplete(record));
   const open = new Set(GROUPS[group].find(record));
@@ -35,7 +35,7 @@ const OpenItems = ({ group, record, now, visit, onShow }) => {
     <ItemRow
       key={item.id}
       item={item}
-      title={nameOf(items, item)}
+      name={nameOf(items, item)}
       opens={index === 0}
       closes={index === rows.length - 1}
       today={localDayOf(now)}

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { useRecord } from "../../../hooks/useRecord";
+import { useWords } from "../../../hooks/useWords";
 import { recordAsItStood } from "../../../rules/snapshots";
 import { localDayOf } from "../../../util/time";
 import LoadingOrFailed from "../../UI/page/LoadingOrFailed";
@@ -21,7 +21,7 @@ const rowsOf = (snapshot) =>
 
 // The decision `row` as it stood, whatever has changed since.
 const PastDecision = ({ record: { release }, row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const leave = useLeave(releasePath(release.id));
   const { record: decision, ...load } = useRecord("decision", row.id);
   const header = (

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import { groupedBy } from "../../../rules/changes";
 import { removedBlockersOf } from "../../../rules/removals";
 import { formatTime } from "../../../util/time";
@@ -13,7 +13,7 @@ import ShowMore from "../../UI/ShowMore";
 
 // Every blocker that was taken out of the gate: how, when and why, the latest step first.
 const RemovedBlockers = ({ record }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const byItem = [...groupedBy(removedBlockersOf(record).reverse(), ({ itemId }) => itemId)];
   if (byItem.length === 0) return null;
 

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
 import { useFeedback } from "../../../hooks/useFeedback";
+import { useWords } from "../../../hooks/useWords";
 import { formatTime } from "../../../util/time";
 import TimeForm from "../TimeForm";
 
 // Gives a release a new time after a No-Go.
 const RescheduleForm = ({ record }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { announce } = useFeedback();
   return (
     <TimeForm

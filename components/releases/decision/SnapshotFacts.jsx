@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import { isBlocker } from "../../../rules/checklist";
 import { concernsThen, recordAsItStood } from "../../../rules/snapshots";
 import { ALL_FACTS, factsOf } from "../../../util/wording/values";
@@ -11,7 +11,7 @@ import RemovedBlockers from "./RemovedBlockers";
 
 // What the decider saw: what was open or waived, and the release's details.
 const SnapshotFacts = ({ decision }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (!decision.snapshot) return <AppText muted>{t("past.noSnapshot")}</AppText>;
 
   const record = recordAsItStood(decision.snapshot);

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useWords } from "../../../hooks/useWords";
 import { CHECKED } from "../../items/itemState";
 import ItemText from "../../items/ItemText";
 import { rowBody } from "../../items/rowStyles";
@@ -10,7 +10,7 @@ import PhaseHeader from "../checklist/PhaseHeader";
 
 // One row of the checklist as it stood on the `day` of a decision. Nothing in it can be tapped.
 const SnapshotRow = ({ row, day }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { phase, label, item, settled, total } = row;
   if (phase) return <PhaseHeader phase={phase} settled={settled} total={total} empty={row.empty} />;
   if (label) return <SectionHeader label={label} count={t("item.progress", { settled, total })} />;

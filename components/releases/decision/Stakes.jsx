@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import { factsOf } from "../../../util/wording/values";
 import Card from "../../UI/Card";
 import FactList from "../../UI/FactList";
@@ -6,7 +6,7 @@ import WayBack from "./WayBack";
 
 // What is being released and when, whom it touches, and how to get back.
 const Stakes = ({ release }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <Card>
       <FactList facts={factsOf(t, release, ["scheduledAt", "version", "impactScope"])} />

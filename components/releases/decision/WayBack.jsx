@@ -1,12 +1,12 @@
-import { useTranslation } from "react-i18next";
 import { Warning } from "../../../constants/icons";
+import { useWords } from "../../../hooks/useWords";
 import { factsOf } from "../../../util/wording/values";
 import FactList from "../../UI/FactList";
 import IconLine from "../../UI/IconLine";
 
 // The rollback criteria and plan. Missing criteria are a warning, never a blank.
 const WayBack = ({ release }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const facts = factsOf(t, release, ["rollbackCriteria", "rollbackPlan"]);
   return (
     <>

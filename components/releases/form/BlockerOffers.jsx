@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
+import { useWords } from "../../../hooks/useWords";
 import Card from "../../UI/Card";
 import CheckField from "../../UI/form/CheckField";
 import LabelledField from "../../UI/form/LabelledField";
 
 // The blockers that were removed from the original. They come back unless they are declined.
 const BlockerOffers = ({ form, blockers }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (blockers.length === 0) return null;
   const { declined } = form.values;
   const choose = (id, restore) =>

@@ -1,15 +1,15 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Trash } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { colors, radius, space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import TextField from "../../UI/form/TextField";
 import IconAction from "../../UI/IconAction";
 
 // One of the user's own fields. `onChange` takes a function of all the rows.
 const CustomFieldRow = ({ row, index, onChange, errorProps }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const cell = (part) => ({
     label: `${t(`field.${part}`)} ${index + 1}`,
     value: row[part],

@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { Plus } from "../../../constants/icons";
+import { useWords } from "../../../hooks/useWords";
 import LabelledField from "../../UI/form/LabelledField";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
@@ -10,7 +10,7 @@ const OFFERED_LABELS = ["changeType", "downtime", "databaseChange"];
 
 // The user's own label and value rows.
 const CustomFields = ({ label: heading, value: rows, onChange, errorProps }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const add = (label) => onChange([...rows, { label, value: "" }]);
   const offers = OFFERED_LABELS.map((key) => t(`form.offered.${key}`)).filter(
     (label) => !rows.some((row) => row.label === label),

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Calendar } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { useList } from "../../../hooks/useList";
+import { useWords } from "../../../hooks/useWords";
 import { RISKS } from "../../../rules/values";
 import { oneWeekAfter } from "../../../util/time";
 import Card from "../../UI/Card";
@@ -16,7 +16,7 @@ import PillRow from "../../UI/PillRow";
 // The fields that most releases fill. `children` stand between the required ones and the rest.
 // A copy has the `sourceTime` of its original.
 const MainFields = ({ form, sourceTime, children }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { rows: used } = useList("suggestions");
   return (
     <>

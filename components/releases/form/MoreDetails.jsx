@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import Card from "../../UI/Card";
 import Disclosure from "../../UI/Disclosure";
 import NumberField from "../../UI/form/NumberField";
@@ -21,7 +21,7 @@ const FIELDS = [
 
 // The optional fields. They start open if any is filled, and open to show an error.
 const MoreDetails = ({ form }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [open, setOpen] = useState(() => FIELDS.some((name) => String(form.values[name] ?? "")));
   if (!open && Object.keys(form.errors).some((path) => FIELDS.includes(path.split(".")[0]))) {
     setOpen(true);

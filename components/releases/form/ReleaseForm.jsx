@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useForm } from "../../../hooks/useForm";
+import { useWords } from "../../../hooks/useWords";
 import { copiedFields, offeredBlockers } from "../../../rules/copies";
 import { isComplete } from "../../../rules/stages";
 import { makeId } from "../../../store";
@@ -34,7 +34,7 @@ const draftOf = (edited, source) => {
 
 // One form for a new release, for editing `edited`, and for a copy of `source`.
 const ReleaseForm = ({ edited, source }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const dispatch = useDispatch();
   const { announce } = useFeedback();
   const [id] = useState(() => edited?.release.id ?? dispatch(makeId()));

@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { useList } from "../../../hooks/useList";
+import { useWords } from "../../../hooks/useWords";
 import { withDistinctLabels } from "../../../rules/templates";
 import { PHASES } from "../../../rules/values";
 import { formatTime } from "../../../util/time";
@@ -11,7 +11,7 @@ import ShowMore from "../../UI/ShowMore";
 
 // A template for each phase that has any. Its items are copied into the new release.
 const TemplateChoices = ({ onChoose, ...chosen }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { rows = [] } = useList("templates");
   if (rows.length === 0) return null;
 

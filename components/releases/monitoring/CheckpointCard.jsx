@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { Timer } from "../../../constants/icons";
 import { toneOf } from "../../../constants/tokens";
 import { useFeedback } from "../../../hooks/useFeedback";
+import { useWords } from "../../../hooks/useWords";
 import { dueAt, isCheckpointOverdue } from "../../../rules/monitoring";
 import { CHECKPOINT_STATUSES } from "../../../rules/values";
 import { formatTime } from "../../../util/time";
@@ -16,7 +16,7 @@ import { openReleasePage } from "../routes";
 
 // One checkpoint: when it is due, and how it went.
 const CheckpointCard = ({ checkpoint, release, now, perform, readOnly }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { report } = useFeedback();
   const { id, label, note, dueOffsetMin } = checkpoint;
   const due = dueAt(checkpoint, release);

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import Card from "../../UI/Card";
 import FormPage from "../../UI/form/FormPage";
 import NumberField from "../../UI/form/NumberField";
@@ -8,7 +8,7 @@ import { useActionForm } from "../useActionForm";
 
 // Adds a checkpoint, or edits the checkpoint `row`.
 const CheckpointForm = ({ record, row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const page = useActionForm(record, {
     action: { type: "saveCheckpoint", id: row?.id },
     draft: row ? ["checkpoints", row.id] : ["newCheckpoint"],

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Pencil } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import { isMonitored } from "../../../rules/stages";
 import { formatTime } from "../../../util/time";
 import Card from "../../UI/Card";
@@ -14,7 +14,7 @@ import { useReleaseMoves } from "../useReleaseMoves";
 
 // When the release was deployed, and when to roll it back.
 const DeployCard = ({ record }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { rollBack } = useReleaseMoves(record);
   const { id, deployedAt } = record.release;
   const text = deployedAt ? formatTime(t, deployedAt) : t("monitoring.notDeployed");

@@ -1,15 +1,15 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Plus } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { space, TAP_TARGET } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import AppButton from "../../UI/AppButton";
 import AppText from "../../UI/AppText";
 import { openReleasePage } from "../routes";
 
 // The heading of the checkpoints or of the metrics, with the button that opens the form `page`.
 const GroupHeading = ({ group, page, releaseId, empty, readOnly }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   return (
     <View style={styles.inset}>
       <View style={[layout.wrap, styles.line]}>

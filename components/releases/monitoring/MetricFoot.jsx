@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { Plus } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import AppButton from "../../UI/AppButton";
 import CardSlice from "../../UI/CardSlice";
 import Disclosure from "../../UI/Disclosure";
@@ -8,7 +8,7 @@ import { openReleasePage } from "../routes";
 
 // The end of a metric's card. `total` is given when it has more readings than show at first.
 const MetricFoot = ({ metric, open, total, readOnly, onUnfold }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const label = open ? t("common.showFewer") : t("common.showAll", { total });
   return (
     <CardSlice closes style={layout.slice}>

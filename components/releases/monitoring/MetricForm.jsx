@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import { DIRECTIONS } from "../../../rules/values";
 import Card from "../../UI/Card";
 import ChoiceField from "../../UI/form/ChoiceField";
@@ -10,7 +10,7 @@ import { useActionForm } from "../useActionForm";
 
 // Adds a metric, or edits the metric `row`.
 const MetricForm = ({ record, row }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const draft = row ? ["metrics", row.id, "edit"] : ["newMetric"];
   const page = useActionForm(record, { action: { type: "saveMetric", id: row?.id }, draft, row });
   const { form } = page;

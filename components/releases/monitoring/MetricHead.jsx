@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import { thresholdText } from "../../../util/wording/values";
 import CardSlice from "../../UI/CardSlice";
 import CardTitle from "../../UI/CardTitle";
@@ -7,7 +7,7 @@ import { openReleasePage } from "../routes";
 
 // The top of a metric's card: its name, its threshold and its menu.
 const MetricHead = ({ metric, perform, readOnly }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { id, releaseId } = metric;
   return (
     <CardSlice opens style={layout.slice}>

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { Warning } from "../../../constants/icons";
+import { useWords } from "../../../hooks/useWords";
 import { concernsOf } from "../../../rules/concerns";
 import { overdueCheckpoints } from "../../../rules/monitoring";
 import { MONITORING_ALARMS, troubleOf } from "../../../rules/status";
@@ -10,7 +10,7 @@ import ConcernList from "../ConcernList";
 
 // Breaches, and failed or overdue checkpoints, by name.
 const MonitoringAlarms = ({ record, now }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   if (!troubleOf(record, now).monitoring) return null;
   const late = overdueCheckpoints(record, now).map(({ label }) => label);
   return (

@@ -1,9 +1,10 @@
 import { useCallback, useMemo, useState } from "react";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { layout } from "../../../constants/layout";
-import { useScreenful } from "../../../hooks/useScreenful";
+
 import { byDueTime, lastEntryTime, readingsOf } from "../../../rules/monitoring";
 import { isComplete } from "../../../rules/stages";
+import RowList from "../../UI/page/RowList";
 import ReleaseNotices from "../ReleaseNotices";
 import ReleaseSummary from "../ReleaseSummary";
 import { useReleaseAction } from "../useReleaseAction";
@@ -17,6 +18,7 @@ import ReadingRow from "./ReadingRow";
 
 const READINGS_AT_FIRST = 5;
 const [READING_HEIGHT, ABOVE_METRICS] = [58, 300];
+const keyOf = ({ key }) => key;
 
 // Each metric is a card of rows, so that thousands of readings are drawn only as they come in view.
 const metricRows = (metrics, readings, unfolded) =>
@@ -37,7 +39,7 @@ const MonitoringSegment = ({ record, now }) => {
   const { release, checkpoints, metrics, readings } = record;
   const perform = useReleaseAction(release.id);
   const readOnly = isComplete(record);
-  const screenful = useScreenful(READING_HEIGHT, ABOVE_METRICS);
+
   const [unfolded, setUnfolded] = useState({});
   const rows = useMemo(
     () => metricRows(metrics, readings, unfolded),
@@ -47,7 +49,7 @@ const MonitoringSegment = ({ record, now }) => {
   const unfold = useCallback((id) => setUnfolded((all) => ({ ...all, [id]: !all[id] })), []);
   const enteredBy = lastEntryTime(release, now);
   const renderRow = useCallback(
-    ({ item: { key, Row, ...row } }) => (
+    ({ key, Row, ...row }) => (
       <Row {...row} enteredBy={enteredBy} perform={perform} readOnly={readOnly} onUnfold={unfold} />
     ),
     [enteredBy, perform, readOnly, unfold],
@@ -82,12 +84,13 @@ const MonitoringSegment = ({ record, now }) => {
     </View>
   );
   return (
-    <FlatList
-      {...screenful}
-      data={rows}
-      renderItem={renderRow}
-      strictMode
-      ListHeaderComponent={header}
+    <RowList
+      rows={rows}
+      keyOf={keyOf}
+      renderRow={renderRow}
+      rowHeight={READING_HEIGHT}
+      above={ABOVE_METRICS}
+      header={header}
       contentContainerStyle={layout.segment}
     />
   );

@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
 import { useNow } from "../../../hooks/useNow";
+import { useWords } from "../../../hooks/useWords";
 import { thresholdText } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
@@ -12,7 +12,7 @@ import { useActionForm } from "../useActionForm";
 
 // Enters one reading of a metric, taken now unless the user says otherwise.
 const ReadingForm = ({ record, row: metric }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const page = useActionForm(record, {
     action: { type: "addReading", metricId: metric.id },
     draft: ["metrics", metric.id, "reading"],

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Trash } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { space, tones } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { breaches, isPostdated } from "../../../rules/monitoring";
 import { formatTime } from "../../../util/time";
 import { dotted, measureText } from "../../../util/wording/values";
@@ -13,7 +13,7 @@ import IconAction from "../../UI/IconAction";
 
 // One reading. A breach is red, and says so.
 const ReadingRow = ({ metric, reading, enteredBy, perform, readOnly }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const breached = breaches(metric, reading);
   const measure = measureText(reading.value, metric.unit);
   return (

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { layout } from "../../../constants/layout";
+import { useWords } from "../../../hooks/useWords";
 import Card from "../../UI/Card";
 import FormPage from "../../UI/form/FormPage";
 import TextField from "../../UI/form/TextField";
@@ -8,7 +8,7 @@ import { useActionForm } from "../useActionForm";
 
 // Asks why the release was rolled back, with its criteria in view.
 const RollbackForm = ({ record }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const page = useActionForm(record, { action: { type: "rollBack" }, draft: ["rollback"] });
   const title = t("move.rollBack");
   return (

@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { Scale, Warning } from "../../../constants/icons";
+import { useWords } from "../../../hooks/useWords";
 import { eventChanges } from "../../../util/wording/events";
 import BulletList from "../../UI/BulletList";
 import IconLine from "../../UI/IconLine";
@@ -11,7 +11,7 @@ import { openReleasePage } from "../routes";
 
 // What an event changed, from what to what, why, and which concerns it went past.
 const EventDetail = ({ detail, releaseId, outcome }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { titles, issues, outdatesGo, decisionId } = detail;
   const openDecision = () => openReleasePage(releaseId, `decision/${decisionId}`);
   return (

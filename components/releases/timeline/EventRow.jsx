@@ -1,9 +1,9 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import * as icons from "../../../constants/icons";
 import { fillOf, layout } from "../../../constants/layout";
 import { colors, space, tones } from "../../../constants/tokens";
+import { useWords } from "../../../hooks/useWords";
 import { detailOf } from "../../../rules/timeline";
 import { formatTime } from "../../../util/time";
 import { eventHeadline } from "../../../util/wording/events";
@@ -29,7 +29,7 @@ const LOOKS = {
 
 // One event on the timeline's rail, under its day's heading if it is that day's first.
 const EventRow = ({ event, opensDay, outcome }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const { at, releaseId } = event;
   const detail = detailOf(event);
   const [icon, tone] = LOOKS[detail?.kind] ?? LOOKS[event.type];

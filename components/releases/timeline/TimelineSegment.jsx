@@ -1,40 +1,40 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { Sort } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { usePagedList } from "../../../hooks/useList";
-import { useScreenful } from "../../../hooks/useScreenful";
+
+import { useWords } from "../../../hooks/useWords";
 import { shownOutcome } from "../../../rules/stages";
 import { blockerNames } from "../../../rules/timeline";
 import { localDayOf } from "../../../util/time";
 import AppText from "../../UI/AppText";
 import LoadingOrFailed from "../../UI/page/LoadingOrFailed";
+import RowList from "../../UI/page/RowList";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
 import ReleaseSummary from "../ReleaseSummary";
 import EventRow from "./EventRow";
 
 const [EVENT_HEIGHT, ABOVE_EVENTS] = [78, 230];
+const keyOf = ({ event }) => event.id;
+
+const withDays = (event, index, events) => ({
+  event,
+  opensDay: index === 0 || localDayOf(event.at) !== localDayOf(events[index - 1].at),
+});
 
 // The release's events, grouped by day and read a page at a time.
 const TimelineSegment = ({ record, now, paused }) => {
-  const { t } = useTranslation();
+  const t = useWords();
   const [oldestFirst, setOldestFirst] = useState(false);
   const [keyOnly, setKeyOnly] = useState(false);
-  const screenful = useScreenful(EVENT_HEIGHT, ABOVE_EVENTS);
+
   const keySubjects = keyOnly ? blockerNames(record) : null;
   const query = { releaseId: record.release.id, oldestFirst, keySubjects };
   const { rows, loadMore, ...load } = usePagedList("events", query, paused);
   const outcome = shownOutcome(record);
 
-  const renderEvent = ({ item, index }) => (
-    <EventRow
-      event={item}
-      opensDay={index === 0 || localDayOf(item.at) !== localDayOf(rows[index - 1].at)}
-      outcome={outcome}
-    />
-  );
   const header = (
     <View>
       <ReleaseSummary record={record} now={now} />
@@ -55,11 +55,13 @@ const TimelineSegment = ({ record, now, paused }) => {
   );
   const loaded = !!rows && !load.failed;
   return (
-    <FlatList
-      {...screenful}
-      data={loaded ? rows : []}
-      renderItem={renderEvent}
-      ListHeaderComponent={header}
+    <RowList
+      rows={loaded ? rows.map(withDays) : []}
+      keyOf={keyOf}
+      renderRow={(row) => <EventRow {...row} outcome={outcome} />}
+      rowHeight={EVENT_HEIGHT}
+      above={ABOVE_EVENTS}
+      header={header}
       ListEmptyComponent={
         loaded ? <AppText muted>{t("timeline.empty")}</AppText> : <LoadingOrFailed {...load} />
       }
