@@ -7,6 +7,7 @@ import { Platform } from "react-native";
 import { timeOrderedId } from "../util/ids";
 import { exportFile } from "./exportFile";
 import { pickFile } from "./pickFile";
+import { openScratch } from "./scratch";
 
 const openDatabase = async () => {
   // Android can keep a process past its runtime, and would then hand out that one's dead connection.
@@ -35,4 +36,5 @@ export const device = {
   openDatabase,
   exportFile,
   pickFile,
+  openScratch,
 };

@@ -20,7 +20,7 @@ const readerOf = (copy) => {
   return { size: copy.size, read, discard: () => remove(copy) };
 };
 
-// The original may not allow seeking, and could change between the check and the import.
+// The original may not allow seeking.
 const copyToCache = async ({ uri, size }) => {
   const copy = new File(Paths.cache, "picked-file");
   await writeOrRemove(copy, async () => {

@@ -2,7 +2,8 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { Refusal } from "../rules/refusals";
 import { LIMITS } from "../rules/values";
-import { checkBackup, exceedsBackupLimit, restoreBackup } from "../util/backup/restore";
+import { exceedsBackupLimit } from "../util/backup/reader";
+import { checkBackup, restoreBackup } from "../util/backup/restore";
 import { writeBackup } from "../util/backup/writer";
 import { backupFileName } from "../util/fileNames";
 import { ALL_TAGS, api } from "./api";
@@ -57,22 +58,24 @@ export const exportBackup =
 export const importBackup =
   (approve) =>
   async (dispatch, getState, { releaseStore, device }) => {
+    const scratch = device.openScratch();
     const file = await device.pickFile();
     if (!file) return false;
     try {
       const checked = await withProgress(dispatch, "checking", (onProgress) =>
-        checkBackup(file, onProgress),
+        checkBackup(file, scratch, onProgress),
       );
       const { exportedAt, counts } = checked;
       const present = await releaseStore.list("counts");
       if (!(await approve({ exportedAt, present, incoming: counts }))) return false;
       await withProgress(dispatch, "importing", async (onProgress) => {
-        await restoreBackup(releaseStore, file, checked, onProgress);
+        await restoreBackup(releaseStore, checked, onProgress);
         dispatch(dropDrafts(() => true));
         dispatch(api.util.invalidateTags(ALL_TAGS));
       });
       return true;
     } finally {
       file.discard();
+      scratch.discard();
     }
   };

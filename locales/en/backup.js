@@ -22,7 +22,6 @@ export default {
     notJson: "the file is not valid JSON.",
     cutShort: "the JSON ends too soon, so the file may be cut short.",
     notBackup: "the file is not a backup from this app.",
-    changed: "the file changed after it was checked. Import it again.",
     unknownVersion: "unknown formatVersion {{value}}. This app reads version 1.",
     repeatedKey: "{{place}} appears twice.",
     repeatedId: "{{place}} repeats an earlier id.",

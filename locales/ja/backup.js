@@ -22,7 +22,6 @@ export default {
     notJson: "正しいJSONではありません。",
     cutShort: "JSONが途中で終わっています。ファイルが欠けている可能性があります。",
     notBackup: "このアプリのバックアップではありません。",
-    changed: "確認後にファイルが変更されました。もう一度読み込んでください。",
     unknownVersion: "formatVersion {{value}} には対応していません。読み込めるのはバージョン1です。",
     repeatedKey: "{{place}} が2回あります。",
     repeatedId: "{{place}} のIDが重複しています。",

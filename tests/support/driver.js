@@ -33,6 +33,8 @@ export const fileOf = (content) => {
   };
 };
 
+export const scratchInMemory = { keep: async (text) => async () => text };
+
 const i18n = createI18n("en");
 
 // Works a releaseStore through the app's own thunks, without screens.
@@ -126,8 +128,7 @@ export const createDriver = (releaseStore, overrides) => {
     decisions,
     markdown,
     importText: async (content) => {
-      const file = fileOf(content);
-      await restoreBackup(releaseStore, file, await checkBackup(file));
+      await restoreBackup(releaseStore, await checkBackup(fileOf(content), scratchInMemory));
     },
   };
 };

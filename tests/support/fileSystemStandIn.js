@@ -86,6 +86,12 @@ export class File extends Entry {
     // The native code copies as many bytes as the source says it has, and a pipe says none.
     store(target.uri, disk.piped.has(this.uri) ? Buffer.alloc(0) : bytesOf(this.uri));
   }
+  write(text) {
+    store(this.uri, noted(Buffer.from(text)));
+  }
+  async text() {
+    return bytesOf(this.uri).toString();
+  }
   open(mode) {
     const { uri } = this;
     const bytes = bytesOf(uri);

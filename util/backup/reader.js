@@ -16,7 +16,7 @@ const decoded = (decoder, bytes) => {
 
 // Streams `file` ({ size, read(offset, length) }) through the checks and stops at the first fault.
 // Clean rows go to `onRows(table, rows)`. Resolves to { exportedAt, counts }.
-export const readBackup = async (file, { onRows, onProgress } = {}) => {
+export const readBackup = async (file, { onRows, onProgress }) => {
   if (exceedsBackupLimit(file.size)) {
     throw new BackupFault("tooLarge", { max: LIMITS.backupMegabytes });
   }
@@ -26,7 +26,7 @@ export const readBackup = async (file, { onRows, onProgress } = {}) => {
     batches.get(table).push(row);
   });
   const handOver = async () => {
-    for (const [table, rows] of batches) await onRows?.(table, rows);
+    for (const [table, rows] of batches) await onRows(table, rows);
     batches.clear();
   };
   const parser = createBackupParser(check);
