@@ -13,7 +13,7 @@ const IDLE = { ink: colors.text, fill: colors.card, line: colors.divider };
 const Pill = ({ label, selected, tone, icon, ...props }) => {
   const { ink, fill, line = ink } = selected ? (tones[tone] ?? CHOSEN) : IDLE;
   const choice = selected !== undefined && { role: "radio", "aria-checked": selected };
-  const mark = selected ? Check : icon;
+  const mark = icon ?? (selected && Check);
   return (
     <Tappable style={styles.target} {...choice} {...props}>
       <View style={[styles.pill, fillOf(fill, line)]}>

@@ -1,7 +1,8 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Paste, Plus } from "../../constants/icons";
 import { layout } from "../../constants/layout";
+import { space } from "../../constants/tokens";
 import { useWords } from "../../hooks/useWords";
 import AppButton from "../UI/AppButton";
 
@@ -14,7 +15,7 @@ const AddItemButtons = ({ addRoute, pasteRoute }) => {
       icon={icon}
       label={label}
       onPress={() => router.push(route)}
-      style={layout.share}
+      style={styles.button}
     />
   );
   return (
@@ -26,3 +27,6 @@ const AddItemButtons = ({ addRoute, pasteRoute }) => {
 };
 
 export default AddItemButtons;
+
+// Narrow enough for both to share a line on a small phone.
+const styles = StyleSheet.create({ button: { flexGrow: 1, gap: 6, paddingHorizontal: space.sm } });

@@ -24,5 +24,5 @@ export default ReleaseReference;
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: space.xs },
-  version: { maxWidth: "60%" },
+  version: { flexShrink: 0, maxWidth: "60%" },
 });

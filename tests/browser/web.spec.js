@@ -68,6 +68,35 @@ for (const [timezoneId, picked, stored] of [
   });
 }
 
+test("long texts hide neither the version nor the criteria, and stay inside their cards", async ({
+  phone,
+  page,
+}) => {
+  const address = `https://example.com/${"report".repeat(30)}`;
+  await phone.tap("New release", "More details");
+  await phone.fill({
+    Title: "A long title ".repeat(9),
+    "Service name": "checkout".repeat(10),
+    Version: "4.12.0",
+    "Rollback criteria": "Errors above 1%",
+    "Rollback plan": Array(40).fill("A step").join("\n"),
+    Links: address,
+  });
+  const overflowOf = (part) =>
+    part.evaluate((box) => box.scrollWidth - box.clientWidth + box.scrollHeight - box.clientHeight);
+  expect(await overflowOf(phone.field("Title"))).toBe(0);
+
+  await phone.tap("Save", "Next stage", "Record decision");
+  expect(await overflowOf(phone.text("· 4.12.0"))).toBe(0);
+  await expect(phone.text("Errors above 1%")).toBeInViewport();
+  await expect(phone.button("No-Go")).toBeInViewport();
+
+  await phone.fill({ Reason: "Not today" });
+  await phone.tap("No-Go", "See it as it stood");
+  const { x, width } = await phone.text(address).boundingBox();
+  expect(x + width).toBeLessThan(page.viewportSize().width);
+});
+
 test("One week later moves the time in the browser's picker", async ({ phone, page }) => {
   await phone.tap("New release");
   await phone.fill({ Title: "Spring", "Service name": "api" });

@@ -41,7 +41,13 @@ export default ChecklistFilter;
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", flexWrap: "wrap", backgroundColor: colors.page },
-  choices: { flexGrow: 1, flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  choices: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.xs,
+  },
   organize: {
     alignItems: "center",
     justifyContent: "center",

@@ -32,7 +32,7 @@ export default memo(FilterChip);
 const styles = StyleSheet.create({
   target: { justifyContent: "center", borderRadius: radius.chip },
   chip: {
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 6,
     overflow: "hidden",
     textAlign: "center",

@@ -1,4 +1,4 @@
-import { Timer } from "../../../constants/icons";
+import { Check, Clear, Timer } from "../../../constants/icons";
 import { toneOf } from "../../../constants/tokens";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useWords } from "../../../hooks/useWords";
@@ -13,6 +13,8 @@ import IconLine from "../../UI/IconLine";
 import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
 import { openReleasePage } from "../routes";
+
+const MARKS = { pending: Timer, ok: Check, failed: Clear };
 
 // One checkpoint: when it is due, and how it went.
 const CheckpointCard = ({ checkpoint, release, now, perform, readOnly }) => {
@@ -42,6 +44,7 @@ const CheckpointCard = ({ checkpoint, release, now, perform, readOnly }) => {
             label={t(`status.${status}`)}
             tone={toneOf.status[status]}
             selected={status === checkpoint.status}
+            icon={status === checkpoint.status && MARKS[status]}
             disabled={readOnly}
             onPress={() => report(() => save({ status }))}
           />
