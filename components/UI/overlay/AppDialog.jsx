@@ -35,7 +35,7 @@ const AppDialog = ({
           <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
             <ScrollView
               tabIndex={0}
-              contentContainerStyle={styles.body}
+              persistentScrollbar style={field && styles.edge} contentContainerStyle={styles.body}
               keyboardShouldPersistTaps="handled"
             >
               <OverlayTitle>{title}</OverlayTitle>
@@ -74,5 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   dialog: { flexShrink: 1, gap: space.lg, padding: 20 },
-  body: { gap: space.md },
+  body: { gap: space.md, paddingBottom: space.xs },
+  // Shows that the text may go on behind the field.
+  edge: { borderBottomColor: colors.divider, borderBottomWidth: 1 },
 });
