@@ -8,20 +8,37 @@ const transformIgnorePatterns = [
   ...alsoSkipped,
 ];
 
-// As Metro does, so that the tests run the compiled components that ship.
-const withReactCompiler = (platform) => {
-  const sources = "\\.[jt]sx?$";
-  const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[sources];
+const SOURCES = "\\.[jt]sx?$";
+const WITHOUT_BABEL = [
+  ...ES_MODULES,
+  "expo-router",
+  "@expo/ui",
+  "react-native-(paper|reanimated|screens|svg|toast-message)",
+];
+
+const transformFor = (platform) => {
+  const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCES];
+  // As Metro does, so that the tests run the compiled components that ship.
   const caller = { ...options.caller, supportsReactCompiler: expo.experiments.reactCompiler };
-  return { [`^(?!.*node_modules).*${sources}`]: [babel, { ...options, caller }] };
+  return {
+    [`^(?!.*node_modules).*${SOURCES}`]: [babel, { ...options, caller }],
+    [`node_modules/(${WITHOUT_BABEL.join("|")})/.*${SOURCES}`]: [
+      "<rootDir>/tests/support/esbuildTransformer.js",
+      { define: { "process.env.EXPO_OS": `"${platform}"` } },
+    ],
+  };
 };
+
+// In Jest's sandbox, each use of a global is a slow look-up.
+const sandboxInjectedGlobals = ["Array", "Error", "JSON", "Map", "Math", "Object", "Set"];
 
 const screens = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/screens/*.test.js"],
-  transform: withReactCompiler(platform),
+  transform: transformFor(platform),
   transformIgnorePatterns,
+  sandboxInjectedGlobals,
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: [
     "<rootDir>/tests/support/withoutModernBuiltIns.js",
@@ -38,11 +55,13 @@ const screens = (platform) => ({
 
 module.exports = {
   testTimeout: 240_000,
+  maxWorkers: "100%",
   projects: [
     {
       displayName: "logic",
       testMatch: ["<rootDir>/tests/logic/*.test.js"],
       transformIgnorePatterns: ["/node_modules/(?!(entities|marked)/)"],
+      sandboxInjectedGlobals,
     },
     screens("ios"),
     screens("android"),

@@ -8,6 +8,13 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+jest.mock("react-native-safe-area-context", () => {
+  const insets = { top: 59, bottom: 34, left: 0, right: 0 };
+  return {
+    ...jest.requireActual("react-native-safe-area-context"),
+    useSafeAreaInsets: () => insets,
+  };
+});
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-constants", () => ({
   __esModule: true,

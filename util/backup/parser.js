@@ -3,7 +3,7 @@
 import { JSONParser, TokenType } from "@streamparser/json";
 import { TABLE_NAMES } from "../../rules/records";
 import { BackupFault } from "./check";
-import { MAX_DEPTH, TABLE_DEPTH, wholeRowAt } from "./wholeRow";
+import { MAX_DEPTH, rowEnd, TABLE_DEPTH, wholeRowAt } from "./wholeRow";
 
 const PATHS = ["$.formatVersion", "$.exportedAt", ...TABLE_NAMES.map((table) => `$.${table}.*`)];
 // How much text may wait for the rest of its row. A longer row is streamed.
@@ -51,7 +51,7 @@ export const createBackupParser = ({ onKey, onHeader, onRow }) => {
     while (at < text.length) {
       const whole = beforeRow && wholeRowAt(text, at);
       if (whole) onRow(key, whole.row);
-      else if (beforeRow && text.length - at < mayWait) break;
+      else if (beforeRow && text.length - at < mayWait && !rowEnd(text, at)) break;
       at = whole ? whole.next : streamFrom(text, at);
     }
     waiting = text.slice(at);

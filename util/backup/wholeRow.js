@@ -16,7 +16,7 @@ const past = (pattern, text, at) => {
 };
 
 // Where the object after `start` ends, judged by its brackets alone, or 0 if that is not in sight.
-const rowEnd = (text, start) => {
+export const rowEnd = (text, start) => {
   let at = past(OPENING, text, start);
   for (let depth = TABLE_DEPTH + 1; at > 0 && depth > TABLE_DEPTH; at += 1) {
     at = past(TO_BRACKET, text, at);

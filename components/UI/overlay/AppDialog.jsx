@@ -35,7 +35,9 @@ const AppDialog = ({
           <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
             <ScrollView
               tabIndex={0}
-              persistentScrollbar style={field && styles.edge} contentContainerStyle={styles.body}
+              persistentScrollbar
+              style={field && styles.edge}
+              contentContainerStyle={styles.body}
               keyboardShouldPersistTaps="handled"
             >
               <OverlayTitle>{title}</OverlayTitle>

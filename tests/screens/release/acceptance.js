@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { tones } from "../../constants/tokens";
+import { tones } from "../../../constants/tokens";
 import {
   addItem,
   button,
@@ -22,8 +22,8 @@ import {
   tab,
   tap,
   tick,
-} from "../support/app";
-import { itemOf } from "../support/driver";
+} from "../../support/app";
+import { itemOf } from "../../support/driver";
 
 const ERROR_RATE = { name: "error rate", threshold: 1, direction: "below" };
 const deleteRelease = () => tap("More actions", "Delete", "Delete release");

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { Text, View } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
-import SortableList from "../../components/items/SortableList";
+import SortableList from "../../../components/items/SortableList";
 import {
   cancelDrag,
   dragRow,
@@ -13,7 +13,7 @@ import {
   moveFinger,
   pressHandle,
   touchList,
-} from "../support/dragging";
+} from "../../support/dragging";
 import {
   cells,
   followScrolls,
@@ -23,7 +23,7 @@ import {
   ROW_HEIGHT,
   scrollListTo,
   scrollOffset,
-} from "../support/sortableList";
+} from "../../support/sortableList";
 
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const PHASES = { pre: ["A", "B", "C"], empty: [], post: ["X", "Y", "Z"] };

@@ -1,7 +1,7 @@
 // Each system's own way to choose a date and a time.
 import { getCalendars } from "expo-localization";
 import { Platform } from "react-native";
-import { createI18n } from "../../locales";
+import { createI18n } from "../../../locales";
 import {
   counts,
   fill,
@@ -14,14 +14,14 @@ import {
   restart,
   sees,
   tap,
-} from "../support/app";
+} from "../../support/app";
 import {
   androidDialogs,
   answerAndroidDialogs,
   iosPicker,
   pickDateTime,
-} from "../support/datePicker";
-import { setTimeZone } from "../support/timeZone";
+} from "../../support/datePicker";
+import { setTimeZone } from "../../support/timeZone";
 
 const openNewRelease = async () => {
   await open("/release-form");

@@ -1,6 +1,6 @@
 // The record claims no more than happened.
 import { screen, within } from "@testing-library/react-native";
-import { tones } from "../../constants/tokens";
+import { tones } from "../../../constants/tokens";
 import {
   addItem,
   button,
@@ -24,9 +24,9 @@ import {
   tick,
   toggle,
   wait,
-} from "../support/app";
-import { pickDateTime } from "../support/datePicker";
-import { itemOf } from "../support/driver";
+} from "../../support/app";
+import { pickDateTime } from "../../support/datePicker";
+import { itemOf } from "../../support/driver";
 
 const SURE = { confirmed: true, reason: "Agreed" };
 const BLOCKER = itemOf("Backup", { blocking: true });

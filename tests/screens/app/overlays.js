@@ -2,13 +2,13 @@
 import { render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Text } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import WordsProvider from "../../components/shell/WordsProvider";
-import ActionSheet from "../../components/UI/overlay/ActionSheet";
-import AppDialog from "../../components/UI/overlay/AppDialog";
-import TapShield from "../../components/UI/overlay/TapShield";
-import { Pencil } from "../../constants/icons";
-import { createI18n } from "../../locales";
-import { sees, tap, wait } from "../support/app";
+import WordsProvider from "../../../components/shell/WordsProvider";
+import ActionSheet from "../../../components/UI/overlay/ActionSheet";
+import AppDialog from "../../../components/UI/overlay/AppDialog";
+import TapShield from "../../../components/UI/overlay/TapShield";
+import { Pencil } from "../../../constants/icons";
+import { createI18n } from "../../../locales";
+import { sees, tap, wait } from "../../support/app";
 
 const show = async (overlay) => {
   render(

@@ -1,9 +1,9 @@
 // What the user sees, and what is logged, when something fails.
 import { screen } from "@testing-library/react-native";
 import { openDatabaseAsync } from "expo-sqlite";
-import { makeBackup } from "../../bench/makeData";
-import ReleaseSummary from "../../components/releases/ReleaseSummary";
-import { MIGRATIONS } from "../../data/migrations";
+import { makeBackup } from "../../../bench/makeData";
+
+import { MIGRATIONS } from "../../../data/migrations";
 import {
   counts,
   field,
@@ -20,14 +20,9 @@ import {
   takeLog,
   tap,
   tick,
-} from "../support/app";
-import { itemOf } from "../support/driver";
-import { isWrite } from "../support/sqlite";
-
-jest.mock("../../components/releases/ReleaseSummary", () => ({
-  __esModule: true,
-  default: jest.fn(),
-}));
+} from "../../support/app";
+import { itemOf } from "../../support/driver";
+import { isWrite } from "../../support/sqlite";
 
 const FAILED = "That could not be done. Nothing was changed.";
 
@@ -106,14 +101,15 @@ describe("a failure", () => {
     const id = await phone.data.bringTo(await phone.data.create(), "decision");
     await openRelease(id);
     await fill({ Reason: "Typed" });
-    ReleaseSummary.mockImplementation(() => {
+    const row = jest.spyOn(require("../../../components/releases/timeline/EventDetail"), "default");
+    row.mockImplementation(() => {
       throw new Error("Cannot draw");
     });
     await tab("Timeline");
     sees("Something went wrong");
     expect(takeLog()).toMatch(/Cannot draw/);
 
-    ReleaseSummary.mockReset();
+    row.mockRestore();
     await tap("Try again");
     await tap(/Spring release/);
     expect(field("Reason")).toHaveDisplayValue("Typed");

@@ -12,7 +12,7 @@ import {
   sees,
   seesNo,
   tap,
-} from "../support/app";
+} from "../../support/app";
 
 const leaveOverlay = () =>
   Platform.OS === "android"

@@ -1,7 +1,7 @@
 // The share sheet and the file picker, and what they leave on the disk.
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-import { makeBackup } from "../../bench/makeData";
+import { makeBackup } from "../../../bench/makeData";
 import {
   counts,
   importFile,
@@ -13,9 +13,9 @@ import {
   seesNo,
   takeLog,
   tap,
-} from "../support/app";
-import { USERS_FILE, willCancelPick, willPick } from "../support/filePicker";
-import { disk } from "../support/fileSystemStandIn";
+} from "../../support/app";
+import { USERS_FILE, willCancelPick, willPick } from "../../support/filePicker";
+import { disk } from "../../support/fileSystemStandIn";
 
 const HOUR_MS = 60 * 60 * 1000;
 const onDisk = () => [...disk.files.keys()];

@@ -14,8 +14,8 @@ import {
   seesNo,
   tap,
   wait,
-} from "../support/app";
-import { itemOf } from "../support/driver";
+} from "../../support/app";
+import { itemOf } from "../../support/driver";
 
 const RESTORED = "Your unsaved draft was restored.";
 const stored = () => phone.data.releaseStore.list("drafts");

@@ -2,7 +2,7 @@
 import { setStringAsync } from "expo-clipboard";
 import { getCalendars, getLocales } from "expo-localization";
 import { Platform } from "react-native";
-import { device } from "../../device";
+import { device } from "../../../device";
 import {
   field,
   importFile,
@@ -14,8 +14,8 @@ import {
   sees,
   tab,
   tap,
-} from "../support/app";
-import { itemOf } from "../support/driver";
+} from "../../support/app";
+import { itemOf } from "../../support/driver";
 
 test("a reading's keypad has a minus key", async () => {
   await openRelease(await phone.data.create(), "Monitoring");

@@ -1,5 +1,5 @@
 // On a phone, Date takes these times, so the import cannot leave them to it.
-import { importFile, open, phone, sees } from "../support/app";
+import { importFile, open, phone, sees } from "../../support/app";
 
 test.each([
   ["2027-13-01T00:00:00.000Z", "2028-01-01T00:00:00.000Z"],

@@ -26,9 +26,9 @@ import {
   tick,
   toggle,
   wait,
-} from "../support/app";
-import { itemOf } from "../support/driver";
-import { setTimeZone } from "../support/timeZone";
+} from "../../support/app";
+import { itemOf } from "../../support/driver";
+import { setTimeZone } from "../../support/timeZone";
 
 const BLOCKER = itemOf("Backup", { blocking: true });
 const inDecision = async (items = [BLOCKER]) =>

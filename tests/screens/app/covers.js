@@ -1,9 +1,9 @@
 // While all of the data is being rewritten, its progress covers the app.
 import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { importFile, open, phone, pressBackButton, sees, settle, tap } from "../support/app";
-import { copyOfFixture, fixtureText } from "../support/fixtures";
-import { openTestDatabase } from "../support/sqlite";
+import { importFile, open, phone, pressBackButton, sees, settle, tap } from "../../support/app";
+import { copyOfFixture, fixtureText } from "../../support/fixtures";
+import { openTestDatabase } from "../../support/sqlite";
 
 // Holds up the writing of events, and returns what lets it go on.
 const holdEvents = () => {

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { getLocales } from "expo-localization";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import ItemText from "../../components/items/ItemText";
-import { createI18n } from "../../locales";
-import { STAGES } from "../../rules/values";
+
+import { createI18n } from "../../../locales";
+import { STAGES } from "../../../rules/values";
 import {
   button,
   importFile,
@@ -16,20 +16,10 @@ import {
   tab,
   tap,
   tick,
-} from "../support/app";
-import { itemOf } from "../support/driver";
-import { sampleData } from "../support/sampleData";
-import { specOnlyBackup } from "../support/specOnlyBackup";
-
-// Drawn once by every row that is drawn, so its calls count the rows.
-jest.mock("../../components/items/ItemText", () => ({
-  __esModule: true,
-  default: jest.fn(jest.requireActual("../../components/items/ItemText").default),
-}));
-jest.mock("react-native-safe-area-context", () => ({
-  ...jest.requireActual("react-native-safe-area-context"),
-  useSafeAreaInsets: jest.fn(() => ({ top: 59, bottom: 34, left: 0, right: 0 })),
-}));
+} from "../../support/app";
+import { itemOf } from "../../support/driver";
+import { sampleData } from "../../support/sampleData";
+import { specOnlyBackup } from "../../support/specOnlyBackup";
 
 test("a tick redraws no other row", async () => {
   await openRelease(
@@ -38,9 +28,11 @@ test("a tick redraws no other row", async () => {
       Array.from({ length: 200 }, (_, index) => itemOf(`Item ${index}`)),
     ),
   );
-  ItemText.mockClear();
+  const drawn = jest.spyOn(require("../../../components/items/ItemText"), "default");
   await tick("Item 3");
-  expect(ItemText.mock.calls.map(([{ item }]) => item.title)).toEqual(["Item 3"]);
+  const titles = drawn.mock.calls.map(([{ item }]) => item.title);
+  drawn.mockRestore();
+  expect(titles).toEqual(["Item 3"]);
 });
 
 test("the header clears the status bar, and the footer the home indicator", async () => {

@@ -27,10 +27,10 @@ import {
   tap,
   tick,
   toggle,
-} from "../support/app";
-import { cancelDrag, dragRow } from "../support/dragging";
-import { itemOf } from "../support/driver";
-import { listResponds } from "../support/sortableList";
+} from "../../support/app";
+import { cancelDrag, dragRow } from "../../support/dragging";
+import { itemOf } from "../../support/driver";
+import { listResponds } from "../../support/sortableList";
 
 const ITEMS = [
   itemOf("Snapshot", { section: "Database", blocking: true }),

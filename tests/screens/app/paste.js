@@ -14,7 +14,7 @@ import {
   tap,
   toggle,
   wait,
-} from "../support/app";
+} from "../../support/app";
 
 const paste = async (text) => {
   await openRelease(await phone.data.create());

@@ -1,0 +1,3 @@
+import { describeFolder } from "../support/describeFolder";
+
+describeFolder("screens/app");
