@@ -8,10 +8,11 @@ const transformIgnorePatterns = [
   ...alsoSkipped,
 ];
 
+const ESBUILD = "<rootDir>/tests/support/esbuildTransformer.js";
 const SOURCES = "\\.[jt]sx?$";
 const WITHOUT_BABEL = [
   ...ES_MODULES,
-  "expo-router",
+  "expo(-asset|-modules-core|-router)?",
   "@expo/ui",
   "react-native-(paper|reanimated|screens|svg|toast-message)",
 ];
@@ -23,7 +24,7 @@ const transformFor = (platform) => {
   return {
     [`^(?!.*node_modules).*${SOURCES}`]: [babel, { ...options, caller }],
     [`node_modules/(${WITHOUT_BABEL.join("|")})/.*${SOURCES}`]: [
-      "<rootDir>/tests/support/esbuildTransformer.js",
+      ESBUILD,
       { define: { "process.env.EXPO_OS": `"${platform}"` } },
     ],
   };
@@ -41,6 +42,7 @@ const screens = (platform) => ({
   sandboxInjectedGlobals,
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: [
+    "<rootDir>/tests/support/lessBookkeeping.js",
     "<rootDir>/tests/support/withoutModernBuiltIns.js",
     "<rootDir>/tests/support/hermesDate.js",
     "<rootDir>/tests/support/nativeModules.js",
@@ -60,6 +62,7 @@ module.exports = {
     {
       displayName: "logic",
       testMatch: ["<rootDir>/tests/logic/*.test.js"],
+      transform: { [SOURCES]: [ESBUILD, { sourcemap: "inline" }] },
       transformIgnorePatterns: ["/node_modules/(?!(entities|marked)/)"],
       sandboxInjectedGlobals,
     },

@@ -102,7 +102,7 @@ const startingWith = (name) =>
   name instanceof RegExp ? name : new RegExp(`^${name.replace(/[^\p{L}\d]/gu, "\\$&")}`);
 
 // iOS has no trait for a tab, so there it is a button that is selected or not.
-export const tabNamed = (name) => {
+const tabNamed = (name) => {
   const [only, ...others] = screen
     .getAllByRole(Platform.OS === "ios" ? "button" : "tab", { name: startingWith(name) })
     .filter(({ props }) => props.accessibilityState?.selected !== undefined);

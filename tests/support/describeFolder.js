@@ -9,6 +9,6 @@ import "./fixtures";
 export const describeFolder = (folder) => {
   const root = path.resolve("tests", folder);
   for (const file of readdirSync(root)) {
-    describe(path.parse(file).name, () => void require(path.join(root, file)));
+    describe(path.basename(file, ".test.js"), () => void require(path.join(root, file)));
   }
 };

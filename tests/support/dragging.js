@@ -63,7 +63,7 @@ export const liftFinger = () =>
   finish(TOUCH.up, finger.state === State.ACTIVE ? State.END : State.FAILED);
 
 // The system takes the touch away, as the scroll view, a call or an edge swipe does.
-export const cancelTouch = () => finish(TOUCH.cancelled, State.CANCELLED);
+const cancelTouch = () => finish(TOUCH.cancelled, State.CANCELLED);
 
 export const dragRow = async (text, rows) => {
   await holdHandle(text);

@@ -1,4 +1,4 @@
-// For libraries that need no Babel plugin. Babel takes half a minute over them in a fresh clone.
+// For code that needs no Babel plugin. Babel takes half a minute over it in a fresh clone.
 const { createHash } = require("node:crypto");
 const { transformSync, version } = require("esbuild");
 
@@ -10,6 +10,7 @@ exports.createTransformer = (options) => ({
   process: (source, file) =>
     transformSync(source, {
       loader: /\.(tsx?)$/.exec(file)?.[1] ?? "jsx",
+      sourcefile: file,
       format: "cjs",
       jsx: "automatic",
       ...options,
