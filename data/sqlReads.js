@@ -121,7 +121,7 @@ export const readJson = async (db, [expression, ...params]) => {
 };
 
 // A decision holds a whole checklist, so a page takes few of them.
-const pageRowsOf = (table) => (table === "decisions" ? 20 : 250);
+const pageRowsOf = (table) => (table === "decisions" ? 20 : 500);
 const pageSql = (table) =>
   `SELECT group_concat(body, ',' || char(10) ORDER BY seq) AS json, count(*) AS count,
     max(seq) AS last FROM (SELECT seq, body FROM ${table} WHERE seq > ? ORDER BY seq LIMIT ?)`;

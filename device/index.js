@@ -2,21 +2,11 @@ import { setStringAsync } from "expo-clipboard";
 import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { getCalendars, getLocales } from "expo-localization";
-import { openDatabaseAsync } from "expo-sqlite";
-import { Platform } from "react-native";
 import { timeOrderedId } from "../util/ids";
 import { exportFile } from "./exportFile";
+import { openDatabase } from "./openDatabase";
 import { pickFile } from "./pickFile";
 import { openScratch } from "./scratch";
-
-const openDatabase = async () => {
-  // Android can keep a process past its runtime, and would then hand out that one's dead connection.
-  const useNewConnection = Platform.OS === "android";
-  const db = await openDatabaseAsync("release-checklist.db", { useNewConnection });
-  // A browser has no shared memory for SQLite, which then uses its log only under this lock.
-  if (Platform.OS === "web") await db.execAsync("PRAGMA locking_mode = EXCLUSIVE");
-  return db;
-};
 
 // In a browser, a refusal resolves to false.
 const copyText = async (text) => {

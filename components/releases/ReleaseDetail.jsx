@@ -47,6 +47,8 @@ const ReleaseDetail = ({ record }) => {
     }));
   };
   const showItem = (id) => show("checklist", { itemId: id });
+  const startDeciding = () => show("decision", { deciding: {} });
+  const showStage = (stage) => show(segmentFor(stage));
   const forgetItem = () => setView((view) => ({ ...view, itemId: undefined }));
 
   return (
@@ -86,11 +88,7 @@ const ReleaseDetail = ({ record }) => {
         {organizing && <Organizer record={record} now={now} onDone={() => show("checklist")} />}
       </View>
       {!isComplete(record) && !organizing && (
-        <NextStageBar
-          record={record}
-          onDecide={() => show("decision", { deciding: {} })}
-          onEntered={(stage) => show(segmentFor(stage))}
-        />
+        <NextStageBar record={record} onDecide={startDeciding} onEntered={showStage} />
       )}
       {!isComplete(record) && (
         <CloseAfterRollback releaseId={release.id} rolledBack={!!release.rollback} />

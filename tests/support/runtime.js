@@ -23,6 +23,14 @@ export const openSharedDatabase = (db, { useNewConnection } = {}) => {
         throw new Error("The shared connection is closed");
       return db[method](...args);
     };
-  const methods = Object.keys(db).filter((name) => name.endsWith("Async"));
-  return Object.fromEntries(methods.map((name) => [name, guarded(name)]));
+  const prepareAsync = async (sql) => {
+    let run = guarded("runAsync");
+    return {
+      executeAsync: (params) => run(sql, params),
+      finalizeAsync: async () => {
+        run = () => Promise.reject(new Error("The statement is finalized"));
+      },
+    };
+  };
+  return { execAsync: guarded("execAsync"), getFirstAsync: guarded("getFirstAsync"), prepareAsync };
 };
