@@ -243,6 +243,7 @@ export default {
     },
     moveTo: { pre: "Move to pre-release", post: "Move to post-release" },
     noSection: "No section",
+    showEarlier: "Show the earlier items",
     show: "Show in the checklist: {{subject}}",
     emptyTitle: "No items yet",
     emptyText: "Mark an item as blocking, and nobody can record a Go until it is done.",

@@ -240,6 +240,7 @@ export default {
     setLevel: { required: "必須にする", recommended: "推奨にする", optional: "任意にする" },
     moveTo: { pre: "リリース前へ移動", post: "リリース後へ移動" },
     noSection: "セクションなし",
+    showEarlier: "これより前の項目を表示",
     show: "チェックリストで表示：{{subject}}",
     emptyTitle: "項目はまだありません",
     emptyText: "項目をブロッカーにすると、それが完了するまで誰もGoを記録できません。",

@@ -85,6 +85,21 @@ test("a new item is scrolled into view, and a filter starts at the top", async (
   await expect.poll(() => rowsInView(page)).toBeGreaterThanOrEqual(6);
 });
 
+test("a new item hundreds of rows down is reached without drawing those above it", async ({
+  phone,
+  page,
+}) => {
+  await phone.tap("Paste items");
+  await phone.fill({ "Text to paste": Array(400).fill("- [ ] Another").join("\n") });
+  await phone.tap("Add items");
+  await phone.pick("All");
+  await phone.addItem("The newest");
+  await expect(phone.item("The newest")).toBeInViewport();
+  await expect(page.getByRole("checkbox")).toHaveCount(13);
+  await phone.tap("Show the earlier items");
+  await expect(phone.item("Step 0")).toBeInViewport();
+});
+
 test("the list keeps its place while another segment is in front", async ({ phone, page }) => {
   await expect(phone.item("Step 25")).toBeAttached();
   await scrollDown(page, 800);

@@ -3,12 +3,14 @@ import { View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { TAP_TARGET } from "../../../constants/tokens";
 
+import { useWords } from "../../../hooks/useWords";
 import { ITEM_FILTERS } from "../../../rules/checklist";
 import { isComplete } from "../../../rules/stages";
 import { localDayOf } from "../../../util/time";
 import AddItemButtons from "../../items/AddItemButtons";
 import ItemRow from "../../items/ItemRow";
 import { useNewItem } from "../../items/useNewItem";
+import AppButton from "../../UI/AppButton";
 import RowList from "../../UI/page/RowList";
 import ReleaseNotices from "../ReleaseNotices";
 import ReleaseSummary from "../ReleaseSummary";
@@ -22,20 +24,23 @@ import Spotlight from "./Spotlight";
 import { useChecklistView } from "./useChecklistView";
 import { useItemActions } from "./useItemActions";
 
-const [FILTER_ROW, ADD_ROW] = [{ key: "filter row" }, { key: "add row" }];
+const FILTER_ROW = { key: "filter row" };
+const ADD_ROW = { key: "add row" };
+const EARLIER_ROW = { key: "earlier row" };
 // The list's header counts as its row 0.
 const STICKY = [1];
 const ABOVE_ROWS = 150;
 
 // The release's items, under a filter that stays in reach. `targetId` is scrolled into view.
 const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrganize }) => {
+  const t = useWords();
   const { items, release } = record;
   const { id } = release;
   const list = useRef(null);
   const readOnly = isComplete(record);
   const today = localDayOf(now);
 
-  const { rows, targetIndex, filter, choose, fold } = useChecklistView(items, targetId);
+  const { rows, rowsToTarget, filter, skipped, choose, fold } = useChecklistView(items, targetId);
   const { onPress, onMenu } = useItemActions(id, readOnly);
   useNewItem(items, onTarget);
 
@@ -50,6 +55,11 @@ const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrg
       }
       if (row.phase) return <PhaseHeader {...row} />;
       if (row.label) return <FoldingHeader {...row} id={key} onFold={fold} />;
+      if (key === EARLIER_ROW.key) {
+        return (
+          <AppButton look="plain" label={t("item.showEarlier")} onPress={() => choose("all")} />
+        );
+      }
       if (key === ADD_ROW.key) {
         return (
           <AddItemButtons
@@ -67,7 +77,7 @@ const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrg
         />
       );
     },
-    [choose, fold, id, onMenu, onOrganize, onPress, onTargetSeen, readOnly, targetId, today],
+    [choose, fold, id, onMenu, onOrganize, onPress, onTargetSeen, readOnly, t, targetId, today],
   );
 
   const count = (name) => items.filter(ITEM_FILTERS[name]).length;
@@ -76,13 +86,14 @@ const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrg
   return (
     <RowList
       ref={list}
-      rows={items.length > 0 ? [filterRow].concat(addRow, rows) : addRow}
+      rows={
+        items.length > 0 ? [filterRow].concat(addRow, skipped > 0 ? EARLIER_ROW : [], rows) : addRow
+      }
       keyOf={keyOfRow}
       renderRow={renderRow}
       rowHeight={TAP_TARGET}
       above={ABOVE_ROWS}
-      // Rows have no fixed height, so all above a target are laid out to find where it is.
-      extraRows={targetIndex + 1}
+      extraRows={rowsToTarget}
       stickyHeaderIndices={STICKY}
       removeClippedSubviews={false}
       header={

@@ -14,7 +14,7 @@ const sectionRows = (section, isShown, foldedKeys) => {
 
 // The checklist as one flat list of phase headers, section headers and items.
 // A header counts all of its items, whichever are shown.
-export const checklistRows = (items, isShown, foldedKeys) =>
+export const checklistRows = (items, isShown, foldedKeys = []) =>
   PHASES.flatMap((phase) => {
     const ordered = itemsOfPhase(items, phase);
     const rows = keyedSections(ordered, phase).flatMap((one) =>

@@ -3,17 +3,27 @@ import { useLingering } from "../../../hooks/useLingering";
 import { ITEM_FILTERS } from "../../../rules/checklist";
 import { checklistRows } from "./checklistRows";
 
+// Rows have no fixed height, so all above a target are laid out to find where it is. Past this
+// many that would take seconds, and the list starts just above the target instead.
+const MOST_ROWS_ABOVE = 150;
+const ROWS_KEPT_ABOVE = 12;
+
+const indexIn = (rows, id) => (id ? rows.findIndex(({ item }) => item?.id === id) : -1);
+
 // The rows of a checklist under its filter and its folds, which open for each new `targetId`.
+// `skipped` counts the rows left off its start, until a filter is chosen.
 export const useChecklistView = (items, targetId) => {
-  const [choice, setChoice] = useState({ filter: "all" });
+  const [choice, setChoice] = useState({ filter: "all", skipped: 0 });
   const [foldedKeys, setFoldedKeys] = useState([]);
   const [reachedId, setReachedId] = useState(undefined);
-  const narrowed = choice.filter !== "all";
-  const shown = new Set(useLingering(narrowed ? items : [], ITEM_FILTERS[choice.filter], choice));
-  const rows = checklistRows(items, narrowed ? (item) => shown.has(item) : undefined, foldedKeys);
+  const { filter, skipped } = choice;
+  const narrowed = filter !== "all";
+  const shown = new Set(useLingering(narrowed ? items : [], ITEM_FILTERS[filter], choice));
+  const isShown = narrowed ? (item) => shown.has(item) : undefined;
+  const rows = checklistRows(items, isShown, foldedKeys).slice(skipped);
 
-  const choose = (filter) => {
-    setChoice({ filter });
+  const choose = (name, toSkip = 0) => {
+    setChoice({ filter: name, skipped: toSkip });
     setFoldedKeys([]);
   };
   const fold = (key) =>
@@ -21,10 +31,15 @@ export const useChecklistView = (items, targetId) => {
       keys.includes(key) ? keys.filter((one) => one !== key) : [...keys, key],
     );
 
-  const targetIndex = targetId ? rows.findIndex(({ item }) => item?.id === targetId) : -1;
+  const targetIndex = indexIn(rows, targetId);
+  const inReach = targetIndex >= 0 && targetIndex <= MOST_ROWS_ABOVE;
   if (targetId !== reachedId) {
     setReachedId(targetId);
-    if (targetId && targetIndex < 0) choose("all");
+    if (targetId && !inReach) {
+      const index = indexIn(checklistRows(items), targetId);
+      choose("all", index > MOST_ROWS_ABOVE ? index - ROWS_KEPT_ABOVE : 0);
+    }
   }
-  return { rows, targetIndex, filter: choice.filter, choose, fold };
+
+  return { rows, rowsToTarget: inReach ? targetIndex + 1 : 0, filter, skipped, choose, fold };
 };

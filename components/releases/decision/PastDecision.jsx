@@ -1,21 +1,25 @@
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { layout } from "../../../constants/layout";
+import { TAP_TARGET } from "../../../constants/tokens";
 import { useRecord } from "../../../hooks/useRecord";
 import { useWords } from "../../../hooks/useWords";
 import { recordAsItStood } from "../../../rules/snapshots";
 import { localDayOf } from "../../../util/time";
 import LoadingOrFailed from "../../UI/page/LoadingOrFailed";
+import RowList from "../../UI/page/RowList";
 import Screen from "../../UI/page/Screen";
 import { useLeave } from "../../UI/page/useLeave";
-import { checklistRows } from "../checklist/checklistRows";
+import { checklistRows, keyOfRow } from "../checklist/checklistRows";
 import { releasePath } from "../routes";
 import DecisionCard from "./DecisionCard";
 import SnapshotFacts from "./SnapshotFacts";
 import SnapshotRow from "./SnapshotRow";
 
+const ABOVE_ITEMS = 500;
+
 // A snapshot that kept only the pre-release items says nothing of the other phase.
 const rowsOf = (snapshot) =>
-  checklistRows(recordAsItStood(snapshot).items, undefined, []).filter(
+  checklistRows(recordAsItStood(snapshot).items).filter(
     ({ phase }) => snapshot.bothPhases || phase !== "post",
   );
 
@@ -32,10 +36,13 @@ const PastDecision = ({ record: { release }, row }) => {
   );
   return (
     <Screen title={t("past.title")} onBack={leave}>
-      <FlatList
-        data={decision?.snapshot ? rowsOf(decision.snapshot) : []}
-        renderItem={({ item }) => <SnapshotRow row={item} day={localDayOf(row.decidedAt)} />}
-        ListHeaderComponent={header}
+      <RowList
+        rows={decision?.snapshot ? rowsOf(decision.snapshot) : []}
+        keyOf={keyOfRow}
+        rowHeight={TAP_TARGET}
+        above={ABOVE_ITEMS}
+        renderRow={(one) => <SnapshotRow row={one} day={localDayOf(row.decidedAt)} />}
+        header={header}
         contentContainerStyle={layout.segment}
       />
     </Screen>
