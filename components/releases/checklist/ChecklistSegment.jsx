@@ -40,7 +40,11 @@ const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrg
   const readOnly = isComplete(record);
   const today = localDayOf(now);
 
-  const { rows, rowsToTarget, filter, skipped, choose, fold } = useChecklistView(items, targetId);
+  const { rows, rowsToTarget, filter, skipped, choose, fold } = useChecklistView(
+    items,
+    targetId,
+    onTargetSeen,
+  );
   const { onPress, onMenu } = useItemActions(id, readOnly);
   useNewItem(items, onTarget);
 

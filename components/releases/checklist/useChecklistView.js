@@ -12,7 +12,7 @@ const indexIn = (rows, id) => (id ? rows.findIndex(({ item }) => item?.id === id
 
 // The rows of a checklist under its filter and its folds, which open for each new `targetId`.
 // `skipped` counts the rows left off its start, until a filter is chosen.
-export const useChecklistView = (items, targetId) => {
+export const useChecklistView = (items, targetId, forgetTarget) => {
   const [choice, setChoice] = useState({ filter: "all", skipped: 0 });
   const [foldedKeys, setFoldedKeys] = useState([]);
   const [reachedId, setReachedId] = useState(undefined);
@@ -22,9 +22,13 @@ export const useChecklistView = (items, targetId) => {
   const isShown = narrowed ? (item) => shown.has(item) : undefined;
   const rows = checklistRows(items, isShown, foldedKeys).slice(skipped);
 
-  const choose = (name, toSkip = 0) => {
+  const startOver = (name, toSkip) => {
     setChoice({ filter: name, skipped: toSkip });
     setFoldedKeys([]);
+  };
+  const choose = (name) => {
+    forgetTarget();
+    startOver(name, 0);
   };
   const fold = (key) =>
     setFoldedKeys((keys) =>
@@ -37,7 +41,7 @@ export const useChecklistView = (items, targetId) => {
     setReachedId(targetId);
     if (targetId && !inReach) {
       const index = indexIn(checklistRows(items), targetId);
-      choose("all", index > MOST_ROWS_ABOVE ? index - ROWS_KEPT_ABOVE : 0);
+      startOver("all", index > MOST_ROWS_ABOVE ? index - ROWS_KEPT_ABOVE : 0);
     }
   }
 
