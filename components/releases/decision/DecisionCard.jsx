@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-import { Scale } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
@@ -10,11 +9,10 @@ import { dotted } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
 import Badge from "../../UI/Badge";
 import Card from "../../UI/Card";
-import Pill from "../../UI/Pill";
 import PillRow from "../../UI/PillRow";
 import CopySummary from "../CopySummary";
 import { outcomeTone } from "../outcomeTone";
-import { openReleasePage } from "../routes";
+import PastDecisionLink from "../PastDecisionLink";
 
 // Who decided what, why, when, on which version, and with what still open.
 // `opened` is for the head of the page that shows the decision as it stood.
@@ -38,13 +36,7 @@ const DecisionCard = ({ release, decision, opened }) => {
         </AppText>
         {!!tally && <AppText variant="secondary">{tally}</AppText>}
         <PillRow>
-          {!opened && (
-            <Pill
-              icon={Scale}
-              label={t("past.open")}
-              onPress={() => openReleasePage(release.id, `decision/${id}`)}
-            />
-          )}
+          {!opened && <PastDecisionLink releaseId={release.id} decisionId={id} />}
           <CopySummary copy={copyDecisionSummary(release, id)} />
         </PillRow>
       </View>
