@@ -21,6 +21,7 @@ const cellsOf = (keys, first) => {
 };
 
 // A FlatList in which a change to a row or to the header redraws that alone, and not every cell.
+// They follow one commit later, which is too late for a text field: keep those out of it.
 // It draws one screen and `extraRows` at first. `above` is the height of what stands over them.
 const RowList = ({
   rows,

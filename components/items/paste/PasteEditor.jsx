@@ -8,14 +8,13 @@ import PasteFields from "./PasteFields";
 import PreviewCell from "./PreviewCell";
 
 // The text to paste, over a live preview in which any guess can be put right.
-const PasteEditor = ({ form, fixedPhase }) => {
+const PasteEditor = ({ typed, set, fixedPhase }) => {
   // Typing never waits for the preview.
-  const values = useDeferredValue(form.values);
+  const values = useDeferredValue(typed);
   const result = resultOfPaste(values);
   const { leftOutVisits } = values;
 
   // One handler for good, or every row would be drawn again at each change.
-  const { set } = form;
   const mark = useCallback(
     (lineNumbers, change) => set("marks", (marks) => withMark(marks, lineNumbers, change)),
     [set],
@@ -34,7 +33,9 @@ const PasteEditor = ({ form, fixedPhase }) => {
       renderItem={({ item: { key, ...row } }) => (
         <PreviewCell {...row} fixedPhase={fixedPhase} onMark={mark} />
       )}
-      ListHeaderComponent={<PasteFields form={form} result={result} fixedPhase={fixedPhase} />}
+      ListHeaderComponent={
+        <PasteFields typed={typed} set={set} result={result} fixedPhase={fixedPhase} />
+      }
       initialNumToRender={10}
       windowSize={5}
       removeClippedSubviews={false}

@@ -9,15 +9,14 @@ import TextField from "../../UI/form/TextField";
 import { useLengthGuard } from "./useLengthGuard";
 
 // The text itself, and the phase of all the sections that give no hint of their own.
-const PasteFields = ({ form, result, fixedPhase }) => {
+const PasteFields = ({ typed: { text, marks, phase }, set, result, fixedPhase }) => {
   const t = useWords();
   const { refusal: tooLong, admits } = useLengthGuard();
-  const { text, marks } = form.values;
 
   const edit = (next) => {
     if (!admits(next)) return;
-    form.set("marks", marksAfterEdit(marks, text, next));
-    form.set("text", next);
+    set("marks", marksAfterEdit(marks, text, next));
+    set("text", next);
   };
 
   const hasLines = result.sections.length + result.leftOutCount > 0;
@@ -26,7 +25,8 @@ const PasteFields = ({ form, result, fixedPhase }) => {
   return (
     <Card style={layout.fields}>
       <TextField
-        {...form.field("text")}
+        label={t("field.text")}
+        value={text}
         onChange={edit}
         hint={t("paste.hint")}
         error={fault ? faultText(t, fault) : undefined}
@@ -38,7 +38,8 @@ const PasteFields = ({ form, result, fixedPhase }) => {
       />
       {!fixedPhase && unguessed.length > 1 && (
         <ChoiceField
-          {...form.field("phase")}
+          value={phase}
+          onChange={(chosen) => set("phase", chosen)}
           label={t("paste.defaultPhase")}
           of="phase"
           options={PHASES}

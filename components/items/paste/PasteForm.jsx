@@ -21,7 +21,7 @@ const PasteForm = ({ phase, fixedPhase, draft, onSave, parent }) => {
       onSave={(values) => onSave(itemsOfPaste(values))}
       parent={parent}
     >
-      <PasteEditor form={form} fixedPhase={fixedPhase} />
+      <PasteEditor typed={form.values} set={form.set} fixedPhase={fixedPhase} />
     </FormPage>
   );
 };
