@@ -4,10 +4,11 @@ import { radius, tones } from "../../constants/tokens";
 import AppText from "./AppText";
 
 // A pastel chip that states a fact.
-const Badge = ({ label, tone, small }) => (
+const Badge = ({ label, tone, small, textScale }) => (
   <AppText
     variant={small ? "caption" : "chip"}
     color={tones[tone].ink}
+    maxFontSizeMultiplier={textScale}
     style={[styles.chip, small && styles.small, fillOf(tones[tone].fill)]}
   >
     {label}
