@@ -19,3 +19,9 @@ export const readAppVersion =
   () =>
   (dispatch, getState, { device }) =>
     device.appVersion;
+
+// The phone's 12 or 24-hour setting: true, false, or null when it does not say.
+export const readUses24HourClock =
+  () =>
+  (dispatch, getState, { device }) =>
+    device.uses24HourClock();

@@ -1,4 +1,5 @@
 // Turns the rows of tables into list entries: one column is the text, and the rest are `details`.
+import { groupedBy } from "../../rules/changes";
 import { isBox, isFiller, sectionColumnOf, titleColumnOf } from "./columns";
 import { RANK } from "./headings";
 import { readMarkers } from "./lines";
@@ -45,11 +46,10 @@ const entryOf = (row, { names, column, boxed }) => {
 
 // Also returns each table's title `column`, and the `columns` that could be.
 export const withTables = (lines, marks, env) => {
-  const bodies = new Map();
-  for (const line of lines.filter(({ kind }) => kind === "row")) {
-    if (!bodies.has(line.table)) bodies.set(line.table, []);
-    bodies.get(line.table).push(line);
-  }
+  const bodies = groupedBy(
+    lines.filter(({ kind }) => kind === "row"),
+    ({ table }) => table,
+  );
   const plans = new Map([...bodies].map(([key, rows]) => [key, planOf(key, rows, marks, env)]));
 
   let section = null;

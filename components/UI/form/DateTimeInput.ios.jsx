@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { useDispatch } from "react-redux";
 import { colors, TAP_TARGET } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
-import { readUses24HourClock } from "../../../store/clock";
+import { readUses24HourClock } from "../../../store/settings";
 
 // iOS's compact picker, which holds both the date and the time.
 const DateTimeInput = ({ label, value, onChange }) => {

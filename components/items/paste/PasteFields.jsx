@@ -32,8 +32,7 @@ const PasteFields = ({ typed: { text, marks, phase }, set, result, fixedPhase })
         error={fault ? faultText(t, fault) : undefined}
         multiline
         autoFocus
-        autoCapitalize="none"
-        autoCorrect={false}
+        verbatim
         spellCheck={false}
       />
       {!fixedPhase && unguessed.length > 1 && (
