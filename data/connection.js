@@ -1,4 +1,5 @@
 import { migrate, MIGRATIONS } from "./migrations";
+import { STEPS_VIEW } from "./sqlWrites";
 
 // The last three are for imports: no temporary files, a cache that holds the indexes, and a log
 // that shrinks back afterwards.
@@ -19,5 +20,5 @@ export const prepareConnection = async (db, onProgress) => {
   }
   await db.execAsync(SETTINGS);
   if (version < MIGRATIONS.length) await migrate(db, version, onProgress);
-  await db.execAsync("PRAGMA foreign_keys = ON");
+  await db.execAsync(`PRAGMA foreign_keys = ON; ${STEPS_VIEW}`);
 };

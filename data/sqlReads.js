@@ -59,13 +59,16 @@ const TEMPLATE = object({
 
 const ACTIVE_STAGES = STAGES.filter((stage) => stage !== "complete").map((stage) => `'${stage}'`);
 
-const usedValues = (column) =>
-  array(
-    "json_quote(value)",
-    `(SELECT ${column} AS value, max(seq) AS last FROM releases
-      WHERE ${column} IS NOT NULL GROUP BY ${column})`,
-    "last DESC",
-  );
+// Hops through the index from one value to the next, where GROUP BY would read every release.
+// Hops through the index from each value's last use to the next, where GROUP BY reads every release.
+const usedValues = (column) => {
+  const lastUse = (filter) =>
+    `seq = (SELECT seq FROM releases WHERE ${column} ${filter} ORDER BY ${column} DESC, seq DESC)`;
+  const used = `(WITH RECURSIVE used (value, last) AS (
+    SELECT ${column}, seq FROM releases WHERE ${lastUse("> ''")} UNION ALL
+    SELECT ${column}, seq FROM used, releases WHERE ${lastUse("< value")}) SELECT * FROM used)`;
+  return array("json_quote(value)", used, "last DESC");
+};
 
 // Each entry returns an SQL expression, followed by its parameters.
 export const GETS = {

@@ -2,10 +2,9 @@ import pLimit from "p-limit";
 import { TABLE_NAMES } from "../rules/records";
 import { logUnexpected } from "../util/log";
 import { prepareConnection } from "./connection";
-import { inTransaction } from "./database";
-import { draftPrefix, PARTS, planSave } from "./savePlan";
+import { planSave } from "./savePlan";
 import { forEachPage, GETS, LISTS, readJson } from "./sqlReads";
-import { putRows, removeRows, replaceAllRows } from "./sqlWrites";
+import { removeRecord, replaceAllRows, takeSteps } from "./sqlWrites";
 
 // The releaseStore on one SQLite connection. docs/architecture.md describes its six methods.
 // `onProgress(fraction)` follows a migration of stored data.
@@ -13,6 +12,8 @@ export const openSqliteStore = async (db, onProgress) => {
   await prepareConnection(db, onProgress);
   // Reads queue too, or they would see a transaction that may yet be rolled back.
   const queue = pLimit(1);
+  // Has the statement compiled before the first tick needs it.
+  await takeSteps(db, []).catch(logUnexpected);
 
   // This is the only writer, so the release in hand need not be read again for each tick.
   let inHand = null;
@@ -29,12 +30,6 @@ export const openSqliteStore = async (db, onProgress) => {
     await db.execAsync("PRAGMA wal_checkpoint(TRUNCATE)").catch(logUnexpected);
   };
 
-  const remove = (kind, id) =>
-    inTransaction(db, async () => {
-      await removeRows(db, PARTS[kind][kind], [id]);
-      await db.runAsync("DELETE FROM drafts WHERE instr(id, ?) = 1", [draftPrefix(kind, id)]);
-    });
-
   return {
     list: (view, query = {}) => queue(() => readJson(db, LISTS[view](query))),
 
@@ -47,31 +42,20 @@ export const openSqliteStore = async (db, onProgress) => {
         if (after === before) return before;
         const { record, steps } = planSave(kind, before, after);
         keep(kind, null);
-        await inTransaction(db, async () => {
-          for (const { table, put, remove: ids } of steps) {
-            if (ids.length > 0) await removeRows(db, table, ids);
-            if (put.length > 0) await putRows(db, table, put);
-          }
-        });
+        await takeSteps(db, steps);
         return keep(kind, record);
       }),
 
-    delete: (kind, id) =>
-      queue(() => (kind === "draft" ? remove(kind, id) : erasing(() => remove(kind, id)))),
+    delete: (kind, id) => {
+      const remove = () => removeRecord(db, kind, id);
+      return queue(kind === "draft" ? remove : () => erasing(remove));
+    },
 
     exportAll: (onPage) =>
       queue(async () => {
         for (const table of TABLE_NAMES) await forEachPage(db, table, onPage);
       }),
 
-    replaceAll: (fill) =>
-      queue(() =>
-        erasing(() =>
-          replaceAllRows(db, async (...writers) => {
-            await db.execAsync("DELETE FROM drafts");
-            await fill(...writers);
-          }),
-        ),
-      ),
+    replaceAll: (fill) => queue(() => erasing(() => replaceAllRows(db, fill))),
   };
 };

@@ -74,7 +74,9 @@ describe("migrating version 1", () => {
     const file = copyOfFixture("version-1.db");
     const db = openTestDatabase(file);
     const leftBehind = [];
-    db.beforeStatement = () => {
+    let commit;
+    db.beforeStatement = (sql) => {
+      if (sql === "COMMIT") commit = leftBehind.length;
       // So small a cache sends unfinished work to the log, as a large database would.
       db.engine.exec("PRAGMA cache_size = 2");
       leftBehind.push(scratchFile());
@@ -85,9 +87,10 @@ describe("migrating version 1", () => {
     await openSqliteStore(db);
 
     const whole = await migrated();
-    for (const copy of leftBehind) {
+    expect(commit).toBeLessThan(leftBehind.length - 1);
+    for (const [index, copy] of leftBehind.entries()) {
       const found = openTestDatabase(copy);
-      expect(contentOf(found)).toEqual(copy === leftBehind.at(-1) ? whole : original);
+      expect(contentOf(found)).toEqual(index > commit ? whole : original);
       await openSqliteStore(found);
       expect(contentOf(found)).toEqual(whole);
       found.engine.close();
@@ -124,7 +127,7 @@ describe("a further migration", () => {
     migrate(db, MIGRATIONS.length, null, [...MIGRATIONS, () => db.execAsync(sql)]);
 
   test("can rebuild a parent table, and end in a comment", async () => {
-    const { db } = await openApp(copyOfFixture("version-1.db"));
+    const db = openTestDatabase(copyOfFixture("version-2.db"));
     const { rows } = contentOf(db);
     const { sql } = db.engine.get("SELECT sql FROM sqlite_schema WHERE name = 'releases'");
     await run(
@@ -136,7 +139,7 @@ describe("a further migration", () => {
   });
 
   test("is undone if it leaves a row without its parent", async () => {
-    const { db } = await openApp(copyOfFixture("version-1.db"));
+    const db = openTestDatabase(copyOfFixture("version-2.db"));
     const before = contentOf(db);
     await expect(run(db, "DELETE FROM metrics")).rejects.toThrow("readings without its parent");
     expect(contentOf(db)).toEqual(before);

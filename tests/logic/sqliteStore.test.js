@@ -3,7 +3,7 @@ import { makeBackup, randomFrom } from "../../bench/makeData";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createDriver, itemOf } from "../support/driver";
 import { scratchFile } from "../support/fixtures";
-import { isWrite, openTestDatabase } from "../support/sqlite";
+import { openTestDatabase } from "../support/sqlite";
 
 // With no statistics to go on, SQLite plans a query the same way at any size.
 describe("among other releases", () => {
@@ -22,18 +22,18 @@ describe("among other releases", () => {
     return statements;
   };
 
-  test("a tick writes 3 rows in 3 statements, beside a timeline of 2,000 events", async () => {
+  test("a tick writes 3 rows in one statement, beside a timeline of 2,000 events", async () => {
     const [
       {
         release: { id },
       },
     ] = await app.releaseStore.list("releases", { limit: 1, search: "Large release" });
-    const { title } = (await app.get(id)).items.at(-1);
+    const { id: itemId } = (await app.get(id)).items.at(-1);
     expect((await app.events(id)).length).toBeGreaterThan(1990);
     const changes = () => db.engine.get("SELECT total_changes() AS n").n;
     const before = changes();
-    const statements = await statementsOf(() => app.tick(id, title));
-    expect(statements.filter(({ sql }) => isWrite(sql))).toHaveLength(3);
+    const statements = await statementsOf(() => app.act(id, "cycleItem", { itemId }));
+    expect(statements).toHaveLength(1);
     expect(changes() - before).toBe(3);
   });
 
@@ -52,6 +52,7 @@ describe("among other releases", () => {
       await list("releases", { limit: 15, search: "api" });
       await list("releases", { limit: 15, stage: "deploy" });
       await list("events", { releaseId: release.id, limit: 50 });
+      await list("suggestions");
       await get("release", release.id);
     });
     const plans = statements.flatMap(({ sql, params }) =>
@@ -59,7 +60,7 @@ describe("among other releases", () => {
     );
     const scans = plans
       .map(({ detail }) => detail)
-      .filter((step) => /^SCAN (?!json_each)[a-z]/.test(step));
+      .filter((step) => /^SCAN (?!json_each|used)[a-z]/.test(step));
     expect(scans).toEqual(["SCAN releases USING COVERING INDEX releasesBySchedule"]);
   });
 });

@@ -1,4 +1,7 @@
 import { Database } from "node-sqlite3-wasm";
+import { TABLE_NAMES } from "../../rules/records";
+
+export const ALL_TABLES = [...TABLE_NAMES, "settings", "drafts"];
 
 // The part of expo-sqlite's API that the app uses, on a real SQLite engine.
 // `beforeStatement(sql, params)` lets a test count, delay or fail statements.
@@ -14,4 +17,13 @@ export const openTestDatabase = (file) => {
   return db;
 };
 
-export const isWrite = (sql) => /\b(INSERT|UPDATE|DELETE)\b/.test(sql);
+// From now on, `db.afterRow(table)` lets a test fail a statement partway through.
+export const watchRows = (db) => {
+  db.engine.function("afterRow", (table) => db.afterRow?.(table) ?? null);
+  for (const table of ALL_TABLES) {
+    for (const verb of ["INSERT", "UPDATE", "DELETE"]) {
+      db.engine.exec(`CREATE TEMP TRIGGER ${table}${verb} AFTER ${verb} ON ${table}
+        BEGIN SELECT afterRow('${table}'); END`);
+    }
+  }
+};

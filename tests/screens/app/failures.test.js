@@ -2,7 +2,6 @@
 import { screen } from "@testing-library/react-native";
 import { openDatabaseAsync } from "expo-sqlite";
 import { makeBackup } from "../../../bench/makeData";
-
 import { MIGRATIONS } from "../../../data/migrations";
 import {
   counts,
@@ -22,17 +21,19 @@ import {
   tick,
 } from "../../support/app";
 import { itemOf } from "../../support/driver";
-import { isWrite } from "../../support/sqlite";
+import { watchRows } from "../../support/sqlite";
 
 const FAILED = "That could not be done. Nothing was changed.";
 
-const failWhere = (fails, message = "disk I/O error") => {
-  phone.db.beforeStatement = (sql) => {
-    if (fails(sql)) throw new Error(message);
-  };
+const fail = (message = "disk I/O error") => {
+  throw new Error(message);
+};
+const failRowsOf = (failing, message) => {
+  watchRows(phone.db);
+  phone.db.afterRow = (table) => table === failing && fail(message);
 };
 const recover = () => {
-  phone.db.beforeStatement = null;
+  Object.assign(phone.db, { beforeStatement: null, afterRow: null });
   expect(takeLog()).toMatch(/disk/);
 };
 
@@ -40,7 +41,7 @@ describe("a failure", () => {
   test("of a write shows a toast, changes nothing, keeps the draft, and lets the next one work", async () => {
     await openRelease(await phone.data.create({}, [itemOf("A")]));
     const before = await phone.data.exportText();
-    failWhere((sql) => sql.includes("INSERT INTO events"));
+    failRowsOf("events");
     await tick("A");
     expect(item("A")).not.toBeChecked();
     await tap(FAILED, "Add item");
@@ -61,7 +62,7 @@ describe("a failure", () => {
     await open("/settings");
     await importFile(await makeBackup(2, 1));
     for (let turn = 0; turn < 3; turn += 1) await settle();
-    failWhere((sql) => isWrite(sql) && sql.includes("INTO readings"), "database or disk is full");
+    failRowsOf("readings", "database or disk is full");
     await tap("Replace all data");
     sees("The device is out of space. Nothing was changed.");
     recover();
@@ -72,7 +73,7 @@ describe("a failure", () => {
     beforeEach(async () => {
       await phone.data.create();
       await open();
-      failWhere(() => true);
+      phone.db.beforeStatement = () => fail();
       await tab("Releases");
       sees("The data could not be read");
       recover();
