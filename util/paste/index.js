@@ -8,14 +8,8 @@ import { previewOfPaste } from "./preview";
 
 const NO_MARKS = {};
 
-// `phase` is for the sections whose heading names none. `leftOutVisits` counts the requests to
-// see Left out, which come from outside the editor.
-export const emptyPaste = (phase = "pre") => ({
-  text: "",
-  phase,
-  marks: NO_MARKS,
-  leftOutVisits: 0,
-});
+// `phase` is for the sections whose heading names none.
+export const emptyPaste = (phase = "pre") => ({ text: "", phase, marks: NO_MARKS });
 
 export const lengthRefusalOf = (text) =>
   fitsIn(text, LIMITS.pastedText) ? null : new Refusal("pasteTooLong", { max: LIMITS.pastedText });

@@ -8,11 +8,10 @@ import PasteFields from "./PasteFields";
 import PreviewCell from "./PreviewCell";
 
 // The text to paste, over a live preview in which any guess can be put right.
-const PasteEditor = ({ typed, set, fixedPhase }) => {
+const PasteEditor = ({ typed, set, fixedPhase, leftOutVisits }) => {
   // Typing never waits for the preview.
   const values = useDeferredValue(typed);
   const result = resultOfPaste(values);
-  const { leftOutVisits } = values;
 
   // One handler for good, or every row would be drawn again at each change.
   const mark = useCallback(
@@ -36,6 +35,7 @@ const PasteEditor = ({ typed, set, fixedPhase }) => {
       ListHeaderComponent={
         <PasteFields typed={typed} set={set} result={result} fixedPhase={fixedPhase} />
       }
+      ListHeaderComponentStyle={styles.fields}
       initialNumToRender={10}
       windowSize={5}
       removeClippedSubviews={false}
@@ -48,4 +48,7 @@ const PasteEditor = ({ typed, set, fixedPhase }) => {
 
 export default PasteEditor;
 
-const styles = StyleSheet.create({ content: { padding: space.lg, paddingBottom: space.xl } });
+const styles = StyleSheet.create({
+  content: { padding: space.lg, paddingBottom: space.lg },
+  fields: { marginBottom: space.md },
+});

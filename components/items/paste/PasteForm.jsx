@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { useForm } from "../../../hooks/useForm";
 import { useWords } from "../../../hooks/useWords";
 import { emptyPaste, itemsOfPaste } from "../../../util/paste";
@@ -11,17 +11,24 @@ const PasteForm = ({ phase, fixedPhase, draft, onSave, parent }) => {
   const t = useWords();
   const initial = useMemo(() => emptyPaste(phase), [phase]);
   const form = useForm(initial, draft);
+  const [leftOutVisits, setLeftOutVisits] = useState(0);
+  const visitLeftOut = () => setLeftOutVisits((count) => count + 1);
   return (
     <FormPage
       ownScroll
       title={t("paste.title")}
       saveLabel={t("paste.add")}
-      footerNote={<PasteSummary form={form} />}
+      footerNote={<PasteSummary typed={form.values} onShowLeftOut={visitLeftOut} />}
       form={form}
       onSave={(values) => onSave(itemsOfPaste(values))}
       parent={parent}
     >
-      <PasteEditor typed={form.values} set={form.set} fixedPhase={fixedPhase} />
+      <PasteEditor
+        typed={form.values}
+        set={form.set}
+        fixedPhase={fixedPhase}
+        leftOutVisits={leftOutVisits}
+      />
     </FormPage>
   );
 };

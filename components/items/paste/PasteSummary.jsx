@@ -11,14 +11,14 @@ import Icon from "../../UI/Icon";
 import Tappable from "../../UI/Tappable";
 
 // How many items a paste will add, and how many lines it will not, which leads to them.
-const PasteSummary = ({ form }) => {
+const PasteSummary = ({ typed, onShowLeftOut }) => {
   const t = useWords();
-  const { sections, items, leftOutCount } = resultOfPaste(useDeferredValue(form.values));
+  const { sections, items, leftOutCount } = resultOfPaste(useDeferredValue(typed));
   if (sections.length + leftOutCount === 0) return null;
 
   const showLeftOut = () => {
     Keyboard.dismiss();
-    form.set("leftOutVisits", form.values.leftOutVisits + 1);
+    onShowLeftOut();
   };
   return (
     <View style={[layout.wrap, styles.line]}>

@@ -1,6 +1,6 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import { colors, radius, space } from "../../../constants/tokens";
+import { StyleSheet } from "react-native";
+import CardSlice from "../../UI/CardSlice";
 import ColumnChoice from "./ColumnChoice";
 import LeftOutGroup from "./LeftOutGroup";
 import LeftOutHead from "./LeftOutHead";
@@ -20,23 +20,17 @@ const VIEWS = {
 // One slice of a card of the preview. Cards are sliced so that the list draws only what is in view.
 const PreviewCell = ({ type, last, ...row }) => {
   const Content = VIEWS[type];
-  const first = type === "section" || type === "leftOut";
   return (
-    <View style={[styles.slice, first ? styles.first : styles.next, last && styles.last]}>
+    <CardSlice
+      opens={type === "section" || type === "leftOut"}
+      closes={last}
+      style={styles.stacked}
+    >
       <Content {...row} />
-    </View>
+    </CardSlice>
   );
 };
 
 export default memo(PreviewCell);
 
-const styles = StyleSheet.create({
-  slice: { backgroundColor: colors.card },
-  first: {
-    marginTop: space.md,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  next: { borderTopColor: colors.divider, borderTopWidth: StyleSheet.hairlineWidth },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-});
+const styles = StyleSheet.create({ stacked: { flexDirection: "column", alignItems: "stretch" } });

@@ -1,23 +1,29 @@
 import { StyleSheet, View } from "react-native";
-import { Minus, Plus } from "../../../constants/icons";
 import { colors } from "../../../constants/tokens";
-import Icon from "../../UI/Icon";
 
 // The round minus that drops a row, or the plus that takes one in. A tick would read as "done".
+// Its strokes are plain views, since a list of icons is slow to draw.
 const Sign = ({ plus }) => (
   <View style={[styles.disc, plus && styles.plusDisc]}>
-    <Icon
-      icon={plus ? Plus : Minus}
-      size={14}
-      strokeWidth={3}
-      color={plus ? colors.primary : colors.muted}
-    />
+    <View style={[styles.stroke, plus && styles.plusStroke]} />
+    {plus && <View style={[styles.stroke, styles.plusStroke, styles.upright]} />}
   </View>
 );
 
 export default Sign;
 
 const styles = StyleSheet.create({
-  disc: { padding: 4, borderRadius: 11, backgroundColor: colors.divider },
+  disc: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.divider },
   plusDisc: { backgroundColor: colors.primaryTint },
+  stroke: {
+    position: "absolute",
+    top: 10,
+    left: 6,
+    width: 10,
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: colors.muted,
+  },
+  plusStroke: { backgroundColor: colors.primary },
+  upright: { transform: "rotate(90deg)" },
 });
