@@ -1,8 +1,9 @@
 import { useFocusEffect, useNavigation } from "expo-router";
-import { useCallback, useRef } from "react";
+import { startTransition, useCallback, useRef } from "react";
 import { useLatest } from "./useLatest";
 
-// Calls `onReturn` each time that the screen comes back into view.
+// Calls `onReturn` each time that the screen comes back into view. The screen shows without
+// waiting for what that redraws.
 export const useReturn = (onReturn) => {
   const handleReturn = useLatest(onReturn);
   // A screen under one that was opened by its address starts out of view.
@@ -10,7 +11,7 @@ export const useReturn = (onReturn) => {
 
   useFocusEffect(
     useCallback(() => {
-      if (hasLeft.current) handleReturn();
+      if (hasLeft.current) startTransition(handleReturn);
       return () => {
         hasLeft.current = true;
       };

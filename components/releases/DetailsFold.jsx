@@ -2,16 +2,16 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/tokens";
 import { useWords } from "../../hooks/useWords";
-import { briefTime, localDayOf } from "../../util/time";
+import { briefTime } from "../../util/time";
 import { ALL_FACTS, dotted, factsOf } from "../../util/wording/values";
 import Disclosure from "../UI/Disclosure";
 import FactList from "../UI/FactList";
 
 // One line until it is opened, and then every filled field, whole.
-const DetailsFold = ({ release, now }) => {
+const DetailsFold = ({ release, today }) => {
   const t = useWords();
   const [open, setOpen] = useState(false);
-  const time = briefTime(t, release.scheduledAt, localDayOf(now), "today");
+  const time = briefTime(t, release.scheduledAt, today, "today");
   return (
     <>
       <Disclosure

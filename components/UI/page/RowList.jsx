@@ -1,22 +1,25 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
-import { useLayoutEffect, useState, useSyncExternalStore } from "react";
+import { memo, useLayoutEffect, useState, useSyncExternalStore } from "react";
 import { FlatList, useWindowDimensions } from "react-native";
 import { createObservable } from "../../../util/observable";
 
 const BARS_HEIGHT = 130;
 
-const Cell = ({ content, pick }) =>
-  useSyncExternalStore(content.subscribe, () => pick(content.get()));
-
 const drawn = weakMapMemoize((renderRow, row) => renderRow(row));
+
+// Without an `index`, it is the header.
+const Cell = memo(function Cell({ content, index }) {
+  return useSyncExternalStore(content.subscribe, () => {
+    const { rows, renderRow, header } = content.get();
+    return index === undefined ? header : drawn(renderRow, rows[index]);
+  });
+});
 
 // The props of a FlatList whose cells follow `content`, for as long as the keys stay the same.
 const cellsOf = (keys, first) => {
   const content = createObservable(first);
-  const renderItem = ({ index }) => (
-    <Cell content={content} pick={({ rows, renderRow }) => drawn(renderRow, rows[index])} />
-  );
-  const header = first.header && <Cell content={content} pick={(latest) => latest.header} />;
+  const renderItem = ({ index }) => <Cell content={content} index={index} />;
+  const header = first.header && <Cell content={content} />;
   return { content, props: { data: keys, renderItem, ListHeaderComponent: header } };
 };
 
