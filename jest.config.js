@@ -58,6 +58,7 @@ const screens = (platform) => ({
 module.exports = {
   testTimeout: 240_000,
   maxWorkers: "100%",
+  testSequencer: "./tests/support/sequencer.js",
   projects: [
     {
       displayName: "logic",

@@ -1,22 +1,12 @@
 import * as v from "valibot";
 import { faultOf, number, orNull, toUtc, typedNumber, wholeNumber } from "../../rules/fields";
+import { rollingOver } from "../support/rollingDate";
 
-const PARTS = /^(\d+)-(\d+)-(\d+)(?:T(\d+):(\d+)(?::([\d.]+))?(?:Z|([+-])(\d+):(\d+)))?$/;
 const StrictDate = Date;
-
-// Reads a time as Hermes does: a part that is out of range rolls over into the next.
-class RollingDate extends StrictDate {
-  constructor(text) {
-    const [, year, month, day, hour = 0, minute = 0, second = 0, sign = "+", ...offset] =
-      PARTS.exec(text) ?? [];
-    const ahead = Number(`${sign}1`) * ((offset[0] ?? 0) * 60 + Number(offset[1] ?? 0));
-    super(StrictDate.UTC(year, month - 1, day, hour, minute - ahead, 0, second * 1000));
-  }
-}
 
 describe.each([
   ["refuses", StrictDate],
-  ["rolls over", RollingDate],
+  ["rolls over", rollingOver(StrictDate)],
 ])("where Date %s what is out of range", (name, EngineDate) => {
   const read = (text) => {
     globalThis.Date = EngineDate;

@@ -4,10 +4,9 @@ import { openSqliteStore } from "../../data/sqliteStore";
 import { createI18n, LANGUAGES } from "../../locales";
 import { itemInput } from "../../rules/inputs";
 import { duplicateTemplate } from "../../store/templates";
-import { createDriver, itemOf } from "../support/driver";
+import { createDriver, itemOf, SURE } from "../support/driver";
 import { openTestDatabase } from "../support/sqlite";
 
-const SURE = { confirmed: true, reason: "Agreed" };
 const USUAL = v.parse(itemInput, itemOf("Backup"));
 const i18n = createI18n("en");
 
@@ -63,7 +62,7 @@ describe.each(Object.entries(itemInput.entries))("an item's %s", (field, schema)
 
   test("is duplicated, also with a deleted blocker that comes back, unless it is evidence", async () => {
     expect(await itemsOf(await copyOf(await app.create({}, [item])))).toEqual([copied]);
-    const id = await app.bringTo(await app.create({}, [{ ...item, blocking: true }]), "decision");
+    const id = await app.createAt("decision", {}, [{ ...item, blocking: true }]);
     await app.onItem(id, "deleteItems", item.title, SURE);
     expect(await itemsOf(await copyOf(id))).toEqual([{ ...copied, blocking: true }]);
   });

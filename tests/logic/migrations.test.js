@@ -93,7 +93,7 @@ describe("migrating version 1", () => {
       expect(contentOf(found)).toEqual(index > commit ? whole : original);
       await openSqliteStore(found);
       expect(contentOf(found)).toEqual(whole);
-      found.engine.close();
+      found.close();
     }
   });
 
@@ -115,9 +115,9 @@ describe("migrating version 1", () => {
     const old = openTestDatabase(file);
     old.engine.run("INSERT INTO templates (id, body) VALUES ('x', ?)", ["secret ".repeat(90_000)]);
     old.engine.exec("DELETE FROM templates WHERE id = 'x'");
-    old.engine.close();
+    old.close();
     expect(readFileSync(file).includes("secret")).toBe(true);
-    (await openApp(file)).db.engine.close();
+    (await openApp(file)).db.close();
     expect(readFileSync(file).includes("secret")).toBe(false);
   });
 });
@@ -150,11 +150,11 @@ test("a database from a newer version is refused, byte for byte untouched", asyn
   const file = copyOfFixture("version-1.db");
   const newer = openTestDatabase(file);
   newer.engine.exec("PRAGMA user_version = 99");
-  newer.engine.close();
+  newer.close();
   const bytes = readFileSync(file);
 
   const db = openTestDatabase(file);
   await expect(openSqliteStore(db)).rejects.toMatchObject({ code: "newerDatabase" });
-  db.engine.close();
+  db.close();
   expect(readFileSync(file).equals(bytes)).toBe(true);
 });

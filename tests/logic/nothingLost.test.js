@@ -130,7 +130,11 @@ test("a database opens whole, each change with its event, after each of 50 kills
   // Resolves to the release and the tick that the writer last reported as stored.
   const killWriter = async (file, afterMs) => {
     const stdio = ["ignore", "pipe", "inherit"];
-    const child = spawn(process.execPath, [writer, file, release], { env, stdio });
+    // It does not live long enough to gain from an optimised SQLite.
+    const child = spawn(process.execPath, ["--liftoff-only", writer, file, release], {
+      env,
+      stdio,
+    });
     let printed = "";
     child.stdout.on("data", (data) => (printed += data));
     await once(child.stdout, "data");
@@ -152,7 +156,7 @@ test("a database opens whole, each change with its event, after each of 50 kills
       expect(await app.events(id)).toHaveLength(1 + record.items.length / 30 + ticksOf(record));
     }
     expect(ticksOf(await app.get(lastId))).toBeGreaterThanOrEqual(Number(lastTick));
-    db.engine.close();
+    db.close();
   };
 
   // Five databases side by side, since most of a round is the wait for Node to start.

@@ -7,10 +7,9 @@ import { removedBlockersOf, waivedBlockers } from "../../rules/removals";
 import { changesSinceGo, versionSinceGo } from "../../rules/sinceGo";
 import { shownOutcome, stageProgress } from "../../rules/stages";
 import { STAGES } from "../../rules/values";
-import { createDriver, itemOf } from "../support/driver";
+import { createDriver, itemOf, SURE } from "../support/driver";
 import { specOnlyBackup } from "../support/specOnlyBackup";
 
-const SURE = { confirmed: true, reason: "Agreed" };
 const ITEMS = [
   itemOf("Blocker", { blocking: true }),
   itemOf("Required"),
@@ -139,7 +138,7 @@ describe("a deleted blocker that is typed in again", () => {
   });
 
   test("ends its waiver only in its own section", async () => {
-    id = await app.bringTo(await app.create({}, [backup()]), "decision");
+    id = await app.createAt("decision", {}, [backup()]);
     await remove();
     expect(waivedBlockers(await add({ section: "Files" }))).toHaveLength(1);
     expect(waivedBlockers(await add({ section: null }))).toHaveLength(1);
@@ -164,7 +163,7 @@ describe("a breach stays a concern", () => {
   beforeEach(async () => {
     now = at(10);
     app = createDriver(createMemoryStore(), { now: () => now });
-    id = await app.bringTo(await app.create(), "monitoring");
+    id = await app.createAt("monitoring");
   });
 
   test("when the clock passes a stored postdated reading with no write in between", async () => {
@@ -247,7 +246,7 @@ describe("the dashboard", () => {
   };
 
   test("shows a release once, in its most urgent group, with all its reasons", async () => {
-    const at = async (stage, fields) => app.bringTo(await app.create(fields), stage);
+    const at = async (stage, fields) => app.createAt(stage, fields);
     await at("decision");
     await at("decision", { scheduledAt: "2026-01-01T00:00:00Z" });
     await at("deploy");

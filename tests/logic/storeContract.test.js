@@ -39,7 +39,7 @@ describe.each([
   test("lists pages, newest scheduled first, narrowed by stage", async () => {
     for (const day of [12, 10, 13, 11])
       await app.create({ title: `D${day}`, scheduledAt: onDay(day) });
-    await app.bringTo(await app.create({ title: "D12b", scheduledAt: onDay(12) }), "decision");
+    await app.createAt("decision", { title: "D12b", scheduledAt: onDay(12) });
     expect(await titles({ limit: 3 })).toEqual(["D13", "D12b", "D12"]);
     expect(await titles({ limit: 3, offset: 3 })).toEqual(["D11", "D10"]);
     expect(await titles({ stage: "decision" })).toEqual(["D12b"]);
@@ -75,7 +75,7 @@ describe.each([
   );
 
   test("lists as active only releases that are not complete, with the items that a card counts", async () => {
-    await app.bringTo(await app.create(), "complete");
+    await app.createAt("complete");
     const id = await app.create({}, [
       itemOf("Done", { blocking: true }),
       itemOf("Open"),
@@ -98,7 +98,7 @@ describe.each([
   test("keeps events and decisions in the order of insertion when the clock runs backwards", async () => {
     let day = 28;
     app = createDriver(store, { now: () => onDay(day--) });
-    const id = await app.bringTo(await app.create(), "decision");
+    const id = await app.createAt("decision");
     await app.decide(id, "go");
     await app.decide(id, "nogo");
     await app.importText(await app.exportText());
@@ -169,7 +169,7 @@ describe.each([
 
   test("deleting a release removes all of its rows and no others", async () => {
     const fill = async () => {
-      const id = await app.bringTo(await app.create({}, [itemOf("A")]), "monitoring");
+      const id = await app.createAt("monitoring", {}, [itemOf("A")]);
       await app.addMetric(id, { name: "errors" }, 1, 2);
       await app.addCheckpoint(id, "Logs", 5);
       return id;
@@ -203,7 +203,7 @@ describe.each([
       }),
     ],
   ])("refuses %s and changes nothing", async (kind, change) => {
-    const id = await app.bringTo(await app.create({}, [itemOf("A")]), "deploy");
+    const id = await app.createAt("deploy", {}, [itemOf("A")]);
     const before = await app.exportText();
     await expect(store.save("release", id, change)).rejects.toThrow();
     expect(await app.exportText()).toBe(before);

@@ -1,39 +1,29 @@
 // Version 1.0.0 of the app wrote the fixture, and showed the labels below. It is never made again.
 import { createMemoryStore } from "../../data/memoryStore";
-import { version1 } from "../../data/migrations/version1";
 import { openSqliteStore } from "../../data/sqliteStore";
 import { createI18n } from "../../locales";
 import { cardOf } from "../../rules/cards";
 import { concernsAt } from "../../rules/concerns";
-import { TABLE_NAMES } from "../../rules/records";
 import { changesSinceGo } from "../../rules/sinceGo";
 import { shownOutcome } from "../../rules/stages";
 import { createDriver } from "../support/driver";
-import { fixtureText } from "../support/fixtures";
+import { fixtureText, scratchFile } from "../support/fixtures";
 import { openTestDatabase } from "../support/sqlite";
+import { writeVersion1Database } from "../support/version1";
 
-const BACKUP = fixtureText("closed-under-version-1.json");
+const FIXTURE = "closed-under-version-1.json";
 const NOW = "2027-02-01T00:00:00.000Z";
 const i18n = createI18n("en");
 
 const migrated = async () => {
-  const db = openTestDatabase();
-  await version1(db);
-  db.engine.exec("PRAGMA user_version = 1");
-  for (const table of TABLE_NAMES) {
-    const columns = db.engine.all(`PRAGMA table_info(${table})`).map(({ name }) => name);
-    for (const row of JSON.parse(BACKUP)[table]) {
-      const cells = { ...row, seq: null, searchText: "", body: JSON.stringify(row) };
-      const values = columns.map((column) => cells[column]);
-      db.engine.run(`INSERT INTO ${table} VALUES (${columns.map(() => "?")})`, values);
-    }
-  }
-  return createDriver(await openSqliteStore(db), { now: () => NOW });
+  const file = scratchFile();
+  writeVersion1Database(file, JSON.parse(fixtureText(FIXTURE)));
+  return createDriver(await openSqliteStore(openTestDatabase(file)), { now: () => NOW });
 };
 
 const imported = async () => {
   const app = createDriver(createMemoryStore(), { now: () => NOW });
-  await app.importText(BACKUP);
+  await app.importText(fixtureText(FIXTURE));
   return app;
 };
 

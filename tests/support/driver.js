@@ -16,6 +16,9 @@ export const RELEASE = {
   rollbackCriteria: "Errors above 1%",
 };
 
+// The answer that takes any action past its question.
+export const SURE = { confirmed: true, reason: "Agreed" };
+
 export const itemOf = (title, traits) => ({
   title,
   phase: "pre",
@@ -111,6 +114,7 @@ export const createDriver = (releaseStore, overrides) => {
     decide,
     create,
     bringTo,
+    createAt: async (stage, ...release) => bringTo(await create(...release), stage),
     addMetric,
     exportText,
     tick: (id, title, rest) => onItem(id, "cycleItem", title, rest),

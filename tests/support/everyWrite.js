@@ -1,9 +1,7 @@
 import { deleteRecord } from "../../store/records";
 import { chooseLanguage } from "../../store/settings";
 import { duplicateTemplate, saveTemplate } from "../../store/templates";
-import { itemOf } from "./driver";
-
-const SURE = { confirmed: true, reason: "Because" };
+import { itemOf, SURE } from "./driver";
 
 // Every kind of write, in an order in which each is possible after the one before.
 export const everyWrite = (app) => {

@@ -17,20 +17,19 @@ export const openSharedDatabase = (db, { useNewConnection } = {}) => {
   openedBefore.add(db);
   runtime.databaseOpens += 1;
   const guarded =
-    (method) =>
+    (call) =>
     async (...args) => {
       if (inherited || runtime.databaseOpens > 1)
         throw new Error("The shared connection is closed");
-      return db[method](...args);
+      return call(...args);
     };
   const prepareAsync = async (sql) => {
-    let run = guarded("runAsync");
-    return {
-      executeAsync: (params) => run(sql, params),
-      finalizeAsync: async () => {
-        run = () => Promise.reject(new Error("The statement is finalized"));
-      },
-    };
+    const statement = await db.prepareAsync(sql);
+    return { ...statement, executeAsync: guarded(statement.executeAsync) };
   };
-  return { execAsync: guarded("execAsync"), getFirstAsync: guarded("getFirstAsync"), prepareAsync };
+  return {
+    execAsync: guarded(db.execAsync),
+    getFirstAsync: guarded(db.getFirstAsync),
+    prepareAsync,
+  };
 };

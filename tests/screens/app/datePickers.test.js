@@ -42,10 +42,7 @@ test.each([
 });
 
 test("the deploy time can be corrected, but not into the future, nor unasked to before the Go", async () => {
-  await openRelease(
-    await phone.data.bringTo(await phone.data.create(), "monitoring"),
-    "Monitoring",
-  );
+  await openRelease(await phone.data.createAt("monitoring"), "Monitoring");
   await tap("Correct the deploy time");
   await pickDateTime("Deployed", new Date(2027, 0, 11));
   await tap("Save");

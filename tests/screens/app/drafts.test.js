@@ -22,7 +22,7 @@ const stored = () => phone.data.releaseStore.list("drafts");
 
 let made;
 beforeEach(async () => {
-  const id = await phone.data.bringTo(await phone.data.create({}, [itemOf("A")]), "deploy");
+  const id = await phone.data.createAt("deploy", {}, [itemOf("A")]);
   const metric = await phone.data.addMetric(id, { name: "errors" });
   const { template } = await phone.data.addTemplate("Standard", "pre", []);
   const { items } = await phone.data.get(id);

@@ -99,7 +99,7 @@ describe("a failure", () => {
   });
 
   test("to draw a screen offers to try again, and loses no draft", async () => {
-    const id = await phone.data.bringTo(await phone.data.create(), "decision");
+    const id = await phone.data.createAt("decision");
     await openRelease(id);
     await fill({ Reason: "Typed" });
     const row = jest.spyOn(require("../../../components/releases/timeline/EventDetail"), "default");

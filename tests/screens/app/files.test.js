@@ -17,6 +17,11 @@ import {
 import { USERS_FILE, willCancelPick, willPick } from "../../support/filePicker";
 import { disk } from "../../support/fileSystemStandIn";
 
+let backup;
+beforeAll(async () => {
+  backup = await makeBackup(3, 1);
+});
+
 const HOUR_MS = 60 * 60 * 1000;
 const onDisk = () => [...disk.files.keys()];
 const shared = () => shareAsync.mock.calls.map(([uri]) => uri);
@@ -30,11 +35,11 @@ describe("an import", () => {
   beforeEach(openSettings);
 
   test.each([
-    ["is confirmed", () => makeBackup(3, 1), "Replace all data", 3],
-    ["is cancelled at the preview", () => makeBackup(3, 1), "Cancel", 1],
+    ["is confirmed", () => backup, "Replace all data", 3],
+    ["is cancelled at the preview", () => backup, "Cancel", 1],
     ["is refused", () => "{ not JSON", /^Backup could not be read/, 1],
   ])("that %s leaves the user's file as it was, and no copy", async (_, make, answer, releases) => {
-    const text = await make();
+    const text = make();
     await importFile(text);
     await tap(answer);
     expect((await counts()).releases).toBe(releases);
@@ -60,7 +65,7 @@ describe("an import", () => {
   });
 
   test("says so when the disk has no room for it", async () => {
-    willPick(Buffer.from(await makeBackup(3, 1)));
+    willPick(Buffer.from(backup));
     disk.full = true;
     await tap("Import backup");
     sees(/out of space/);
@@ -71,7 +76,7 @@ describe("an import", () => {
   if (Platform.OS === "android") {
     test("reads a cloud drive's file, which has no size and cannot seek", async () => {
       disk.piped.add(USERS_FILE);
-      willPick(Buffer.from(await makeBackup(3, 1)), { size: null });
+      willPick(Buffer.from(backup), { size: null });
       await tap("Import backup", "Replace all data");
       expect((await counts()).releases).toBe(3);
     });

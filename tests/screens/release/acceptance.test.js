@@ -68,7 +68,7 @@ test("1. Blocking item stops Go, with a release-only item", async () => {
 });
 
 test("2. No-Go reason is required", async () => {
-  await openRelease(await phone.data.bringTo(await phone.data.create(), "decision"), "Decision");
+  await openRelease(await phone.data.createAt("decision"), "Decision");
   await decide("No-Go", " \u3000");
   sees("This is required.");
   expect((await counts()).decisions).toBe(0);
@@ -124,10 +124,7 @@ test("5. Release-only item", async () => {
 });
 
 test("6. Metric breach", async () => {
-  await openRelease(
-    await phone.data.bringTo(await phone.data.create(), "monitoring"),
-    "Monitoring",
-  );
+  await openRelease(await phone.data.createAt("monitoring"), "Monitoring");
   await tap("Add metric");
   await fill({ Name: "error rate", Threshold: "1" });
   await pick("Must stay below");
@@ -142,7 +139,7 @@ test("6. Metric breach", async () => {
 });
 
 test("7. Overdue checkpoint", async () => {
-  await openRelease(await phone.data.bringTo(await phone.data.create(), "deploy"), "Monitoring");
+  await openRelease(await phone.data.createAt("deploy"), "Monitoring");
   await tap("Add checkpoint");
   await fill({ Label: "Smoke test", "Minutes after deploy": "0" });
   await tap("Save", /^Next stage/, "Mark deployed", "Back");
@@ -194,7 +191,7 @@ test("10. Markdown share", async () => {
 });
 
 test("11. Cascading delete", async () => {
-  const id = await phone.data.bringTo(await phone.data.create({}, [itemOf("A")]), "monitoring");
+  const id = await phone.data.createAt("monitoring", {}, [itemOf("A")]);
   await phone.data.addMetric(id, ERROR_RATE, 0.5, 2.5);
   await phone.data.addCheckpoint(id, "Logs", 5);
   await open();

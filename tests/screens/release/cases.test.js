@@ -32,7 +32,7 @@ import { setTimeZone } from "../../support/timeZone";
 
 const BLOCKER = itemOf("Backup", { blocking: true });
 const inDecision = async (items = [BLOCKER]) =>
-  phone.data.bringTo(await phone.data.create({ owner: "Ops" }, items), "decision");
+  phone.data.createAt("decision", { owner: "Ops" }, items);
 
 describe.each([
   ["slow", 40],
@@ -68,7 +68,7 @@ describe.each([
   });
 
   test("Next stage in deploy, and then its confirmation, reach monitoring and not complete", async () => {
-    await openRelease(await phone.data.bringTo(await phone.data.create(), "deploy"));
+    await openRelease(await phone.data.createAt("deploy"));
     await doubleTap(/^Next stage/);
     await doubleTap("Mark deployed");
     expect((await onlyRelease()).release.stage).toBe("monitoring");
@@ -194,7 +194,7 @@ test("a blocker cannot be smuggled to n/a", async () => {
 });
 
 test("a rollback stays the outcome through to complete", async () => {
-  await openRelease(await phone.data.bringTo(await phone.data.create(), "deploy"), "Monitoring");
+  await openRelease(await phone.data.createAt("deploy"), "Monitoring");
   await tap("Record rollback");
   sees("Errors above 1%");
   await fill({ Reason: "Errors at 4%" });
@@ -234,7 +234,7 @@ describe("a release becomes overdue with no write", () => {
 test("a due time counts elapsed minutes across a clock change", async () => {
   setTimeZone("America/New_York");
   jest.setSystemTime(new Date("2027-03-14T06:30:00Z"));
-  const id = await phone.data.bringTo(await phone.data.create(), "monitoring");
+  const id = await phone.data.createAt("monitoring");
   await phone.data.addCheckpoint(id, "Logs", 60);
   jest.setSystemTime(new Date("2027-03-14T07:29:00Z"));
   await openRelease(id, "Monitoring");

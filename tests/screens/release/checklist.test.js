@@ -194,12 +194,7 @@ describe("Organize", () => {
 describe("the meeting", () => {
   const blocker = (title, section) => itemOf(title, { blocking: true, section });
   const openMeeting = async (items) =>
-    openRelease(
-      await phone.data.bringTo(
-        await phone.data.create({ owner: "Ops", version: "4.12" }, items),
-        "decision",
-      ),
-    );
+    openRelease(await phone.data.createAt("decision", { owner: "Ops", version: "4.12" }, items));
 
   test("takes three open blockers to a Go in 5 taps, and its summary goes to the clipboard", async () => {
     await openMeeting([blocker("Drop", "Rehearsal"), blocker("Drop", "For real"), blocker("Tag")]);

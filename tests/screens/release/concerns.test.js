@@ -26,14 +26,13 @@ import {
   wait,
 } from "../../support/app";
 import { pickDateTime } from "../../support/datePicker";
-import { itemOf } from "../../support/driver";
+import { itemOf, SURE } from "../../support/driver";
 
-const SURE = { confirmed: true, reason: "Agreed" };
 const BLOCKER = itemOf("Backup", { blocking: true });
 const ERRORS = { name: "errors", threshold: 1, direction: "below" };
 
 const at = async (stage, items = [BLOCKER], fields = {}) =>
-  phone.data.bringTo(await phone.data.create({ owner: "Ops", ...fields }, items), stage);
+  phone.data.createAt(stage, { owner: "Ops", ...fields }, items);
 const stage = async () => (await onlyRelease()).release.stage;
 const asks = (...texts) => {
   const dialog = within(screen.root.find(({ props }) => props.role === "alertdialog"));

@@ -62,7 +62,7 @@ describe("the record", () => {
   test("an error in a folded section opens it, and the draft is kept", async () => {
     await open("/release-form");
     await tap("More details");
-    await fill({ Title: "Spring", "Service name": "api", Version: "v".repeat(201) });
+    await fill({ Title: "Spring", "Service name": "api", Approver: "a".repeat(201) });
     await tap("More details", "Save");
     sees("Use at most 200 characters.");
     expect(field("Title")).toHaveDisplayValue("Spring");
@@ -110,7 +110,7 @@ describe("the record", () => {
   test("the list pages, and filters by stage", async () => {
     for (let day = 10; day < 30; day += 1)
       await phone.data.create({ title: `Day ${day}`, scheduledAt: `2027-03-${day}T00:00:00Z` });
-    await phone.data.bringTo(await phone.data.create({ title: "Deploying" }), "deploy");
+    await phone.data.createAt("deploy", { title: "Deploying" });
     await open("/releases");
     const list = () => screen.UNSAFE_getByType(FlatList);
     expect(list().props.data).toHaveLength(15);
@@ -191,8 +191,7 @@ describe("the record", () => {
 });
 
 describe("the decision", () => {
-  const inDecision = async (fields, items) =>
-    phone.data.bringTo(await phone.data.create(fields, items), "decision");
+  const inDecision = async (fields, items) => phone.data.createAt("decision", fields, items);
 
   test("Go names its warnings in one confirmation, and the approver is one tap away", async () => {
     const items = [itemOf("Docs"), itemOf("Smoke", { phase: "post", blocking: true })];
@@ -249,7 +248,7 @@ describe("the decision", () => {
   });
 
   test("closing over open issues lists them, needs a reason and shows both", async () => {
-    const id = await phone.data.bringTo(await phone.data.create(), "monitoring");
+    const id = await phone.data.createAt("monitoring");
     await phone.data.addCheckpoint(id, "Logs", 5, "failed");
     await phone.data.addMetric(id, { name: "errors", threshold: 1, direction: "below" }, 2);
     await openRelease(id, "Decision");
