@@ -60,7 +60,6 @@ const TEMPLATE = object({
 const ACTIVE_STAGES = STAGES.filter((stage) => stage !== "complete").map((stage) => `'${stage}'`);
 
 // Hops through the index from one value to the next, where GROUP BY would read every release.
-// Hops through the index from each value's last use to the next, where GROUP BY reads every release.
 const usedValues = (column) => {
   const lastUse = (filter) =>
     `seq = (SELECT seq FROM releases WHERE ${column} ${filter} ORDER BY ${column} DESC, seq DESC)`;
