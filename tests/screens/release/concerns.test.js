@@ -281,6 +281,16 @@ test("the Dashboard shows a checkpoint that failed during the deploy, and counts
   expect(screen).toHavePathname("/releases");
 });
 
+test("the summary's chip comes and goes with a checkpoint's failure", async () => {
+  const id = await at("monitoring");
+  await phone.data.addCheckpoint(id, "Logs", 5, "ok");
+  await openRelease(id, "Monitoring");
+  await pick("Failed");
+  sees("Checkpoint failed");
+  await pick("OK");
+  seesNo("Checkpoint failed");
+});
+
 test("a tiny reading shows in full, and a new unit for it asks first", async () => {
   const id = await at("monitoring");
   await phone.data.addMetric(
