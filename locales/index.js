@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { createInstance } from "i18next";
 import en from "./en";
 import ja from "./ja";
@@ -34,4 +35,10 @@ export const createI18n = (language, uses24Hours = null) => {
   });
   setClock(i18n, uses24Hours);
   return i18n;
+};
+
+// A `t` that looks up each string without values once. It holds until the language or clock changes.
+export const keepingPlainStrings = (t) => {
+  const plain = weakMapMemoize(t);
+  return (key, values) => (values ? t(key, values) : plain(key));
 };

@@ -1,4 +1,5 @@
 // A release leaves the app as a Markdown file, or as a few lines on the clipboard.
+import { keepingPlainStrings } from "../locales";
 import { Refusal } from "../rules/refusals";
 import { markdownFileName } from "../util/fileNames";
 import { releaseMarkdown } from "../util/markdown/release";
@@ -15,10 +16,11 @@ export const shareMarkdown = (id) => async (dispatch, getState, services) => {
     releaseStore.list("decisions", { releaseId: id }),
     releaseStore.list("events", { releaseId: id, oldestFirst: true }),
   ]);
+  const t = keepingPlainStrings(i18n.t);
   const name = markdownFileName(record.release.title);
   const file = await device.exportFile(
     { folder: "markdown", name, mimeType: "text/markdown" },
-    (write) => write(releaseMarkdown(i18n.t, record, { decisions, events, now: device.now() })),
+    (write) => write(releaseMarkdown(t, record, { decisions, events, now: device.now() })),
   );
   await offer(file);
 };
