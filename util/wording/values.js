@@ -17,11 +17,14 @@ export const ALL_FACTS = [
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 export const labelled = (t, field, text) => text && `${t(`field.${field}`)}: ${text}`;
 
-// An imported event may name a field or a value that has no translation.
-export const wordFor = (t, group, key) =>
-  /^[a-z]+$/i.test(key) && !(key in Object.prototype)
-    ? t(`${group}.${key}`, { defaultValue: key })
-    : key;
+// An imported event may name a field or a value that has no translation, and `t` then returns the
+// path. Passing `defaultValue` instead would keep the word from being cached.
+export const wordFor = (t, group, key) => {
+  if (!/^[a-z]+$/i.test(key) || key in Object.prototype) return key;
+  const path = `${group}.${key}`;
+  const word = t(path);
+  return word === path ? key : word;
+};
 
 export const valueText = (t, field, value, timePattern) => {
   if (value === "") return t("common.empty");
