@@ -1,17 +1,14 @@
 // The two places where a story can be played. Each works on the release that it last opened.
 import { planSave } from "../../data/savePlan";
-import { createI18n } from "../../locales";
+import { createI18n, keepingPlainStrings } from "../../locales";
 import { applyAction } from "../../rules/actions";
 import { createRelease, duplicateRelease } from "../../rules/actions/create";
 import { isCardItem } from "../../rules/cards";
 import { savedTemplate } from "../../rules/templates";
 import { releaseMarkdown } from "../../util/markdown/release";
 
-const i18n = createI18n("en");
-
 // Looking up the same few labels would otherwise take a sixth of a story's time.
-const labels = {};
-const t = (key, options) => (labels[key + JSON.stringify(options)] ??= i18n.t(key, options));
+const t = keepingPlainStrings(createI18n("en").t);
 
 // The rules and the stored rows' schemas alone, which is fast enough for thousands of stories.
 export const rulesDesk = ({ now, newId }) => {
