@@ -33,16 +33,15 @@ const transformFor = (platform) => {
 // In Jest's sandbox, each use of a global is a slow look-up.
 const sandboxInjectedGlobals = ["Array", "Error", "JSON", "Map", "Math", "Object", "Set"];
 
-const screens = (platform) => ({
+const screens = (platform, folder) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/tests/screens/*.test.js"],
+  testMatch: [`<rootDir>/${folder}/**/*.test.js`],
   transform: transformFor(platform),
   transformIgnorePatterns,
   sandboxInjectedGlobals,
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: [
-    "<rootDir>/tests/support/lessBookkeeping.js",
     "<rootDir>/tests/support/withoutModernBuiltIns.js",
     "<rootDir>/tests/support/hermesDate.js",
     "<rootDir>/tests/support/nativeModules.js",
@@ -58,7 +57,6 @@ const screens = (platform) => ({
 module.exports = {
   testTimeout: 240_000,
   maxWorkers: "100%",
-  testSequencer: "./tests/support/sequencer.js",
   projects: [
     {
       displayName: "logic",
@@ -67,7 +65,8 @@ module.exports = {
       transformIgnorePatterns: ["/node_modules/(?!(entities|marked)/)"],
       sandboxInjectedGlobals,
     },
-    screens("ios"),
-    screens("android"),
+    screens("android", "tests/screens"),
+    // Only these tests reach code that differs between the phones, so only they run twice.
+    screens("ios", "tests/screens/phones"),
   ],
 };

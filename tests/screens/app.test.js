@@ -1,3 +1,0 @@
-import { describeFolder } from "../support/describeFolder";
-
-describeFolder("screens/app");
