@@ -1,4 +1,4 @@
-import { groupedBy } from "./changes";
+import { groupedBy } from "./collections";
 
 // The Dashboard's groups, most urgent first, and the reasons that put a release in each.
 const GROUPS = Object.entries({

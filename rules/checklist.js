@@ -1,5 +1,5 @@
-import { groupedBy } from "./changes";
-import { remembered } from "./remembered";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { groupedBy } from "./collections";
 
 export const isDone = (item) => item.status === "done";
 export const isBlocker = (item) => item.blocking && item.phase === "pre";
@@ -18,7 +18,7 @@ export const ITEM_FILTERS = { all: () => true, open: isOutstanding, blockers: is
 
 export const byPosition = (items) => [...items].sort((a, b) => a.position - b.position);
 
-const byPhase = remembered((items) => groupedBy(byPosition(items), (item) => item.phase));
+const byPhase = weakMapMemoize((items) => groupedBy(byPosition(items), (item) => item.phase));
 export const itemsOfPhase = (items, phase) => byPhase(items).get(phase) ?? [];
 export const inListOrder = (items) =>
   itemsOfPhase(items, "pre").concat(itemsOfPhase(items, "post"));

@@ -1,16 +1,16 @@
 // The one list of what is irregular about a release. The steps, screens and Markdown all read it.
 // A concern is { kind }, with a `subject`, a `change` or a `reason` where it has one.
-import { groupedBy } from "./changes";
+import { groupedBy } from "./collections";
 import { CONCERN_KINDS, CONCERN_TABLE, REASON, REFUSES } from "./concernTable";
 import { isOutdated, latestVerdict, openBlocking, openRequired } from "./gate";
 import { breachedMetrics, checkpointsWith } from "./monitoring";
 import { waivedBlockers } from "./removals";
-import { nameOf } from "./sections";
+import { itemName } from "./sections";
 import { changesSinceGo, versionSinceGo } from "./sinceGo";
 
 const when = (holds) => (holds ? [{}] : []);
 const items = (find, phase) => (record) =>
-  find(record, phase).map((item) => ({ subject: nameOf(record.items, item) }));
+  find(record, phase).map((item) => ({ subject: itemName(record.items, item) }));
 const checkpoints = (status) => (record) =>
   checkpointsWith(record, status).map(({ label }) => ({ subject: label }));
 

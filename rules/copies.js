@@ -1,5 +1,5 @@
 // What Duplicate takes from a release.
-import { pick } from "./changes";
+import { pick } from "./collections";
 import { releaseFields } from "./records";
 import { blocksAgain, isStillMissed, lastOfEachItem, removedBlockersOf } from "./removals";
 

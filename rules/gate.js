@@ -1,9 +1,9 @@
 // The Go/No-Go gate: what is still open, what was decided, and whether that still holds.
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { inListOrder, isOutstanding, mustBeDone } from "./checklist";
-import { remembered } from "./remembered";
-import { nameOf } from "./sections";
+import { itemName } from "./sections";
 
-const stillToDo = remembered((items) =>
+const stillToDo = weakMapMemoize((items) =>
   inListOrder(items).filter((item) => mustBeDone(item) && isOutstanding(item)),
 );
 
@@ -29,7 +29,7 @@ export const outdatedCauses = (record) => {
   if (stage === "prep") return [{ kind: "backToPrep", subject: null }];
   return unmetBlockers(record).map((item) => ({
     kind: "unmet",
-    subject: nameOf(record.items, item),
+    subject: itemName(record.items, item),
   }));
 };
 

@@ -1,6 +1,6 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import dayjs from "dayjs";
-import { groupedBy } from "./changes";
-import { remembered } from "./remembered";
+import { groupedBy } from "./collections";
 
 export const dueAt = (checkpoint, { deployedAt }) =>
   deployedAt ? dayjs(deployedAt).add(checkpoint.dueOffsetMin, "minute") : null;
@@ -35,9 +35,9 @@ export const isPostdated = (reading, now) =>
 export const lastEntryTime = ({ updatedAt }, now) => (updatedAt < now ? updatedAt : now);
 
 const NONE = [];
-const byMetric = remembered((readings) => groupedBy(readings, ({ metricId }) => metricId));
+const byMetric = weakMapMemoize((readings) => groupedBy(readings, ({ metricId }) => metricId));
 
-const newestFirst = remembered((entered) => {
+const newestFirst = weakMapMemoize((entered) => {
   const byMinute = groupedBy(entered, ({ recordedAt }) => minuteOf(recordedAt));
   return [...byMinute.keys()]
     .sort()

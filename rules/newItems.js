@@ -1,4 +1,4 @@
-import { pick } from "./changes";
+import { pick } from "./collections";
 import { itemsOfPhase } from "./checklist";
 import { releaseItemFields } from "./records";
 import { PHASES } from "./values";

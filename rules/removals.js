@@ -1,8 +1,8 @@
 // No blocking item leaves silently: each removal stays listed on its release.
-import { pick } from "./changes";
+import { pick } from "./collections";
 import { isBlocker, isDone } from "./checklist";
 import { removedItemFields } from "./records";
-import { nameOf } from "./sections";
+import { itemName } from "./sections";
 
 // How `item` stops blocking by becoming `next`, which is null for a deletion. Null if it does not.
 export const removalOf = (item, next) => {
@@ -14,7 +14,7 @@ export const removalOf = (item, next) => {
 
 export const removalEntry = (items, item, circumstances) => ({
   itemId: item.id,
-  name: nameOf(items, item),
+  name: itemName(items, item),
   ...pick(item, Object.keys(removedItemFields)),
   ...circumstances,
 });

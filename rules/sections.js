@@ -1,11 +1,11 @@
 // Sections and nesting. `ordered` is a template's items, or one phase of a release's, in order.
-import { groupedBy } from "./changes";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { groupedBy } from "./collections";
 import { itemsOfPhase } from "./checklist";
-import { remembered } from "./remembered";
 import { PHASES } from "./values";
 
 // Each run of neighbours with one label, or with none, as { label, items }.
-export const sectionsOf = remembered((ordered) => {
+export const sectionsOf = weakMapMemoize((ordered) => {
   const sections = [];
   let last;
   for (const item of ordered) {
@@ -61,7 +61,7 @@ const ancestorsIn = (items) => {
 export const depthsOf = (items) => ancestorsIn(items).map((ancestors) => ancestors.length);
 
 // The section and the parent of each item whose title another item has too, by id.
-const placesOfTwins = remembered((items) => {
+const placesOfTwins = weakMapMemoize((items) => {
   const [seen, repeated, places] = [new Set(), new Set(), new Map()];
   for (const { title } of items) (seen.has(title) ? repeated : seen).add(title);
   if (repeated.size === 0) return places;
@@ -76,7 +76,7 @@ const placesOfTwins = remembered((items) => {
 });
 
 // What an item is called away from its list.
-export const nameOf = (items, { id, title }) => {
+export const itemName = (items, { id, title }) => {
   const place = placesOfTwins(items).get(id);
   return place ? `${title} (${place})` : title;
 };

@@ -1,10 +1,10 @@
 // What differs from the release that the latest Go was given on, each as { change, reason }.
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { changesBetween } from "./changes";
 import { inListOrder, mustBeDone } from "./checklist";
 import { latestDecision, latestVerdict } from "./gate";
-import { remembered } from "./remembered";
 import { removalOf } from "./removals";
-import { nameOf } from "./sections";
+import { itemName } from "./sections";
 
 const WATCHED_FIELDS = [
   "serviceName",
@@ -28,7 +28,7 @@ export const versionSinceGo = (record) => {
 const itemChanges = ({ release, items, lastSnapshot }, then, now) => {
   if (!(then && mustBeDone(then)) && !(now && mustBeDone(now))) return [];
   const { id, blocking } = then ?? now;
-  const label = now ? nameOf(items, now) : nameOf(lastSnapshot.items, then);
+  const label = now ? itemName(items, now) : itemName(lastSnapshot.items, then);
   const removed = then && removalOf(then, now);
   const reason = removed && release.removedBlockers.findLast(({ itemId }) => itemId === id)?.reason;
   if (then && now) {
@@ -41,7 +41,7 @@ const itemChanges = ({ release, items, lastSnapshot }, then, now) => {
   return [{ change: { field, from: null, to: label }, reason }];
 };
 
-export const changesSinceGo = remembered((record) => {
+export const changesSinceGo = weakMapMemoize((record) => {
   const { release, items, lastSnapshot: snapshot } = record;
   if (latestVerdict(record) !== "go" || !snapshot) return [];
   const then = new Map(snapshot.items.map((item) => [item.id, item]));

@@ -1,10 +1,10 @@
 // What a decision keeps of the moment at which it was made.
-import { pick } from "./changes";
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { pick } from "./collections";
 import { inListOrder } from "./checklist";
 import { concernsAt } from "./concerns";
 import { unmetBlockers } from "./gate";
 import { releaseFields, snapshotItemFields } from "./records";
-import { remembered } from "./remembered";
 import { waivedBlockers } from "./removals";
 
 const ITEM_KEYS = Object.keys(snapshotItemFields);
@@ -17,7 +17,7 @@ export const snapshotOf = ({ release, items }) => ({
 });
 
 // A snapshot read as a record, so that the gate's own rules can be asked about the past.
-export const recordAsItStood = remembered(({ release, items, removedBlockers }) => ({
+export const recordAsItStood = weakMapMemoize(({ release, items, removedBlockers }) => ({
   release: { ...release, removedBlockers },
   items: items.map((item, position) => ({ ...item, position })),
 }));

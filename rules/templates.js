@@ -1,4 +1,5 @@
-import { changesBetween, groupedBy, pick } from "./changes";
+import { changesBetween } from "./changes";
+import { groupedBy, pick } from "./collections";
 import { byPosition } from "./checklist";
 import { readInput, templateInput, templateItemInput } from "./inputs";
 import { itemFields } from "./records";

@@ -1,4 +1,4 @@
-import { nameOf } from "./sections";
+import { itemName } from "./sections";
 import { isKnownEventKind } from "./values";
 
 // Null for an event that can only show its summary.
@@ -10,7 +10,7 @@ export const ROUTINE_EVENTS = ["itemMarked", "itemMoved", "readingAdded"];
 // For the events of an item that was flagged later, and for those stored without the mark.
 export const blockerNames = ({ release, items }) => [
   ...new Set([
-    ...items.flatMap((item) => (item.blocking ? [item.title, nameOf(items, item)] : [])),
+    ...items.flatMap((item) => (item.blocking ? [item.title, itemName(items, item)] : [])),
     ...release.removedBlockers.map(({ title }) => title),
   ]),
 ];

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { colors, space, toneOf, tones } from "../../constants/tokens";
 import { useWords } from "../../hooks/useWords";
-import { tally } from "../../rules/changes";
+import { tally } from "../../rules/collections";
 import AppText from "../UI/AppText";
 
 // Every reason why a release is on the dashboard. A concern is worded as it is everywhere else.

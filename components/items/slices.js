@@ -1,5 +1,5 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
-import { keyedBy } from "../../rules/changes";
+import { keyedBy } from "../../rules/collections";
 import { depthsOf, sectionsOf } from "../../rules/sections";
 
 // Sections with keys that outlast a change to their items.

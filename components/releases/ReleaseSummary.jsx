@@ -1,5 +1,3 @@
-import { memo } from "react";
-import isEqual from "react-fast-compare";
 import { StyleSheet, View } from "react-native";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
@@ -12,17 +10,11 @@ import { outcomeTone } from "./outcomeTone";
 import StageStepper from "./StageStepper";
 import StatusBadges from "./StatusBadges";
 
-// Every write changes `updatedAt`, which is not shown.
-const shownOf = ({ record, now }) => ({
-  release: { ...record.release, updatedAt: null },
-  outcome: shownOutcome(record),
-  alarms: alarmsOf(record, now).map(({ kind }) => kind),
-  today: localDayOf(now),
-});
-
 // What each segment opens with, and scrolls away: the stepper, the chips and the folded details.
-const ReleaseSummary = (props) => {
-  const { release, outcome, alarms, today } = shownOf(props);
+const ReleaseSummary = ({ record, now }) => {
+  const { release } = record;
+  const outcome = shownOutcome(record);
+  const alarms = alarmsOf(record, now).map(({ kind }) => kind);
   return (
     <Card style={styles.card}>
       <View style={[layout.wrap, styles.status]}>
@@ -33,12 +25,12 @@ const ReleaseSummary = (props) => {
         />
         <StatusBadges stage={release.stage} risk={release.risk} outcome={outcome} alarms={alarms} />
       </View>
-      <DetailsFold release={release} today={today} />
+      <DetailsFold release={release} today={localDayOf(now)} />
     </Card>
   );
 };
 
-export default memo(ReleaseSummary, (before, after) => isEqual(shownOf(before), shownOf(after)));
+export default ReleaseSummary;
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: space.md, paddingVertical: 0 },

@@ -1,6 +1,6 @@
 import { toneOf } from "../../constants/tokens";
 import { useWords } from "../../hooks/useWords";
-import { tally } from "../../rules/changes";
+import { tally } from "../../rules/collections";
 import Badge from "../UI/Badge";
 import { outcomeTone } from "./outcomeTone";
 

@@ -7,7 +7,7 @@ import { releaseItemFields } from "../records";
 import { Refusal } from "../refusals";
 import { removalEntry, removalOf } from "../removals";
 import { withRows } from "../rows";
-import { gatheredInSections, nameOf } from "../sections";
+import { gatheredInSections, itemName } from "../sections";
 import { PHASES } from "../values";
 
 const FIELDS = [...Object.keys(releaseItemFields), "status"];
@@ -80,7 +80,7 @@ export const editItems = (record, action, { now }) => {
   if (edits.length === 0) return null;
 
   const items = placed(record.items, edits);
-  const named = edits.map((edit) => ({ ...edit, name: nameOf(items, edit.next) }));
+  const named = edits.map((edit) => ({ ...edit, name: itemName(items, edit.next) }));
   const removals = removalsIn(record, edits, action, now);
   const onlyNote = edits.length === 1 && edits[0].changes.every(({ field }) => field === "note");
   return {
@@ -100,7 +100,7 @@ export const deleteItems = (record, action, { now }) => {
   const edits = [...selected].map((item) => ({
     item,
     next: null,
-    name: nameOf(record.items, item),
+    name: itemName(record.items, item),
     changes: changesBetween(item, null, selected.size === 1 ? LAST_STATE : ["status", "note"]),
   }));
   const removals = removalsIn(record, edits, action, now);

@@ -6,7 +6,7 @@ import { newItems } from "../newItems";
 import { Refusal } from "../refusals";
 import { takeOverRemovals } from "../removals";
 import { rowById, withRow, withRows } from "../rows";
-import { gatheredInSections, movedInSection, nameOf } from "../sections";
+import { gatheredInSections, movedInSection, itemName } from "../sections";
 import { LIMITS } from "../values";
 
 const made = (record, inputs, context) => {
@@ -19,7 +19,7 @@ const addition = ({ added, removedBlockers }, items) => ({
   release: { removedBlockers },
   outdatedBy: added
     .filter(isBlocker)
-    .map((item) => ({ kind: "added", subject: nameOf(items, item) })),
+    .map((item) => ({ kind: "added", subject: itemName(items, item) })),
 });
 
 export const addItem = (record, { fields }, context) => {
@@ -31,7 +31,7 @@ export const addItem = (record, { fields }, context) => {
   const changes = changesBetween(null, item, ["phase", "section", "level", "blocking", "note"]);
   return {
     ...addition(typed, items),
-    detail: { kind: "itemAdded", subject: nameOf(items, item), changes },
+    detail: { kind: "itemAdded", subject: itemName(items, item), changes },
   };
 };
 
@@ -43,16 +43,16 @@ export const pasteItems = (record, action, context) => {
   const typed = made(record, action.items, context);
   const { added } = typed;
   const items = [...record.items, ...added];
-  const titles = added.map((item) => nameOf(items, item));
+  const titles = added.map((item) => itemName(items, item));
   const changes = added
     .filter((item) => item.blocking)
-    .map((item) => ({ field: "blockerAdded", to: nameOf(items, item) }));
+    .map((item) => ({ field: "blockerAdded", to: itemName(items, item) }));
   return { ...addition(typed, items), detail: { kind: "itemsPasted", titles, changes } };
 };
 
 const marked = ({ items }, item, status, now) => {
   const next = { ...item, status, doneAt: status === "done" ? now : null };
-  const subject = nameOf(items, item);
+  const subject = itemName(items, item);
   const changes = changesBetween(item, next, ["status"]);
   return {
     items: withRow(items, next),
@@ -82,6 +82,6 @@ export const moveItem = ({ items }, { itemId, index }) => {
   const changes = [{ field: "position", from, to }];
   return {
     items: withRows(items, renumbered(after)),
-    detail: { kind: "itemMoved", subject: nameOf(items, item), changes, notable: item.blocking },
+    detail: { kind: "itemMoved", subject: itemName(items, item), changes, notable: item.blocking },
   };
 };

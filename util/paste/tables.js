@@ -1,5 +1,5 @@
 // Turns the rows of tables into list entries: one column is the text, and the rest are `details`.
-import { groupedBy } from "../../rules/changes";
+import { groupedBy } from "../../rules/collections";
 import { isBox, isFiller, sectionColumnOf, titleColumnOf } from "./columns";
 import { RANK } from "./headings";
 import { readMarkers } from "./lines";

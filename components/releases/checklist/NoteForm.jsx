@@ -1,6 +1,6 @@
 import { layout } from "../../../constants/layout";
 import { useWords } from "../../../hooks/useWords";
-import { nameOf } from "../../../rules/sections";
+import { itemName } from "../../../rules/sections";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
 import FormPage from "../../UI/form/FormPage";
@@ -15,7 +15,7 @@ const NoteForm = ({ record, row }) => {
   return (
     <FormPage title={t("item.noteTitle")} {...page}>
       <Card style={layout.fields}>
-        <AppText variant="title">{nameOf(record.items, row)}</AppText>
+        <AppText variant="title">{itemName(record.items, row)}</AppText>
         <TextField {...page.form.field("note")} hint={t("item.noteHint")} multiline autoFocus />
       </Card>
     </FormPage>

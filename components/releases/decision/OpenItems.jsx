@@ -4,7 +4,7 @@ import { useLingering } from "../../../hooks/useLingering";
 import { useWords } from "../../../hooks/useWords";
 import { inListOrder } from "../../../rules/checklist";
 import { openBlocking, openRequired } from "../../../rules/gate";
-import { nameOf } from "../../../rules/sections";
+import { itemName } from "../../../rules/sections";
 import { isComplete } from "../../../rules/stages";
 import { localDayOf } from "../../../util/time";
 import ItemRow from "../../items/ItemRow";
@@ -35,7 +35,7 @@ const OpenItems = ({ group, record, now, visit, onShow }) => {
     <ItemRow
       key={item.id}
       item={item}
-      name={nameOf(items, item)}
+      name={itemName(items, item)}
       opens={index === 0}
       closes={index === rows.length - 1}
       today={localDayOf(now)}

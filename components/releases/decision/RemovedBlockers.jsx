@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { useWords } from "../../../hooks/useWords";
-import { groupedBy } from "../../../rules/changes";
+import { groupedBy } from "../../../rules/collections";
 import { removedBlockersOf } from "../../../rules/removals";
 import { formatTime } from "../../../util/time";
 import { removalText } from "../../../util/wording/gate";
