@@ -12,6 +12,7 @@ export { default as CheckCircle } from "lucide-react-native/icons/circle-check";
 export { default as ChevronDown } from "lucide-react-native/icons/chevron-down";
 export { default as ChevronRight } from "lucide-react-native/icons/chevron-right";
 export { default as ChevronUp } from "lucide-react-native/icons/chevron-up";
+export { default as Circle } from "lucide-react-native/icons/circle";
 export { default as Clear } from "lucide-react-native/icons/x";
 export { default as Copy } from "lucide-react-native/icons/copy";
 export { default as CrossCircle } from "lucide-react-native/icons/circle-x";
@@ -21,6 +22,7 @@ export { default as Description } from "lucide-react-native/icons/text-align-sta
 export { default as Note } from "lucide-react-native/icons/sticky-note";
 export { default as Phase } from "lucide-react-native/icons/arrow-right-left";
 export { default as SectionLabel } from "lucide-react-native/icons/folder";
+export { default as DotCircle } from "lucide-react-native/icons/circle-dot";
 export { default as Download } from "lucide-react-native/icons/download";
 export { default as Flag } from "lucide-react-native/icons/flag";
 export { default as Grip } from "lucide-react-native/icons/grip-vertical";

@@ -4,7 +4,8 @@ import { TABLE_NAMES, TABLES } from "../rules/records";
 import { searchTextOf, searchWords } from "../rules/search";
 import { briefOf } from "../rules/snapshots";
 import { ROUTINE_EVENTS } from "../rules/timeline";
-import { draftPrefix, PARTS, planSave } from "./savePlan";
+import { draftKey } from "../util/draftKeys";
+import { PARTS, planSave } from "./savePlan";
 
 const emptyTables = () =>
   Object.fromEntries([...TABLE_NAMES, "drafts"].map((table) => [table, new Map()]));
@@ -70,7 +71,6 @@ export const createMemoryStore = () => {
     template: (template) => ({ template, items: under("templateItems", template.id) }),
     decision: (decision) => decision,
     setting: (setting) => ({ setting }),
-    draft: (draft) => ({ draft }),
   };
 
   const bySchedule = () =>
@@ -106,12 +106,12 @@ export const createMemoryStore = () => {
     decisions: ({ releaseId }) => under("decisions", releaseId),
     templates: () =>
       all("templates").map((row) => ({ ...row, itemCount: under("templateItems", row.id).length })),
-    drafts: () => all("drafts"),
     suggestions: () => ({ serviceName: usedValues("serviceName"), owner: usedValues("owner") }),
     counts: () => Object.fromEntries(TABLE_NAMES.map((table) => [table, tables[table].size])),
   };
 
   const read = (kind, id) => {
+    if (kind === "drafts") return copyOf({ drafts: all("drafts") });
     const row = tables[`${kind}s`].get(id);
     return row ? copyOf(recordOf[kind](row)) : null;
   };
@@ -126,9 +126,9 @@ export const createMemoryStore = () => {
         const before = read(kind, id);
         const after = change(before);
         if (after === before) return before;
-        const { record, steps } = planSave(kind, before, after);
+        const { record, writes } = planSave(kind, before, after);
         await transact((next) => {
-          for (const { table, put, remove } of steps) {
+          for (const { table, put, remove } of writes) {
             remove.forEach((rowId) => next[table].delete(rowId));
             for (const row of put) {
               if (TABLES[table]?.appendOnly) insert(next[table], row, table);
@@ -144,7 +144,7 @@ export const createMemoryStore = () => {
         transact((next) => {
           next[PARTS[kind][kind]].delete(id);
           for (const key of next.drafts.keys()) {
-            if (key.startsWith(draftPrefix(kind, id))) next.drafts.delete(key);
+            if (key.startsWith(draftKey(kind, id))) next.drafts.delete(key);
           }
           for (const table of TABLE_NAMES) {
             orphansOf(next, table).forEach((row) => next[table].delete(row.id));

@@ -14,18 +14,16 @@ export const PARTS = {
   },
   template: { template: "templates", items: "templateItems" },
   setting: { setting: "settings" },
-  draft: { draft: "drafts" },
+  drafts: { drafts: "drafts" },
 };
-
-// A draft whose id starts with this belongs to that record, and goes with it.
-export const draftPrefix = (kind, id) => `${kind}/${id}/`;
 
 const checked = (table, row) => (TABLES[table] ? v.parse(TABLES[table].schema, row) : row);
 
 // Finds the rows that a change put or removed. Rules keep the identity of rows that they leave
 // alone, so nothing is compared in depth. `record` is what a later read will return.
-export const planSave = (kind, before, after) => {
-  const steps = [];
+// Any change can name the `spentDrafts` that go in the same transaction.
+export const planSave = (kind, before, { spentDrafts = [], ...after }) => {
+  const writes = [{ table: "drafts", put: [], remove: spentDrafts }];
   const record = { ...after };
   for (const [part, table] of Object.entries(PARTS[kind])) {
     if (after[part] === before?.[part]) continue;
@@ -41,10 +39,10 @@ export const planSave = (kind, before, after) => {
       return put[put.length - 1];
     });
 
-    steps.push({ table, put, remove: [...old.keys()] });
+    writes.push({ table, put, remove: [...old.keys()] });
     // Events and whole decisions are only ever added, and are read apart from their record.
     if (TABLES[table]?.appendOnly) delete record[part];
-    else record[part] = part === kind ? rows[0] : rows;
+    else record[part] = Array.isArray(after[part]) ? rows : rows[0];
   }
-  return { record, steps };
+  return { record, writes };
 };

@@ -59,22 +59,19 @@ const TEMPLATE = object({
 
 const ACTIVE_STAGES = STAGES.filter((stage) => stage !== "complete").map((stage) => `'${stage}'`);
 
-// Hops through the index from one value to the next, where GROUP BY would read every release.
-const usedValues = (column) => {
-  const lastUse = (filter) =>
-    `seq = (SELECT seq FROM releases WHERE ${column} ${filter} ORDER BY ${column} DESC, seq DESC)`;
-  const used = `(WITH RECURSIVE used (value, last) AS (
-    SELECT ${column}, seq FROM releases WHERE ${lastUse("> ''")} UNION ALL
-    SELECT ${column}, seq FROM used, releases WHERE ${lastUse("< value")}) SELECT * FROM used)`;
-  return array("json_quote(value)", used, "last DESC");
-};
+const usedValues = (column) =>
+  array(
+    "json_quote(value)",
+    `(SELECT ${column} AS value, max(seq) AS last FROM releases WHERE ${column} > '' GROUP BY 1)`,
+    "last DESC",
+  );
 
 // Each entry returns an SQL expression, followed by its parameters.
 export const GETS = {
   release: (id) => [`(SELECT ${RELEASE} FROM releases r WHERE id = ?)`, id],
   template: (id) => [`(SELECT ${TEMPLATE} FROM templates t WHERE id = ?)`, id],
   decision: (id) => ["(SELECT body FROM decisions WHERE id = ?)", id],
-  draft: (id) => [`(SELECT ${object({ draft: "body" })} FROM drafts WHERE id = ?)`, id],
+  drafts: () => [object({ drafts: array("body", "drafts", "id") })],
   setting: (id) => [`(SELECT ${object({ setting: "body" })} FROM settings WHERE id = ?)`, id],
 };
 
@@ -108,7 +105,6 @@ export const LISTS = {
   },
   decisions: ({ releaseId }) => [array("body", "decisions WHERE releaseId = ?", "seq"), releaseId],
   templates: () => [array(TEMPLATE_WITH_COUNT, "templates t", "t.seq")],
-  drafts: () => [array("body", "drafts", "id")],
   suggestions: () => [
     object({ serviceName: usedValues("serviceName"), owner: usedValues("owner") }),
   ],

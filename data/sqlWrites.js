@@ -1,51 +1,41 @@
 // Rows travel as one JSON parameter, so that any number of them costs one statement.
 import { TABLE_NAMES, TABLES } from "../rules/records";
+import { draftKey } from "../util/draftKeys";
 import { cellOf, columnsOf } from "./columns";
 import { inTransaction } from "./database";
-import { draftPrefix, PARTS } from "./savePlan";
-
-const keyColumnsOf = (table) => ["id"].concat(TABLES[table]?.parent?.key ?? [], columnsOf(table));
-
-const cellsOf = (table, rows) => {
-  const columns = keyColumnsOf(table);
-  return rows.map((row) => [...columns.map((column) => cellOf(row, column)), row]);
-};
+import { PARTS } from "./savePlan";
 
 // An upsert keeps `seq` and the row's children; INSERT OR REPLACE would delete them.
-const putSql = (table, source, insertOnly) => {
-  const columns = keyColumnsOf(table);
+export const putRows = (db, table, rows, { insertOnly }) => {
+  const columns = ["id"].concat(TABLES[table]?.parent?.key ?? [], columnsOf(table));
   const cells = columns.map((_, index) => `value ->> ${index}`);
   const updates = [...columnsOf(table), "body"].map((column) => `${column} = excluded.${column}`);
-  return `INSERT INTO ${table} (${columns}, body)
-    SELECT ${cells}, value -> ${columns.length} FROM json_each(${source}) WHERE true
-    ${insertOnly ? "" : `ON CONFLICT (id) DO UPDATE SET ${updates}`}`;
+  return db.runAsync(
+    `INSERT INTO ${table} (${columns}, body)
+      SELECT ${cells}, value -> ${columns.length} FROM json_each(?) WHERE true
+      ${insertOnly ? "" : `ON CONFLICT (id) DO UPDATE SET ${updates}`}`,
+    [JSON.stringify(rows.map((row) => [...columns.map((column) => cellOf(row, column)), row]))],
+  );
 };
 
-export const putRows = (db, table, rows, { insertOnly }) =>
-  db.runAsync(putSql(table, "?", insertOnly), [JSON.stringify(cellsOf(table, rows))]);
-
-const stepTrigger = (table) => `
-  CREATE TEMP TRIGGER IF NOT EXISTS ${table}Step
-  INSTEAD OF INSERT ON steps WHEN new.name = '${table}' BEGIN
-    DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(new.remove));
-    ${putSql(table, "new.put", TABLES[table]?.appendOnly)};
-  END;`;
-
-// Every statement waits for another thread. Through this view, which lasts as long as the
-// connection, all the steps of a save are one statement, and so one transaction.
-export const STEPS_VIEW = `
-  CREATE TEMP VIEW IF NOT EXISTS steps (name, remove, put) AS SELECT NULL, NULL, NULL;
-  ${Object.values(PARTS).flatMap(Object.values).map(stepTrigger).join("")}`;
-
-export const takeSteps = (db, steps) =>
-  db.runAsync("INSERT INTO steps SELECT value ->> 0, value -> 1, value -> 2 FROM json_each(?)", [
-    JSON.stringify(steps.map(({ table, remove, put }) => [table, remove, cellsOf(table, put)])),
+const removeRows = (db, table, ids) =>
+  db.runAsync(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
+    JSON.stringify(ids),
   ]);
+
+// `writes` come from planSave. They count only once the transaction has committed.
+export const commitWrites = (db, writes) =>
+  inTransaction(db, async () => {
+    for (const { table, put, remove } of writes) {
+      if (remove.length > 0) await removeRows(db, table, remove);
+      if (put.length > 0) await putRows(db, table, put, { insertOnly: TABLES[table]?.appendOnly });
+    }
+  });
 
 export const removeRecord = (db, kind, id) =>
   inTransaction(db, async () => {
-    await db.runAsync(`DELETE FROM ${PARTS[kind][kind]} WHERE id = ?`, [id]);
-    await db.runAsync("DELETE FROM drafts WHERE instr(id, ?) = 1", [draftPrefix(kind, id)]);
+    await removeRows(db, PARTS[kind][kind], [id]);
+    await db.runAsync("DELETE FROM drafts WHERE instr(id, ?) = 1", [draftKey(kind, id)]);
   });
 
 const CLEAR_BATCH_ROWS = 2000;

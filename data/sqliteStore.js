@@ -1,10 +1,9 @@
 import pLimit from "p-limit";
 import { TABLE_NAMES } from "../rules/records";
-import { logUnexpected } from "../util/log";
-import { prepareConnection } from "./connection";
+import { emptyLog, prepareConnection } from "./connection";
 import { planSave } from "./savePlan";
 import { forEachPage, GETS, LISTS, readJson } from "./sqlReads";
-import { removeRecord, replaceAllRows, takeSteps } from "./sqlWrites";
+import { commitWrites, removeRecord, replaceAllRows } from "./sqlWrites";
 
 // The releaseStore on one SQLite connection. docs/architecture.md describes its six methods.
 // `onProgress(fraction)` follows a migration of stored data.
@@ -12,22 +11,19 @@ export const openSqliteStore = async (db, onProgress) => {
   await prepareConnection(db, onProgress);
   // Reads queue too, or they would see a transaction that may yet be rolled back.
   const queue = pLimit(1);
-  // Has the statement compiled before the first tick needs it.
-  await takeSteps(db, []).catch(logUnexpected);
 
-  // This is the only writer, so the release in hand need not be read again for each tick.
-  let inHand = null;
-  const keep = (kind, record) => {
-    if (kind === "release") inHand = record;
+  // This is the only writer, so the release last read need not be read again for each tick.
+  let heldRelease = null;
+  const hold = (kind, record) => {
+    if (kind === "release") heldRelease = record;
     return record;
   };
-  const get = async (kind, id) => keep(kind, await readJson(db, GETS[kind](id)));
+  const get = async (kind, id) => hold(kind, await readJson(db, GETS[kind](id)));
 
-  // The log still holds the pages as they were. The data is gone even if it cannot be emptied.
   const erasing = async (work) => {
-    inHand = null;
+    heldRelease = null;
     await work();
-    await db.execAsync("PRAGMA wal_checkpoint(TRUNCATE)").catch(logUnexpected);
+    await emptyLog(db);
   };
 
   return {
@@ -37,19 +33,16 @@ export const openSqliteStore = async (db, onProgress) => {
 
     save: (kind, id, change) =>
       queue(async () => {
-        const before = inHand?.[kind]?.id === id ? inHand : await get(kind, id);
+        const isHeld = kind === "release" && heldRelease?.release.id === id;
+        const before = isHeld ? heldRelease : await get(kind, id);
         const after = change(before);
         if (after === before) return before;
-        const { record, steps } = planSave(kind, before, after);
-        keep(kind, null);
-        await takeSteps(db, steps);
-        return keep(kind, record);
+        const { record, writes } = planSave(kind, before, after);
+        await commitWrites(db, writes);
+        return hold(kind, record);
       }),
 
-    delete: (kind, id) => {
-      const remove = () => removeRecord(db, kind, id);
-      return queue(kind === "draft" ? remove : () => erasing(remove));
-    },
+    delete: (kind, id) => queue(() => erasing(() => removeRecord(db, kind, id))),
 
     exportAll: (onPage) =>
       queue(async () => {

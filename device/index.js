@@ -7,6 +7,7 @@ import { exportFile } from "./exportFile";
 import { openDatabase } from "./openDatabase";
 import { pickFile } from "./pickFile";
 import { openScratch } from "./scratch";
+import { followTimeZone } from "./timeZone";
 
 // In a browser, a refusal resolves to false.
 const copyText = async (text) => {
@@ -22,6 +23,7 @@ export const device = {
   // Null when a browser does not say.
   uses24HourClock: () => getCalendars()[0]?.uses24hourClock ?? null,
 
+  followTimeZone,
   copyText,
   openDatabase,
   exportFile,

@@ -1,6 +1,5 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
-import { keepingStatements } from "./keepingStatements";
 
 export const openDatabase = async () => {
   // Android can keep a process past its runtime, and would then hand out that one's dead connection.
@@ -8,9 +7,5 @@ export const openDatabase = async () => {
   const db = await openDatabaseAsync("release-checklist.db", { useNewConnection });
   // A browser has no shared memory for SQLite, which then uses its log only under this lock.
   if (Platform.OS === "web") await db.execAsync("PRAGMA locking_mode = EXCLUSIVE");
-  return {
-    execAsync: (sql) => db.execAsync(sql),
-    getFirstAsync: (...query) => db.getFirstAsync(...query),
-    runAsync: keepingStatements(db),
-  };
+  return db;
 };

@@ -1,52 +1,33 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { useCallback, useMemo, useState } from "react";
-import { useSelector, useStore } from "react-redux";
 import { InvalidInput } from "../rules/refusals";
-import { draftEdited, dropDrafts } from "../store/drafts";
 import { fieldFaultText } from "../util/faultText";
+import { useDraft } from "./useDraft";
 import { useWords } from "./useWords";
-
-const NONE = {};
-const asTyped = (value) =>
-  value && typeof value === "object" ? JSON.stringify(value) : String(value ?? "");
 
 const withoutErrorsOf = (field) => (errors) => {
   const others = Object.entries(errors).filter(([path]) => path.split(".")[0] !== field);
   return others.length < Object.keys(errors).length ? Object.fromEntries(others) : errors;
 };
 
-// A form's values and errors. What differs from `initial` is its draft, kept under `key`.
-// While `initial` is the same object, so is each field's handler, and a key redraws one field.
-export const useForm = (initial, key) => {
+// A form's values and errors. It saves what it shows, so when it is `editing` a record, `offered`
+// holds just the fields that can be edited. While that is the same object, so is each field's
+// handler, and a key redraws one field.
+export const useForm = (offered, key, { editing = false } = {}) => {
   const t = useWords();
-  const store = useStore();
-  const draft = useSelector((state) => state.drafts[key]);
-  const [restored, setRestored] = useState(!!draft);
-  const [lastEdits, setLastEdits] = useState(null);
-  const [errors, setErrors] = useState(NONE);
+  const { set: setValue, hold, drop, startOver, ...draft } = useDraft(offered, key, editing);
+  const [errors, setErrors] = useState({});
   const [focusRequest, setFocusRequest] = useState(null);
-  if (restored && !draft) setRestored(false);
-  const edits = lastEdits ?? draft ?? NONE;
-  const values = { ...initial, ...edits };
 
-  // `next` is the new value, or a function of the present one.
   const set = useCallback(
     (field, next) => {
-      const present = () => store.getState().drafts[key]?.[field] ?? initial[field];
-      const value = typeof next === "function" ? next(present()) : next;
-      const changed = asTyped(value) !== asTyped(initial[field]);
-      store.dispatch(draftEdited({ key, field, value: changed ? value : undefined }));
+      setValue(field, next);
       setErrors(withoutErrorsOf(field));
     },
-    [store, initial, key],
+    [setValue],
   );
   const setterOf = useMemo(() => weakMapMemoize((field) => (value) => set(field, value)), [set]);
-
   const focus = (path) => setFocusRequest({ path });
-  const reset = () => {
-    store.dispatch(dropDrafts((other) => other.startsWith(key)));
-    setErrors(NONE);
-  };
 
   // The rules judge the values where they are written; their faults come back to the fields.
   const showFaults = (error) => {
@@ -63,24 +44,33 @@ export const useForm = (initial, key) => {
     [errors, focusRequest, t],
   );
 
+  const send = async (save) => {
+    hold();
+    const saved = await save(draft.values, [key]);
+    // A write has taken the draft with it, but a form that saves into its editor makes none.
+    if (saved) drop();
+    return saved;
+  };
+
   return {
-    values,
+    ...draft,
     errors,
-    restored,
-    dirty: !!draft,
     set,
     focus,
-    reset,
     errorProps,
-    submit: (save) => (async () => save(values, edits))().catch(showFaults),
-    // Drops the draft, but keeps its text on show while the form slides away.
-    finish: () => {
-      setLastEdits(edits);
-      reset();
+    // `save(values, formKeys)` hands `formKeys` to its write, and resolves to whether it saved.
+    submit: (save) => send(save).catch(showFaults),
+    discard: () => {
+      hold();
+      drop();
+    },
+    reset: () => {
+      startOver();
+      setErrors({});
     },
     field: (name) => ({
       label: t(`field.${name}`),
-      value: values[name],
+      value: draft.values[name],
       onChange: setterOf(name),
       ...errorProps(name),
     }),

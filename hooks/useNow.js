@@ -1,12 +1,13 @@
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
+import { useDevice } from "./useDevice";
 import { useReturn } from "./useReturn";
 
 const MINUTE_MS = 60_000;
-const readClock = () => new Date().toISOString();
 
 // The time, renewed just after each minute begins and whenever the user comes back.
 export const useNow = () => {
+  const { now: readClock } = useDevice();
   const [now, setNow] = useState(readClock);
   useReturn(() => setNow(readClock()));
   useEffect(() => {
@@ -25,6 +26,6 @@ export const useNow = () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, []);
+  }, [readClock]);
   return now;
 };

@@ -62,4 +62,6 @@ export const LIMITS = {
   pastedItems: 500,
   pastedText: 200_000,
   backupMegabytes: 200,
+  backupRowValues: 200_000,
+  backupRowText: 20_000_000,
 };

@@ -7,7 +7,7 @@ import { checkBackup, restoreBackup } from "../util/backup/restore";
 import { writeBackup } from "../util/backup/writer";
 import { backupFileName } from "../util/fileNames";
 import { ALL_TAGS, api } from "./api";
-import { dropDrafts } from "./drafts";
+import { dropDraftsUnder } from "./drafts";
 import { offer } from "./sharing";
 
 // `task` is { step, percent } while an export or an import runs.
@@ -70,7 +70,7 @@ export const importBackup =
       if (!(await approve({ exportedAt, present, incoming: counts }))) return false;
       await withProgress(dispatch, "importing", async (onProgress) => {
         await restoreBackup(releaseStore, checked, onProgress);
-        dispatch(dropDrafts(() => true));
+        dispatch(dropDraftsUnder(""));
         dispatch(api.util.invalidateTags(ALL_TAGS));
       });
       return true;

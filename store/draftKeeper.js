@@ -7,8 +7,15 @@ const WRITE_DELAY_MS = 500;
 // A phone stops the timers of an app in the background, and may then end it without notice.
 export const appLeft = createAction("drafts/appLeft");
 
-export const readDrafts = async (releaseStore) =>
-  Object.fromEntries((await releaseStore.list("drafts")).map(({ id, edits }) => [id, edits]));
+export const readDrafts = async (releaseStore) => {
+  const { drafts } = await releaseStore.get("drafts");
+  return Object.fromEntries(drafts.map(({ id, ...draft }) => [id, draft]));
+};
+
+const withCurrent = (stored, keys, current) => [
+  ...stored.filter(({ id }) => !keys.includes(id)),
+  ...keys.filter((id) => current[id]).map((id) => ({ id, ...current[id] })),
+];
 
 // Middleware that keeps the stored drafts in step with Redux. A keystroke only starts a timer.
 export const draftKeeper =
@@ -17,21 +24,22 @@ export const draftKeeper =
     const unwritten = new Set();
     let timer = null;
 
-    const write = (id) => {
-      const edits = getState().drafts[id];
-      const written = edits
-        ? releaseStore.save("draft", id, () => ({ draft: { id, edits } }))
-        : releaseStore.delete("draft", id);
-      written.catch((error) => {
-        logUnexpected(error);
-        unwritten.add(id);
-      });
-    };
-    const flush = () => {
+    // In one transaction, so that text which moves from one draft to another is never in both.
+    const flush = async () => {
       clearTimeout(timer);
       timer = null;
-      unwritten.forEach(write);
+      const keys = [...unwritten];
       unwritten.clear();
+      if (keys.length === 0) return;
+      try {
+        await releaseStore.save("drafts", null, ({ drafts }) => ({
+          drafts: withCurrent(drafts, keys, getState().drafts),
+        }));
+      } catch (error) {
+        logUnexpected(error);
+        // They are tried again with the next write.
+        keys.forEach((key) => unwritten.add(key));
+      }
     };
 
     return (next) => (action) => {

@@ -1,19 +1,19 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { keysUnder } from "../util/draftKeys";
 
-// A draft's key is the path to its form: release/<id>/items/<id>/note/.
-export const draftKey = (...path) => `${path.join("/")}/`;
-
-// What the user has typed into each form, by the form's key: only the fields that were changed.
+// Each form's draft by its key, as { start, edits }: the values that the form opened with, and
+// the fields that were changed. Drafts stored under database version 2 have no `start`.
 export const draftsSlice = createSlice({
   name: "drafts",
   initialState: {},
   reducers: {
     // An undefined value puts the field back as it was.
-    draftEdited: (state, { payload: { key, field, value } }) => {
-      state[key] ??= {};
-      if (value === undefined) delete state[key][field];
-      else state[key][field] = value;
-      if (Object.keys(state[key]).length === 0) delete state[key];
+    draftEdited: (state, { payload: { key, start, field, value } }) => {
+      const draft = (state[key] ??= { edits: {} });
+      draft.start = start;
+      if (value === undefined) delete draft.edits[field];
+      else draft.edits[field] = value;
+      if (Object.keys(draft.edits).length === 0) delete state[key];
     },
     draftsDropped: (state, { payload: keys }) => {
       for (const key of keys) delete state[key];
@@ -23,7 +23,5 @@ export const draftsSlice = createSlice({
 
 export const { draftEdited, draftsDropped } = draftsSlice.actions;
 
-export const dropDrafts = (isObsolete) => (dispatch, getState) => {
-  const keys = Object.keys(getState().drafts).filter(isObsolete);
-  if (keys.length > 0) dispatch(draftsDropped(keys));
-};
+export const dropDraftsUnder = (key) => (dispatch, getState) =>
+  dispatch(draftsDropped(keysUnder(getState().drafts, key)));

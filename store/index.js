@@ -26,7 +26,8 @@ export const createAppStore = (services, drafts = {}) =>
     enhancers: (defaults) => defaults({ autoBatch: { type: "tick" } }),
   });
 
-export const makeId =
+// For what a view needs at once: the time, a new id, the app's version.
+export const readDevice =
   () =>
   (dispatch, getState, { device }) =>
-    device.newId();
+    device;

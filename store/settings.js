@@ -8,20 +8,12 @@ export const chooseLanguage =
     await i18n.changeLanguage(value);
   };
 
+// Takes up the phone's time zone, and its 12 or 24-hour setting.
 export const followPhoneClock =
   () =>
   (dispatch, getState, { device, i18n }) => {
+    device.followTimeZone();
+    setClock(i18n, device.uses24HourClock());
     // Announcing the language again redraws every text.
-    if (setClock(i18n, device.uses24HourClock())) i18n.changeLanguage(i18n.language);
+    i18n.changeLanguage(i18n.language);
   };
-
-export const readAppVersion =
-  () =>
-  (dispatch, getState, { device }) =>
-    device.appVersion;
-
-// The phone's 12 or 24-hour setting: true, false, or null when it does not say.
-export const readUses24HourClock =
-  () =>
-  (dispatch, getState, { device }) =>
-    device.uses24HourClock();

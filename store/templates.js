@@ -1,8 +1,10 @@
 import { draftOfCopy, savedTemplate } from "../rules/templates";
 import { writeRecord } from "./records";
 
-export const saveTemplate = (id, draft) =>
-  writeRecord("template", id, (stored, context) => savedTemplate(stored, id, draft, context));
+export const saveTemplate = (id, draft, formKeys) => {
+  const change = (stored, context) => savedTemplate(stored, id, draft, context);
+  return writeRecord("template", id, change, formKeys);
+};
 
 export const duplicateTemplate =
   (id) =>

@@ -6,13 +6,10 @@ const grouped = ({ max, ...detail }) => ({ ...detail, max: max?.toLocaleString("
 
 export const fieldFaultText = (t, { code, ...limits }) => t(`fault.${code}`, grouped(limits));
 
-// expo-sqlite passes on no usable code. This text is a constant of SQLite, and is never translated.
-const SQLITE_FULL = "database or disk is full";
+// expo-sqlite passes on no usable code. These are constants of SQLite and of browsers.
+const FULL = /database or disk is full|QuotaExceededError/;
 
-const isDiskFull = (error) =>
-  error?.code === "diskFull" ||
-  error?.name === "QuotaExceededError" ||
-  String(error?.message).includes(SQLITE_FULL);
+export const isDiskFull = (error) => error?.code === "diskFull" || FULL.test(error);
 
 // What to tell the user about anything that was thrown.
 export const faultText = (t, error) => {

@@ -1,13 +1,16 @@
 import { StyleSheet, View } from "react-native";
+import { Check, Minus } from "../../constants/icons";
 import { colors } from "../../constants/tokens";
+import Icon from "./Icon";
 
 // The picture of a checkbox. `checked` is true, false or "mixed".
-// Its marks are plain views, since a list of icons is slow to draw.
 const TickBox = ({ checked }) => (
   <View
     style={[styles.box, checked === true && styles.ticked, checked === "mixed" && styles.mixed]}
   >
-    {checked && <View style={checked === true ? styles.tick : styles.dash} />}
+    {checked && (
+      <Icon icon={checked === true ? Check : Minus} size={16} strokeWidth={3} color={colors.card} />
+    )}
   </View>
 );
 
@@ -25,14 +28,4 @@ const styles = StyleSheet.create({
   },
   ticked: { backgroundColor: colors.primary, borderColor: colors.primary },
   mixed: { backgroundColor: colors.border },
-  tick: {
-    width: 7,
-    height: 12,
-    marginTop: -3,
-    borderRightWidth: 2,
-    borderBottomWidth: 2,
-    borderColor: colors.card,
-    transform: "rotate(45deg)",
-  },
-  dash: { width: 10, height: 2, backgroundColor: colors.card },
 });

@@ -19,7 +19,6 @@ import RowList from "../UI/page/RowList";
 import TabScreen from "../UI/page/TabScreen";
 import Section from "../UI/Section";
 import AttentionReasons from "./AttentionReasons";
-import { usePreloadedPages } from "./usePreloadedPages";
 
 const CARD_HEIGHT = 180;
 const keyOf = ({ card }) => card.release.id;
@@ -30,7 +29,6 @@ const Dashboard = () => {
   const now = useNow();
 
   const { rows: outlines, failed, retry } = useList("active");
-  usePreloadedPages(!!outlines);
   const { groups, otherCount } = attentionOf((outlines ?? []).map((one) => cardOf(one, now)));
   const rows = groups.flatMap(({ group, cards }) =>
     cards.map((card, index) => ({ card, opens: index === 0 && group, count: cards.length })),

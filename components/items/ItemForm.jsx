@@ -2,6 +2,8 @@ import { useState } from "react";
 import { layout } from "../../constants/layout";
 import { useForm } from "../../hooks/useForm";
 import { useWords } from "../../hooks/useWords";
+import { pick } from "../../rules/collections";
+import { itemFields } from "../../rules/records";
 import { sectionLabels } from "../../rules/sections";
 import { LEVELS, PHASES } from "../../rules/values";
 import Card from "../UI/Card";
@@ -12,12 +14,13 @@ import SuggestingField from "../UI/form/SuggestingField";
 import TextField from "../UI/form/TextField";
 
 const NEW_ITEM = { level: "required", blocking: false, indent: 0 };
+const EDITED_FIELDS = [...Object.keys(itemFields), "phase"];
 
 // Adds an item to `items`, or edits one. A template's items cannot leave its phase.
 const ItemForm = ({ item, items, phase, fixedPhase, draft, ...page }) => {
   const t = useWords();
-  const [initial] = useState({ ...NEW_ITEM, phase, ...item });
-  const form = useForm(initial, draft);
+  const [initial] = useState(item ? pick(item, EDITED_FIELDS) : { ...NEW_ITEM, phase });
+  const form = useForm(initial, draft, { editing: !!item });
   return (
     <FormPage title={t(item ? "item.edit" : "item.new")} form={form} {...page}>
       <Card style={layout.fields}>
@@ -30,7 +33,7 @@ const ItemForm = ({ item, items, phase, fixedPhase, draft, ...page }) => {
         />
         <CheckField
           {...form.field("blocking")}
-          hint={t(`item.blockingHint.${form.values.phase}`)}
+          hint={t(`item.blockingHint.${fixedPhase ? phase : form.values.phase}`)}
         />
         <ChoiceField {...form.field("level")} of="level" options={LEVELS} />
         {!fixedPhase && <ChoiceField {...form.field("phase")} of="phase" options={PHASES} />}

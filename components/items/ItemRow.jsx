@@ -1,10 +1,8 @@
 import { memo } from "react";
-import { shallowEqual } from "react-redux";
 import { ChevronRight } from "../../constants/icons";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useWords } from "../../hooks/useWords";
 import CardSlice from "../UI/CardSlice";
-import Icon from "../UI/Icon";
 import Tappable from "../UI/Tappable";
 import TickBox from "../UI/TickBox";
 import { CHECKED, spokenName } from "./itemState";
@@ -37,9 +35,11 @@ const ItemRow = ({ item, name, depth = 0, opens, closes, today, children, ...on 
         <ItemText item={item} name={name} today={today} />
       </Tappable>
       {onShow ? (
-        <RowButton label={t("item.show", { subject: title })} onPress={() => onShow(item.id)}>
-          <Icon icon={ChevronRight} />
-        </RowButton>
+        <RowButton
+          label={t("item.show", { subject: title })}
+          onPress={() => onShow(item.id)}
+          icon={ChevronRight}
+        />
       ) : (
         hasSheet && (
           <RowButton
@@ -53,9 +53,4 @@ const ItemRow = ({ item, name, depth = 0, opens, closes, today, children, ...on 
   );
 };
 
-// A record that was read again has new rows with the old values.
-export default memo(
-  ItemRow,
-  ({ item: was, ...before }, { item, ...after }) =>
-    shallowEqual(was, item) && shallowEqual(before, after),
-);
+export default memo(ItemRow);

@@ -1,12 +1,12 @@
-import { StyleSheet, View } from "react-native";
-import { colors } from "../../constants/tokens";
+import { StyleSheet } from "react-native";
+import { More } from "../../constants/icons";
 import ActionArea from "../UI/ActionArea";
+import Icon from "../UI/Icon";
 
-// The button at the end of a row. Without children it shows three dots, drawn as one view
-// because a list of icons is slow to draw.
-const RowButton = ({ label, onPress, children }) => (
+// The button at the end of a row, as tall as the row.
+const RowButton = ({ label, icon = More, onPress }) => (
   <ActionArea aria-label={label} onPress={onPress} style={styles.button}>
-    {children ?? <View style={styles.dots} />}
+    <Icon icon={icon} />
   </ActionArea>
 );
 
@@ -14,11 +14,4 @@ export default RowButton;
 
 const styles = StyleSheet.create({
   button: { alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
-  dots: {
-    width: 4,
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: colors.muted,
-    boxShadow: `0 -6px 0 ${colors.muted}, 0 6px 0 ${colors.muted}`,
-  },
 });

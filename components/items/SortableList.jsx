@@ -4,6 +4,7 @@ import DraggableFlatList from "react-native-draggable-flatlist";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
+import { RevealContext } from "../../hooks/useReveal";
 import { dropInSection, flattenSections } from "../../util/sectionRows";
 import DragGrip from "./DragGrip";
 import { useScrollToRow } from "./useScrollToRow";
@@ -22,6 +23,7 @@ const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
   const [dropped, setDropped] = useState(null);
   const rows = dropped?.rows ?? flattenSections(sections);
   const scrolling = useScrollToRow(rows, focusId);
+  const showHeader = () => scrolling.ref.current.scrollToOffset({ offset: 0, animated: false });
 
   const renderItem = ({ item: row, drag }) =>
     row.header ??
@@ -41,19 +43,21 @@ const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
   };
 
   return (
-    <DraggableFlatList
-      {...scrolling}
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      onDragEnd={drop}
-      activationDistance={ACTIVATION_DISTANCE}
-      windowSize={MOUNTED_SCREENS}
-      ListHeaderComponent={header}
-      keyboardShouldPersistTaps="handled"
-      containerStyle={layout.fill}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
-    />
+    <RevealContext value={showHeader}>
+      <DraggableFlatList
+        {...scrolling}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        onDragEnd={drop}
+        activationDistance={ACTIVATION_DISTANCE}
+        windowSize={MOUNTED_SCREENS}
+        ListHeaderComponent={header}
+        keyboardShouldPersistTaps="handled"
+        containerStyle={layout.fill}
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
+      />
+    </RevealContext>
   );
 };
 

@@ -1,5 +1,8 @@
+import { useDispatch } from "react-redux";
 import { useForm } from "../../hooks/useForm";
 import { useWords } from "../../hooks/useWords";
+import { draftEdited } from "../../store/drafts";
+import { draftKey } from "../../util/draftKeys";
 import { formatTime } from "../../util/time";
 import { describeChange } from "../../util/wording/changes";
 import BulletList from "../UI/BulletList";
@@ -34,13 +37,22 @@ const wordingOf = (t, { code, detail }) => {
 // A question from the rules, with all that it names, and a reason where one is needed.
 const QuestionDialog = ({ releaseId, question, draft, onAnswer, close }) => {
   const t = useWords();
+  const dispatch = useDispatch();
   const form = useForm(BLANK, draft);
-  const answer = ({ reason }) => onAnswer({ confirmed: true, reason });
+  const answer = ({ reason }, formKeys) => onAnswer({ confirmed: true, reason }, formKeys);
   const { save, cancel } = useDialogForm(form, answer, close);
   const { concerns = [], changes = [], causes = [], names, ...asks } = question.detail;
   const { label, ...wording } = wordingOf(t, question);
 
-  const rollBackInstead = async () => (await cancel()) && openReleasePage(releaseId, "rollback");
+  // The typed reason moves into the draft of the rollback's form.
+  const rollBackInstead = () => {
+    const { reason: value } = form.values;
+    const key = draftKey("release", releaseId, "rollback");
+    if (value) dispatch(draftEdited({ key, field: "reason", value }));
+    form.discard();
+    close(false);
+    openReleasePage(releaseId, "rollback");
+  };
 
   const reasonField = (
     <>

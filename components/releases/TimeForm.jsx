@@ -5,8 +5,8 @@ import { useActionForm } from "./useActionForm";
 
 // Changes the time `name` of a release, by the action `type`.
 const TimeForm = ({ record, name, type, ...props }) => {
-  const blank = { [name]: record.release[name] ?? record.release.scheduledAt };
-  const page = useActionForm(record, { action: { type }, draft: [name], blank });
+  const offered = { [name]: record.release[name] ?? record.release.scheduledAt };
+  const page = useActionForm(record, { action: { type }, draft: [name], offered, editing: true });
   return (
     <FormPage {...page} {...props}>
       <Card>

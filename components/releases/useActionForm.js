@@ -1,17 +1,17 @@
 import { useState } from "react";
 import { useForm } from "../../hooks/useForm";
-import { draftKey } from "../../store/drafts";
+import { draftKey } from "../../util/draftKeys";
 import { releasePath } from "./routes";
 import { useReleaseAction } from "./useReleaseAction";
 
-// The FormPage props of a form that saves by one `action` on a release. `draft` is the path of its
-// draft. With `row` it edits that row, and sends only the fields that were changed.
-export const useActionForm = ({ release }, { action, draft, row, blank }) => {
+// The FormPage props of a form that saves its fields by one `action` on a release.
+// `draft` is the path of its draft, and the rest is as for useForm.
+export const useActionForm = ({ release }, { action, draft, offered, editing }) => {
   const perform = useReleaseAction(release.id);
-  const [initial] = useState(row ?? blank ?? {});
+  const [initial] = useState(offered);
   return {
-    form: useForm(initial, draftKey("release", release.id, ...draft)),
+    form: useForm(initial, draftKey("release", release.id, ...draft), { editing }),
     parent: releasePath(release.id),
-    onSave: (values, edits) => perform({ ...action, fields: row ? edits : values }),
+    onSave: (fields, formKeys) => perform({ ...action, fields }, formKeys),
   };
 };

@@ -1,7 +1,6 @@
 import { View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useDispatch } from "react-redux";
 import { Download, Upload } from "../../constants/icons";
-import { layout } from "../../constants/layout";
 import { useAsk } from "../../hooks/useAsk";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useWords } from "../../hooks/useWords";
@@ -9,17 +8,15 @@ import { exportBackup, importBackup } from "../../store/backup";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
 import MenuRow from "../UI/MenuRow";
-import ProgressBar from "../UI/ProgressBar";
 import Section from "../UI/Section";
 import ImportPreview from "./ImportPreview";
 
-// Export and import. An import's progress covers the whole app instead.
+// Export and import. Their progress covers the whole app.
 const BackupSection = () => {
   const t = useWords();
   const dispatch = useDispatch();
   const ask = useAsk();
   const { announce } = useFeedback();
-  const task = useSelector((state) => state.backup.task);
 
   const restore = async () => {
     const replaced = await dispatch(importBackup((preview) => ask(ImportPreview, preview)));
@@ -32,21 +29,14 @@ const BackupSection = () => {
           <MenuRow
             icon={Upload}
             label={t("backup.export")}
-            disabled={!!task}
+
             onPress={() => dispatch(exportBackup())}
           />
-          <MenuRow icon={Download} label={t("backup.import")} disabled={!!task} onPress={restore} />
+          <MenuRow icon={Download} label={t("backup.import")} onPress={restore} />
         </View>
-        {task?.step === "exporting" ? (
-          <View style={layout.stack}>
-            <AppText variant="label">{`${t(`backup.${task.step}`)} ${task.percent}%`}</AppText>
-            <ProgressBar label={t(`backup.${task.step}`)} value={task.percent} max={100} />
-          </View>
-        ) : (
-          <AppText variant="secondary" muted>
-            {t("backup.hint")}
-          </AppText>
-        )}
+        <AppText variant="secondary" muted>
+          {t("backup.hint")}
+        </AppText>
       </Card>
     </Section>
   );

@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import { useDispatch } from "react-redux";
+import { useDevice } from "../../hooks/useDevice";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useWords } from "../../hooks/useWords";
 import { LANGUAGES } from "../../locales";
-import { chooseLanguage, readAppVersion } from "../../store/settings";
+import { chooseLanguage } from "../../store/settings";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
 import PageScroll from "../UI/page/PageScroll";
@@ -17,6 +18,7 @@ import BackupSection from "./BackupSection";
 const SettingsPage = () => {
   const t = useWords();
   const dispatch = useDispatch();
+  const { appVersion } = useDevice();
   const { report } = useFeedback();
 
   return (
@@ -25,10 +27,10 @@ const SettingsPage = () => {
         <Section title={t("settings.language")}>
           <Card>
             <PillRow role="radiogroup" aria-label={t("settings.language")}>
-              {Object.entries(LANGUAGES).map(([code, name]) => (
+              {Object.entries(LANGUAGES).map(([code, { languageName }]) => (
                 <Pill
                   key={code}
-                  label={name}
+                  label={languageName}
                   selected={code === t("formats.locale")}
                   onPress={() => report(() => dispatch(chooseLanguage(code)))}
                 />
@@ -41,7 +43,7 @@ const SettingsPage = () => {
           <Card>
             <AppText variant="title">{t("app.name")}</AppText>
             <AppText variant="secondary" muted>
-              {t("settings.version", { version: dispatch(readAppVersion()) })}
+              {t("settings.version", { version: appVersion })}
             </AppText>
             <AppText>{t("settings.onlyHere")}</AppText>
             <AppText>{t("settings.keepIt")}</AppText>

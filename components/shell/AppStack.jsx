@@ -8,13 +8,11 @@ import { followPhoneClock } from "../../store/settings";
 import OverlayHost from "../UI/overlay/OverlayHost";
 import ProgressCover from "./ProgressCover";
 
-const selectImport = ({ backup: { task } }) => (task?.step === "exporting" ? null : task);
-
 // The screens, which draw their own headers, under the overlays.
 const AppStack = () => {
   const t = useWords();
   const dispatch = useDispatch();
-  const task = useSelector(selectImport);
+  const task = useSelector((state) => state.backup.task);
 
   useEffect(() => {
     // The page's language picks the voice of a screen reader and the shapes of kanji.

@@ -10,7 +10,7 @@ import ProgressBar from "../UI/ProgressBar";
 
 const stay = () => {};
 
-// Covers the app while all of its data is being rewritten. `label` is a key of the locales.
+// Covers the app while all of its data is read or rewritten. `label` is a key of the locales.
 const ProgressCover = ({ label, percent }) => {
   const t = useWords();
   useBackButton(stay);

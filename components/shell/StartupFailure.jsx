@@ -1,10 +1,12 @@
 import { reloadAppAsync } from "expo";
+import { isDiskFull } from "../../util/faultText";
 import FailureScreen from "./FailureScreen";
 
 const causeOf = (error) => {
   if (error.code === "newerDatabase") return "newer";
+  if (isDiskFull(error)) return "diskFull";
   // A browser lends the database file to one tab at a time.
-  return /Access ?Handle/i.test(error.message) ? "otherTab" : "unreadable";
+  return error.message.includes("createSyncAccessHandle") ? "otherTab" : "unreadable";
 };
 
 // Shown when the database will not open. Only a new runtime may open it again.

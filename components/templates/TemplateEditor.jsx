@@ -1,16 +1,18 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
+import { useDevice } from "../../hooks/useDevice";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useWords } from "../../hooks/useWords";
 import { PHASES } from "../../rules/values";
-import { makeId } from "../../store";
 import { saveTemplate } from "../../store/templates";
 import AddItemButtons from "../items/AddItemButtons";
 import Card from "../UI/Card";
 import ChoiceField from "../UI/form/ChoiceField";
+import DraftNotice from "../UI/form/DraftNotice";
 import FormPage from "../UI/form/FormPage";
 import TextField from "../UI/form/TextField";
 import Section from "../UI/Section";
@@ -22,12 +24,21 @@ const TemplateEditor = ({ stored }) => {
   const t = useWords();
   const dispatch = useDispatch();
   const { announce } = useFeedback();
-  const [id] = useState(() => stored?.template.id ?? dispatch(makeId()));
-  const { form, routeOf } = useTemplateDraft(stored);
+  const { newId } = useDevice();
+  const [id] = useState(() => stored?.template.id ?? newId());
+  const { form, keyOf, routeOf } = useTemplateDraft(stored);
   const items = form.field("items");
 
   const header = (
     <View style={[layout.fields, styles.header]}>
+      {form.unfinished.map(([kind, row]) => (
+        <DraftNotice
+          key={kind + row}
+          lines={[t(`draft.unfinished.${kind}`)]}
+          label={t("draft.continue")}
+          onPress={() => router.push(routeOf(kind === "paste" ? "paste" : "item", row && { row }))}
+        />
+      ))}
       <Card style={layout.fields}>
         <TextField {...form.field("name")} required />
         <ChoiceField
@@ -46,12 +57,13 @@ const TemplateEditor = ({ stored }) => {
       ownScroll
       title={t(stored ? "templates.edit" : "templates.new")}
       form={form}
-      onSave={(draft) => dispatch(saveTemplate(id, draft))}
+      onSave={(draft, formKeys) => dispatch(saveTemplate(id, draft, formKeys))}
       onSaved={() => announce("toast.templateSaved")}
     >
       <TemplateItems
         value={items.value}
         onChange={items.onChange}
+        keyOf={keyOf}
         routeOf={routeOf}
         header={header}
       />

@@ -10,7 +10,7 @@ const TemplateItemForm = ({ stored, rowId }) => {
   const item = items.find(({ id }) => id === rowId);
 
   const save = (fields) => {
-    const next = itemOf(fields);
+    const next = itemOf({ ...item, ...fields });
     const moving = new Set(next.section === item?.section ? [] : [next.id]);
     form.set("items", gatheredInSections(withRow(items, next), moving));
     return true;

@@ -1,9 +1,11 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import { useDispatch } from "react-redux";
 import { useAsk } from "../../hooks/useAsk";
 import { useWords } from "../../hooks/useWords";
 import { withoutRow, withRow } from "../../rules/rows";
 import { movedInSection } from "../../rules/sections";
+import { dropDraftsUnder } from "../../store/drafts";
 import ItemRow from "../items/ItemRow";
 import SectionHeader from "../items/SectionHeader";
 import SortableList from "../items/SortableList";
@@ -13,8 +15,9 @@ import { useNewItem } from "../items/useNewItem";
 import DangerDialog from "../UI/overlay/DangerDialog";
 
 // The items of a template's draft, with their handles always in view.
-const TemplateItems = ({ value: items, onChange, routeOf, header }) => {
+const TemplateItems = ({ value: items, onChange, keyOf, routeOf, header }) => {
   const t = useWords();
+  const dispatch = useDispatch();
   const ask = useAsk();
   const showSheet = useItemSheet();
   const [focusId, setFocusId] = useState(null);
@@ -31,7 +34,9 @@ const TemplateItems = ({ value: items, onChange, routeOf, header }) => {
       text: title,
       confirmLabel: t("question.deleteItems.confirm", { count: 1 }),
     });
-    if (confirmed) onChange(withoutRow(items, id));
+    if (!confirmed) return;
+    onChange(withoutRow(items, id));
+    dispatch(dropDraftsUnder(keyOf("items", id)));
   };
   const openSheet = (item) =>
     showSheet(item, items, {

@@ -30,8 +30,6 @@ export const migrate = async (db, version, onProgress, migrations = MIGRATIONS) 
   // setting would do nothing.
   await db.execAsync("PRAGMA foreign_keys = OFF");
   if (version > 0) onProgress?.(0);
-  // Version 1 left deleted text in the file's free space.
-  if (version === 1) await db.execAsync("VACUUM");
   await inTransaction(db, async () => {
     for (const migration of migrations.slice(version)) await migration(db);
     await renewRows(db, onProgress);

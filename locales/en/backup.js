@@ -18,6 +18,7 @@ export default {
   backupFault: {
     empty: "the file is empty.",
     tooLarge: "the file is larger than {{max}} MB.",
+    rowTooLarge: "{{place}} is far larger than any real record.",
     notUtf8: "the file is not UTF-8 text.",
     notJson: "the file is not valid JSON.",
     cutShort: "the JSON ends too soon, so the file may be cut short.",

@@ -5,6 +5,7 @@ import paste from "./paste";
 export default {
   ...backup,
   ...paste,
+  languageName: "English",
   app: { name: "Release Checklist Manager" },
   formats: {
     locale: "en",
@@ -391,6 +392,7 @@ export default {
     text: "What you entered has not been saved.",
     confirm: "Discard changes",
     cancel: "Keep editing",
+    unfinishedTitle: "Discard what is unfinished?",
   },
   monitoring: {
     add: { checkpoints: "Add checkpoint", metrics: "Add metric" },
@@ -591,7 +593,17 @@ export default {
     otherVersion: "Version changed",
     waivedBlocker: "{{total}} waived",
   },
-  draft: { restored: "Your unsaved draft was restored.", discard: "Discard draft" },
+  draft: {
+    restored: "Your unsaved draft was restored.",
+    gaveWay: "Not restored, as the record has changed since: {{subject}}",
+    discard: "Discard draft",
+    continue: "Continue",
+    unfinished: {
+      paste: "An unfinished paste is not in this template yet.",
+      newItem: "An unfinished item is not in this template yet.",
+      items: "An unfinished edit of an item is not in this template yet.",
+    },
+  },
   startup: {
     migrating: "Updating your data…",
     safeToStop: "If the app is closed now, your data stays as it was.",
@@ -607,7 +619,11 @@ export default {
     },
     unreadable: {
       title: "Your data could not be opened",
-      text: "Nothing has been deleted. Check that the device has free space, and try again. Uninstalling the app would erase the data.",
+      text: "Nothing has been deleted. Restart the device and try again. The last way out is to reinstall the app (in a browser, to clear this site’s data), which erases the data, and then import a backup.",
+    },
+    diskFull: {
+      title: "The device is out of space",
+      text: "Your data has not been changed. Free some space, and try again.",
     },
     crashed: {
       title: "Something went wrong",

@@ -18,6 +18,7 @@ export default {
   backupFault: {
     empty: "ファイルが空です。",
     tooLarge: "ファイルが{{max}} MBを超えています。",
+    rowTooLarge: "{{place}} が1件の記録としては大きすぎます。",
     notUtf8: "UTF-8のテキストではありません。",
     notJson: "正しいJSONではありません。",
     cutShort: "JSONが途中で終わっています。ファイルが欠けている可能性があります。",

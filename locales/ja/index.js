@@ -7,6 +7,7 @@ const counted = (key, text) => ({ [`${key}_one`]: text, [`${key}_other`]: text }
 export default {
   ...backup,
   ...paste,
+  languageName: "日本語",
   app: { name: "リリースチェックリスト" },
   formats: {
     locale: "ja",
@@ -389,6 +390,7 @@ export default {
     text: "入力した内容はまだ保存されていません。",
     confirm: "変更を破棄",
     cancel: "編集を続ける",
+    unfinishedTitle: "途中の内容を破棄しますか？",
   },
   monitoring: {
     add: { checkpoints: "チェックポイントを追加", metrics: "メトリクスを追加" },
@@ -579,7 +581,17 @@ export default {
     otherVersion: "バージョン変更あり",
     waivedBlocker: "免除 {{total}}件",
   },
-  draft: { restored: "未保存の下書きを復元しました。", discard: "下書きを破棄" },
+  draft: {
+    restored: "未保存の下書きを復元しました。",
+    gaveWay: "その後に記録が変わったため、復元していない欄：{{subject}}",
+    discard: "下書きを破棄",
+    continue: "続ける",
+    unfinished: {
+      paste: "貼り付け途中の内容が、まだテンプレートに入っていません。",
+      newItem: "入力途中の項目が、まだテンプレートに入っていません。",
+      items: "編集途中の項目が、まだテンプレートに反映されていません。",
+    },
+  },
   startup: {
     migrating: "データを更新しています…",
     safeToStop: "ここでアプリを終了しても、データは元のまま残ります。",
@@ -595,7 +607,11 @@ export default {
     },
     unreadable: {
       title: "データを開けませんでした",
-      text: "データは削除されていません。端末の空き容量を確認して再試行してください。アプリをアンインストールするとデータは失われます。",
+      text: "データは削除されていません。端末を再起動して再試行してください。最後の手段は、アプリを再インストール（ブラウザではこのサイトのデータを消去）してバックアップを読み込むことです。その場合、今のデータは失われます。",
+    },
+    diskFull: {
+      title: "端末の空き容量が足りません",
+      text: "データは変更されていません。空き容量を増やしてから再試行してください。",
     },
     crashed: {
       title: "問題が発生しました",

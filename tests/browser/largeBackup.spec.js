@@ -1,18 +1,6 @@
 import { expect } from "@playwright/test";
 import { makeBackup } from "../../bench/makeData";
-import { launchOptions, PHONE } from "./chromium";
-import { test } from "./phone";
-
-// A profile on disk. A private window holds the database in memory, and takes minutes to grow it.
-test.use({
-  context: async ({ playwright, baseURL }, run, testInfo) => {
-    const options = { ...launchOptions, ...PHONE, baseURL };
-    const profile = testInfo.outputPath("profile");
-    const context = await playwright.chromium.launchPersistentContext(profile, options);
-    await run(context);
-    await context.close();
-  },
-});
+import { onDisk as test } from "./phone";
 
 test("a backup of 1,000 releases imports and exports, showing its progress", async ({
   phone,

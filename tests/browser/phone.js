@@ -4,6 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { test as base, expect } from "@playwright/test";
 import { createI18n } from "../../locales";
+import { launchOptions, PHONE } from "./chromium";
 
 // Uses the web build by its accessible names, as a person would.
 export const phoneOf = (page) => {
@@ -97,5 +98,16 @@ export const test = base.extend({
     await page.goto("/");
     await run(phoneOf(page));
     expect(faults).toEqual([]);
+  },
+});
+
+// A profile on disk. A private window holds the database in memory, and takes minutes to grow it.
+export const onDisk = test.extend({
+  context: async ({ playwright, baseURL }, run, testInfo) => {
+    const options = { ...launchOptions, ...PHONE, baseURL };
+    const profile = testInfo.outputPath("profile");
+    const context = await playwright.chromium.launchPersistentContext(profile, options);
+    await run(context);
+    await context.close();
   },
 });

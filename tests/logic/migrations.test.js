@@ -70,7 +70,7 @@ describe("migrating version 1", () => {
     expect(contentOf(db)).toEqual(await migrated());
   });
 
-  test("leaves version 1 or version 2 whole wherever the app is killed", async () => {
+  test("leaves the old version or the new one whole wherever the app is killed", async () => {
     const file = copyOfFixture("version-1.db");
     const db = openTestDatabase(file);
     const leftBehind = [];
@@ -108,6 +108,18 @@ describe("migrating version 1", () => {
     expect([seen[0], seen.at(-1)]).toEqual([0, 1]);
     expect(seen).toEqual([...seen].sort((a, b) => a - b));
     expect([await progressOf(db), await progressOf(openTestDatabase())]).toEqual([[], []]);
+  });
+
+  test("goes through although the file cannot be compacted", async () => {
+    const db = openTestDatabase(copyOfFixture("version-1.db"));
+    const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+    db.beforeStatement = (sql) => {
+      if (sql === "VACUUM") throw new Error("out of memory");
+    };
+    await openSqliteStore(db);
+    expect(logged).toHaveBeenCalledTimes(1);
+    logged.mockRestore();
+    expect(contentOf(db)).toEqual(await migrated());
   });
 
   test("erases what was deleted under version 1", async () => {

@@ -148,14 +148,15 @@ describe.each([
     const [gone, kept] = [await app.create(), await app.create()];
     const backup = await app.exportText();
     for (const id of [`release/${gone}/edit/`, `release/${kept}/edit/`]) {
-      await store.save("draft", id, () => ({ draft: { id, edits: { title: "Typed" } } }));
+      const draft = { id, edits: { title: "Typed" } };
+      await store.save("drafts", null, ({ drafts }) => ({ drafts: [...drafts, draft] }));
     }
     expect(await app.exportText()).toBe(backup);
     await store.delete("release", gone);
     await expect(app.importText("{")).rejects.toThrow();
-    expect(await store.list("drafts")).toMatchObject([{ id: `release/${kept}/edit/` }]);
+    expect((await store.get("drafts")).drafts).toMatchObject([{ id: `release/${kept}/edit/` }]);
     await app.importText(backup);
-    expect(await store.list("drafts")).toEqual([]);
+    expect((await store.get("drafts")).drafts).toEqual([]);
   });
 
   test("suggests each used service and owner once, the latest first", async () => {

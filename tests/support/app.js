@@ -80,6 +80,13 @@ export const restart = async (url) => {
   await open(url);
 };
 
+// Waits until what was typed is on disk.
+export const typeAndRestart = async (url, values) => {
+  await fill(values);
+  await wait(600);
+  await restart(url);
+};
+
 const becomes = (state) => () =>
   act(async () => [...appStateListeners].forEach((listener) => listener(state)));
 export const [leaveApp, returnToApp] = [becomes("background"), becomes("active")];
@@ -171,3 +178,4 @@ export const onlyRelease = async () => {
   expect(cards).toHaveLength(1);
   return phone.data.get(cards[0].release.id);
 };
+export const storedDrafts = async () => (await phone.data.releaseStore.get("drafts")).drafts;

@@ -16,8 +16,9 @@ export const rulesDesk = ({ now, newId }) => {
   const context = () => ({ now: now(), newId, summarize: ({ kind }) => kind });
   const save = (after) => {
     if (after === view.record) return;
-    const { record, steps } = planSave("release", view.record, after);
-    const grown = (list) => view[list].concat(steps.find(({ table }) => table === list)?.put ?? []);
+    const { record, writes } = planSave("release", view.record, after);
+    const grown = (list) =>
+      view[list].concat(writes.find(({ table }) => table === list)?.put ?? []);
     const { items, decisions, lastSnapshot, ...parts } = record;
     const outline = {
       ...parts,

@@ -11,13 +11,13 @@ export const everyWrite = (app) => {
   const first = async (list) => (await app.get(made.id))[list][0].id;
   const keep = async (key, value) => Object.assign(made, { [key]: await value });
   const advance = () => app.advance(made.id, SURE);
+  const saveDrafts = (...drafts) => app.releaseStore.save("drafts", null, () => ({ drafts }));
   const past = "2026-01-01T00:00:00Z";
 
   return Object.entries({
     "save a setting": () => app.dispatch(chooseLanguage("en")),
-    "save a draft": () =>
-      app.releaseStore.save("draft", "d/", () => ({ draft: { id: "d/", edits: { title: "T" } } })),
-    "delete a draft": () => app.releaseStore.delete("draft", "d/"),
+    "save a draft": () => saveDrafts({ id: "d/", edits: { title: "T" } }),
+    "delete a draft": () => saveDrafts(),
     "create a template": () =>
       keep("template", app.addTemplate("T", "pre", [itemOf("A", { blocking: true }), itemOf("B")])),
     "create a release": () => keep("id", app.create({}, [], { templates: [made.template] })),

@@ -1,6 +1,10 @@
 // Stand-ins for the native side. SQLite is real; see sqlite.js.
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+jest.mock("react-native-reanimated/lib/module/platformFunctions/scrollTo", () => ({
+  scrollTo: (view, x, y) => view.current.scrollTo({ x, y }),
+}));
+// See keyboard.js for the tests that use the real one.
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
@@ -21,7 +25,7 @@ jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   default: { expoConfig: require("../../app.json").expo },
 }));
-jest.mock("expo-localization", () => ({ getLocales: jest.fn(), getCalendars: jest.fn() }));
+jest.mock("expo-localization", () => ({ getLocales: jest.fn(), getCalendars: jest.fn(() => []) }));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("../../device", () => ({
   get device() {

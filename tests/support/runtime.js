@@ -23,13 +23,9 @@ export const openSharedDatabase = (db, { useNewConnection } = {}) => {
         throw new Error("The shared connection is closed");
       return call(...args);
     };
-  const prepareAsync = async (sql) => {
-    const statement = await db.prepareAsync(sql);
-    return { ...statement, executeAsync: guarded(statement.executeAsync) };
-  };
   return {
     execAsync: guarded(db.execAsync),
     getFirstAsync: guarded(db.getFirstAsync),
-    prepareAsync,
+    runAsync: guarded(db.runAsync),
   };
 };

@@ -1,5 +1,4 @@
 import { Database } from "node-sqlite3-wasm";
-import { keepingStatements } from "../../device/keepingStatements";
 import { TABLE_NAMES } from "../../rules/records";
 
 export const ALL_TABLES = [...TABLE_NAMES, "settings", "drafts"];
@@ -14,28 +13,12 @@ export const openTestDatabase = (file) => {
     await db.beforeStatement?.(sql, params);
     return engine[method](sql, params);
   };
-  const statements = [];
-  const prepareAsync = async (sql) => {
-    const statement = engine.prepare(sql);
-    statements.push(statement);
-    return {
-      executeAsync: async (params) => {
-        await db.beforeStatement?.(sql, params);
-        return statement.run(params);
-      },
-      finalizeAsync: async () => statement.finalize(),
-    };
-  };
   const db = {
     engine,
     execAsync: call("exec"),
     getFirstAsync: call("get"),
-    prepareAsync,
-    runAsync: keepingStatements({ prepareAsync }),
-    close() {
-      for (const statement of statements) if (!statement.isFinalized) statement.finalize();
-      engine.close();
-    },
+    runAsync: call("run"),
+    close: () => engine.close(),
   };
   return db;
 };

@@ -4,10 +4,10 @@ import Pill from "../Pill";
 import PillRow from "../PillRow";
 
 // One choice among `options`, worded by the locale group `of` or by `labelOf`.
-const ChoiceField = ({ label, value, onChange, error, hint, options, of, labelOf }) => {
+const ChoiceField = ({ label, value, onChange, options, of, labelOf, ...field }) => {
   const t = useWords();
   return (
-    <LabelledField label={label} error={error} hint={hint}>
+    <LabelledField label={label} {...field}>
       <PillRow role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Pill

@@ -1,18 +1,15 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import dayjs from "dayjs";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useDispatch } from "react-redux";
 import { colors, TAP_TARGET } from "../../../constants/tokens";
+import { useDevice } from "../../../hooks/useDevice";
 import { useWords } from "../../../hooks/useWords";
-import { readUses24HourClock } from "../../../store/settings";
 
 // iOS's compact picker, which holds both the date and the time.
 const DateTimeInput = ({ label, value, onChange }) => {
   const t = useWords();
-  const dispatch = useDispatch();
   // A picker that is given a language ignores the phone's clock setting, unless the locale names it.
-  const [hours] = useState(() => (dispatch(readUses24HourClock()) ? "h23" : "h12"));
+  const hours = useDevice().uses24HourClock() ? "h23" : "h12";
   return (
     <DateTimePicker
       mode="datetime"

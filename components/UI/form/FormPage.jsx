@@ -19,7 +19,7 @@ import { useDiscardGuard } from "./useDiscardGuard";
 const BUTTON = { style: layout.share, textScale: BAR_TEXT_SCALE };
 
 // A form's route, with Cancel and Save above the keyboard. Every way out asks about changes first.
-// It closes once `onSave(values, edits)` resolves to something truthy, which `onSaved` receives.
+// It closes once `onSave(values, formKeys)` resolves to something truthy, which `onSaved` receives.
 // `ownScroll` is for content that is a list itself, and `next` for a page that replaces the form.
 const FormPage = ({
   form,
@@ -29,26 +29,28 @@ const FormPage = ({
   onSave,
   onSaved,
   ownScroll,
+  footerNote,
+  saveLook,
+  saveLabel,
   children,
-  ...footer
 }) => {
   const t = useWords();
   const { bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const leave = useLeave(parent);
-  const mayDiscard = useDiscardGuard(form);
+  const { mayLeave, mayDropUnfinished } = useDiscardGuard(form);
   const saved = useRef(false);
 
   usePreventRemove(form.dirty, async ({ data }) => {
-    if (saved.current || (await mayDiscard())) navigation.dispatch(data.action);
+    if (saved.current || (await mayLeave())) navigation.dispatch(data.action);
   });
   useBrowserBack(form.dirty, leave);
 
   const save = async () => {
-    const result = !saved.current && (await form.submit(onSave));
+    if (saved.current || !(await mayDropUnfinished())) return;
+    const result = await form.submit(onSave);
     if (!result) return;
     saved.current = true;
-    form.finish();
     onSaved?.(result);
     if (next) router.replace(next);
     else leave();
@@ -60,11 +62,11 @@ const FormPage = ({
       {ownScroll ? children : <PageScroll>{children}</PageScroll>}
       <KeyboardStickyView offset={{ opened: bottom }}>
         <Footer>
-          {footer.footerNote}
+          {footerNote}
           <AppButton look="outlined" label={t("common.cancel")} onPress={leave} {...BUTTON} />
           <AppButton
-            look={footer.saveLook}
-            label={footer.saveLabel ?? t("common.save")}
+            look={saveLook}
+            label={saveLabel ?? t("common.save")}
             onPress={save}
             {...BUTTON}
           />

@@ -1,33 +1,26 @@
-import { StyleSheet, View } from "react-native";
-import { layout } from "../../../constants/layout";
-import { BAR_TEXT_SCALE, colors, radius, space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
-import ActionArea from "../ActionArea";
-import AppText from "../AppText";
+import { dotted } from "../../../util/wording/values";
+import DraftNotice from "./DraftNotice";
+import { useDiscardGuard } from "./useDiscardGuard";
 
-const TEXT = { color: colors.onPrimaryTint, maxFontSizeMultiplier: BAR_TEXT_SCALE };
-
-// Says that a form opened with what was typed earlier, and offers to discard that.
+// Says that a form opened with what was typed earlier, and which fields gave way to the record.
 const RestoredNotice = ({ form, style }) => {
   const t = useWords();
+  const { mayDropUnfinished } = useDiscardGuard(form);
   if (!form.restored) return null;
+
+  const subject = dotted(...form.restored.gaveWay.map((field) => t(`field.${field}`)));
+  const discard = async () => {
+    if (await mayDropUnfinished()) form.reset();
+  };
   return (
-    <View style={[layout.row, styles.notice, style]}>
-      <AppText variant="secondary" role="status" style={layout.fill} {...TEXT}>
-        {t("draft.restored")}
-      </AppText>
-      <ActionArea onPress={form.reset} style={styles.discard}>
-        <AppText variant="label" {...TEXT}>
-          {t("draft.discard")}
-        </AppText>
-      </ActionArea>
-    </View>
+    <DraftNotice
+      lines={[t("draft.restored"), ...(subject ? [t("draft.gaveWay", { subject })] : [])]}
+      label={t("draft.discard")}
+      onPress={discard}
+      style={style}
+    />
   );
 };
 
 export default RestoredNotice;
-
-const styles = StyleSheet.create({
-  notice: { paddingLeft: space.lg, borderRadius: radius.tile, backgroundColor: colors.primaryTint },
-  discard: { justifyContent: "center", maxWidth: "50%", paddingHorizontal: space.lg },
-});

@@ -35,7 +35,13 @@ const TextField = ({
   }, [focusRequest]);
 
   return (
-    <LabelledField label={label} aside={required && t("common.required")} hint={hint} error={error}>
+    <LabelledField
+      label={label}
+      aside={required && t("common.required")}
+      hint={hint}
+      error={error}
+      focusRequest={focusRequest}
+    >
       <TextInput
         ref={ref}
         mode="outlined"

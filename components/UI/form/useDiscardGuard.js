@@ -1,12 +1,17 @@
 import { useAsk } from "../../../hooks/useAsk";
 import DiscardDialog from "../overlay/DiscardDialog";
 
-// Resolves to whether a form may be left unsaved, asking first if anything was typed.
+// Nothing typed is thrown away without a question. Each function resolves to whether to go on.
 export const useDiscardGuard = (form) => {
   const ask = useAsk();
-  return async () => {
-    if (form.dirty && !(await ask(DiscardDialog))) return false;
-    form.finish();
-    return true;
+  const { dirty, unfinished } = form;
+  return {
+    mayLeave: async () => {
+      if (dirty && !(await ask(DiscardDialog, { unfinished }))) return false;
+      form.discard();
+      return true;
+    },
+    mayDropUnfinished: async () =>
+      unfinished.length === 0 || ask(DiscardDialog, { unfinished, onlyUnfinished: true }),
   };
 };

@@ -3,11 +3,12 @@ import { BAR_TEXT_SCALE, colors, radius, space } from "../../../constants/tokens
 import { useWords } from "../../../hooks/useWords";
 import { ITEM_FILTERS } from "../../../rules/checklist";
 import AppText from "../../UI/AppText";
+import Pill from "../../UI/Pill";
 import Tappable from "../../UI/Tappable";
-import FilterChip from "./FilterChip";
 
 // All, Open and Blockers with their counts, and the way into Organize.
-const ChecklistFilter = ({ list, filter, onChoose, onOrganize, ...counts }) => {
+// It stands outside the list, because React Native drops taps on a sticky header that has moved.
+const ChecklistFilter = ({ list, items, filter, onChoose, onOrganize }) => {
   const t = useWords();
   const choose = (name) => {
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -16,13 +17,13 @@ const ChecklistFilter = ({ list, filter, onChoose, onOrganize, ...counts }) => {
   return (
     <View style={styles.bar}>
       <View role="radiogroup" aria-label={t("filter.label")} style={styles.choices}>
-        {Object.keys(ITEM_FILTERS).map((name) => (
-          <FilterChip
+        {Object.entries(ITEM_FILTERS).map(([name, matches]) => (
+          <Pill
             key={name}
-            name={name}
-            total={counts[name]}
+            compact
+            label={t(`filter.${name}`, { total: items.filter(matches).length })}
             selected={name === filter}
-            onChoose={choose}
+            onPress={() => choose(name)}
           />
         ))}
       </View>
@@ -40,7 +41,7 @@ const ChecklistFilter = ({ list, filter, onChoose, onOrganize, ...counts }) => {
 export default ChecklistFilter;
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", flexWrap: "wrap", backgroundColor: colors.page },
+  bar: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: space.md },
   choices: {
     flexGrow: 1,
     flexShrink: 1,

@@ -4,7 +4,6 @@ import { layout } from "../../../constants/layout";
 import { TAP_TARGET } from "../../../constants/tokens";
 
 import { useWords } from "../../../hooks/useWords";
-import { ITEM_FILTERS } from "../../../rules/checklist";
 import { isComplete } from "../../../rules/stages";
 import { localDayOf } from "../../../util/time";
 import AddItemButtons from "../../items/AddItemButtons";
@@ -24,11 +23,8 @@ import Spotlight from "./Spotlight";
 import { useChecklistView } from "./useChecklistView";
 import { useItemActions } from "./useItemActions";
 
-const FILTER_ROW = { key: "filter row" };
 const ADD_ROW = { key: "add row" };
 const EARLIER_ROW = { key: "earlier row" };
-// The list's header counts as its row 0.
-const STICKY = [1];
 const ABOVE_ROWS = 150;
 
 // The release's items, under a filter that stays in reach. `targetId` is scrolled into view.
@@ -64,51 +60,44 @@ const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrg
           <AppButton look="plain" label={t("item.showEarlier")} onPress={() => choose("all")} />
         );
       }
-      if (key === ADD_ROW.key) {
-        return (
-          <AddItemButtons
-            addRoute={releasePath(id, "item")}
-            pasteRoute={releasePath(id, "paste")}
-          />
-        );
-      }
       return (
+        <AddItemButtons addRoute={releasePath(id, "item")} pasteRoute={releasePath(id, "paste")} />
+      );
+    },
+    [choose, fold, id, onMenu, onPress, onTargetSeen, t, targetId, today],
+  );
+
+  const addRow = readOnly ? [] : [ADD_ROW];
+  return (
+    <>
+      {items.length > 0 && (
         <ChecklistFilter
-          {...row}
           list={list}
+          items={items}
+          filter={filter}
           onChoose={choose}
           onOrganize={!readOnly && onOrganize}
         />
-      );
-    },
-    [choose, fold, id, onMenu, onOrganize, onPress, onTargetSeen, readOnly, t, targetId, today],
-  );
-
-  const count = (name) => items.filter(ITEM_FILTERS[name]).length;
-  const filterRow = { ...FILTER_ROW, filter, open: count("open"), blockers: count("blockers") };
-  const addRow = readOnly ? [] : [ADD_ROW];
-  return (
-    <RowList
-      ref={list}
-      rows={
-        items.length > 0 ? [filterRow].concat(addRow, skipped > 0 ? EARLIER_ROW : [], rows) : addRow
-      }
-      keyOf={keyOfRow}
-      renderRow={renderRow}
-      rowHeight={TAP_TARGET}
-      above={ABOVE_ROWS}
-      extraRows={rowsToTarget}
-      stickyHeaderIndices={STICKY}
-      removeClippedSubviews={false}
-      header={
-        <View style={layout.stack}>
-          <ReleaseSummary record={record} now={now} />
-          <ReleaseNotices record={record} now={now} />
-          {items.length === 0 && <EmptyChecklist />}
-        </View>
-      }
-      contentContainerStyle={layout.segment}
-    />
+      )}
+      <RowList
+        ref={list}
+        rows={items.length > 0 ? addRow.concat(skipped > 0 ? EARLIER_ROW : [], rows) : addRow}
+        keyOf={keyOfRow}
+        renderRow={renderRow}
+        rowHeight={TAP_TARGET}
+        above={ABOVE_ROWS}
+        extraRows={rowsToTarget}
+        removeClippedSubviews={false}
+        header={
+          <View style={layout.stack}>
+            <ReleaseSummary record={record} now={now} />
+            <ReleaseNotices record={record} now={now} />
+            {items.length === 0 && <EmptyChecklist />}
+          </View>
+        }
+        contentContainerStyle={layout.segment}
+      />
+    </>
   );
 };
 

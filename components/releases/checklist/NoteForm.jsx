@@ -10,8 +10,12 @@ import { useActionForm } from "../useActionForm";
 // Writes down the evidence for the item `row`.
 const NoteForm = ({ record, row }) => {
   const t = useWords();
-  const action = { type: "editItems", itemIds: [row.id] };
-  const page = useActionForm(record, { action, draft: ["items", row.id, "note"], row });
+  const page = useActionForm(record, {
+    action: { type: "editItems", itemIds: [row.id] },
+    draft: ["items", row.id, "note"],
+    offered: { note: row.note },
+    editing: true,
+  });
   return (
     <FormPage title={t("item.noteTitle")} {...page}>
       <Card style={layout.fields}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { layout } from "../../../constants/layout";
 import { BAR_TEXT_SCALE } from "../../../constants/tokens";
@@ -27,7 +28,7 @@ const Organizer = ({ record, now, onDone }) => {
   const [chosen, setChosen] = useState(() => new Set());
   const selected = items.filter(({ id }) => chosen.has(id));
   const openMenu = useSelectionMenu(record, selected, () => setChosen(new Set()));
-  useBackButton(onDone);
+  useBackButton(onDone, useIsFocused());
 
   const select = (ids, on) =>
     setChosen((before) => {

@@ -1,5 +1,5 @@
 import { phaseOfNewItems } from "../../../rules/stages";
-import { draftKey } from "../../../store/drafts";
+import { draftKey } from "../../../util/draftKeys";
 import ItemForm from "../../items/ItemForm";
 import { releasePath } from "../routes";
 import { useReleaseAction } from "../useReleaseAction";
@@ -8,10 +8,7 @@ import { useReleaseAction } from "../useReleaseAction";
 const ReleaseItemForm = ({ record, row }) => {
   const { id } = record.release;
   const perform = useReleaseAction(id);
-  const save = (fields, edits) =>
-    perform(
-      row ? { type: "editItems", itemIds: [row.id], fields: edits } : { type: "addItem", fields },
-    );
+  const action = row ? { type: "editItems", itemIds: [row.id] } : { type: "addItem" };
   return (
     <ItemForm
       item={row}
@@ -19,7 +16,7 @@ const ReleaseItemForm = ({ record, row }) => {
       phase={phaseOfNewItems(record)}
       draft={draftKey("release", id, ...(row ? ["items", row.id, "edit"] : ["newItem"]))}
       parent={releasePath(id)}
-      onSave={save}
+      onSave={(fields, formKeys) => perform({ ...action, fields }, formKeys)}
     />
   );
 };

@@ -1,5 +1,5 @@
 import { phaseOfNewItems } from "../../../rules/stages";
-import { draftKey } from "../../../store/drafts";
+import { draftKey } from "../../../util/draftKeys";
 import PasteForm from "../../items/paste/PasteForm";
 import { releasePath } from "../routes";
 import { useReleaseAction } from "../useReleaseAction";
@@ -8,12 +8,13 @@ import { useReleaseAction } from "../useReleaseAction";
 const ReleasePasteForm = ({ record }) => {
   const { id } = record.release;
   const perform = useReleaseAction(id);
+  const draft = draftKey("release", id, "paste");
   return (
     <PasteForm
       phase={phaseOfNewItems(record)}
-      draft={draftKey("release", id, "paste")}
+      draft={draft}
       parent={releasePath(id)}
-      onSave={(items) => perform({ type: "pasteItems", items })}
+      onSave={(items) => perform({ type: "pasteItems", items }, [draft])}
     />
   );
 };

@@ -4,7 +4,7 @@ import { useFeedback } from "../../../hooks/useFeedback";
 import { useWords } from "../../../hooks/useWords";
 import { sectionLabels } from "../../../rules/sections";
 import { LEVELS, PHASES } from "../../../rules/values";
-import { draftKey } from "../../../store/drafts";
+import { draftKey } from "../../../util/draftKeys";
 import { useMenu } from "../../UI/overlay/useMenu";
 import { useReleaseAction } from "../useReleaseAction";
 import SectionDialog from "./SectionDialog";
@@ -18,8 +18,8 @@ export const useSelectionMenu = ({ release, items }, selected, onChanged) => {
   const perform = useReleaseAction(release.id);
   const count = selected.length;
 
-  const apply = async (type, fields) => {
-    const saved = await perform({ type, itemIds: selected.map(({ id }) => id), fields });
+  const apply = async (type, fields, formKeys) => {
+    const saved = await perform({ type, itemIds: selected.map(({ id }) => id), fields }, formKeys);
     if (!saved) return false;
     announce(fields ? "event.itemsEdited" : "event.itemsDeleted", { count });
     onChanged();
@@ -37,7 +37,7 @@ export const useSelectionMenu = ({ release, items }, selected, onChanged) => {
     ask(SectionDialog, {
       labels: sectionLabels(items),
       draft: draftKey("release", release.id, "section"),
-      onSave: (fields) => apply("editItems", fields),
+      onSave: (fields, formKeys) => apply("editItems", fields, formKeys),
     });
 
   return () =>

@@ -2,12 +2,12 @@ import { useEffect, useEffectEvent, useMemo, useRef } from "react";
 import { Keyboard, View } from "react-native";
 import { Blocker, Check, Clear } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { space } from "../../../constants/tokens";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useForm } from "../../../hooks/useForm";
+import { useReveal } from "../../../hooks/useReveal";
 import { useWords } from "../../../hooks/useWords";
 import { goObstacle } from "../../../rules/stages";
-import { draftKey } from "../../../store/drafts";
+import { draftKey } from "../../../util/draftKeys";
 import AppButton from "../../UI/AppButton";
 import Card from "../../UI/Card";
 import RestoredNotice from "../../UI/form/RestoredNotice";
@@ -16,19 +16,12 @@ import IconLine from "../../UI/IconLine";
 import { useReleaseAction } from "../useReleaseAction";
 import DeciderField from "./DeciderField";
 
-// Brings the end of `view` to the foot of `scroller`, which keeps in sight all that fits above it.
-const scrollToEndOf = (view, scroller) =>
-  scroller.measure((left, top, across, visible) =>
-    view.measureLayout(scroller.getInnerViewRef(), (x, y, width, height) =>
-      scroller.scrollTo({ y: Math.max(0, y + height + space.sm - visible), animated: false }),
-    ),
-  );
-
 // Who decides and why, with Go and No-Go. Each new `request` puts the caret in the reason.
-const DecisionForm = ({ record, scroll, request }) => {
+const DecisionForm = ({ record, request }) => {
   const t = useWords();
   const { announce } = useFeedback();
   const { id, owner, approver } = record.release;
+  const reveal = useReveal();
   const view = useRef(null);
   const perform = useReleaseAction(id);
   const initial = useMemo(() => ({ decider: owner }), [owner]);
@@ -37,7 +30,7 @@ const DecisionForm = ({ record, scroll, request }) => {
   const why = obstacle ? t(`refusal.${obstacle}`) : undefined;
 
   const comeIntoReach = useEffectEvent(() => {
-    scrollToEndOf(view.current, scroll.current);
+    reveal(view.current, { atFoot: true });
     form.focus("reason");
   });
   useEffect(() => {
@@ -45,7 +38,8 @@ const DecisionForm = ({ record, scroll, request }) => {
   }, [request]);
 
   const decide = async (verdict) => {
-    if (!(await form.submit((fields) => perform({ type: "decide", verdict, fields })))) return;
+    const save = (fields, formKeys) => perform({ type: "decide", verdict, fields }, formKeys);
+    if (!(await form.submit(save))) return;
     form.reset();
     Keyboard.dismiss();
     announce(`event.${verdict}`);

@@ -34,7 +34,7 @@ const DecisionSegment = ({ record, now, visit, deciding, onShowItem }) => {
   const stopped = latest?.verdict === "nogo";
   // What a new decision or stage brings stands at the top.
   useEffect(() => {
-    scroll.current?.scrollTo({ y: 0, animated: false });
+    scroll.current?.scrollToTop();
   }, [decisions.length, release.stage]);
 
   const card = (one) => <DecisionCard key={one.id} release={release} decision={one} />;
@@ -66,7 +66,7 @@ const DecisionSegment = ({ record, now, visit, deciding, onShowItem }) => {
       <ChangedSinceGo record={record} />
       <RemovedBlockers record={record} />
       {!isDeploying(record) && <Stakes release={release} />}
-      {!isComplete(record) && <DecisionForm record={record} scroll={scroll} request={deciding} />}
+      {!isComplete(record) && <DecisionForm record={record} request={deciding} />}
       {!lastComesFirst && last}
       {open(isComplete(record) ? "leftOpen" : "beforeClosing")}
       {!stopped && <MoveButtons look="plain" moves={[moves.backToPrep]} />}

@@ -1,13 +1,17 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
+import { useDevice } from "../../../hooks/useDevice";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useForm } from "../../../hooks/useForm";
+import { useList } from "../../../hooks/useList";
 import { useWords } from "../../../hooks/useWords";
+import { pick } from "../../../rules/collections";
 import { copiedFields, offeredBlockers } from "../../../rules/copies";
+import { releaseFields } from "../../../rules/records";
 import { isComplete } from "../../../rules/stages";
-import { makeId } from "../../../store";
-import { draftKey } from "../../../store/drafts";
+import { PHASES } from "../../../rules/values";
 import { addRelease, changeRelease } from "../../../store/releases";
+import { draftKey } from "../../../util/draftKeys";
 import { nextFullHour } from "../../../util/time";
 import Card from "../../UI/Card";
 import FormPage from "../../UI/form/FormPage";
@@ -18,14 +22,18 @@ import MainFields from "./MainFields";
 import MoreDetails from "./MoreDetails";
 import TemplateChoices from "./TemplateChoices";
 
-const startingValues = (edited, source) =>
-  edited?.release ?? {
-    risk: "medium",
-    customFields: [],
-    ...(source && copiedFields(source)),
-    scheduledAt: nextFullHour(Date.now()),
-    declined: [],
-  };
+const NO_TEMPLATES = [];
+
+const editableFields = (record) =>
+  pick(record.release, isComplete(record) ? ["notes"] : Object.keys(releaseFields));
+
+const newFields = (source, now) => ({
+  risk: "medium",
+  customFields: [],
+  ...(source && copiedFields(source)),
+  scheduledAt: nextFullHour(now),
+  declined: [],
+});
 
 const draftOf = (edited, source) => {
   const id = (edited ?? source)?.release.id;
@@ -37,14 +45,19 @@ const ReleaseForm = ({ edited, source }) => {
   const t = useWords();
   const dispatch = useDispatch();
   const { announce } = useFeedback();
-  const [id] = useState(() => edited?.release.id ?? dispatch(makeId()));
-  const [initial] = useState(() => startingValues(edited, source));
-  const form = useForm(initial, draftOf(edited, source));
+  const { now, newId } = useDevice();
+  const [id] = useState(() => edited?.release.id ?? newId());
+  const [offered] = useState(() => (edited ? editableFields(edited) : newFields(source, now())));
+  const form = useForm(offered, draftOf(edited, source), { editing: !!edited });
+  const { rows: templates = NO_TEMPLATES } = useList("templates");
+  // A draft can name a template that has since gone, or changed its phase.
+  const chosenFor = (phase) =>
+    templates.find((one) => one.id === form.values[phase] && one.phase === phase)?.id ?? null;
 
-  const save = ({ pre, post, declined, ...fields }, edits) => {
-    if (edited) return dispatch(changeRelease(id, { type: "editDetails", fields: edits }));
-    const templateIds = [pre, post].filter(Boolean);
-    return dispatch(addRelease({ id, fields, source, templateIds, declined }));
+  const save = ({ declined, ...fields }, formKeys) => {
+    if (edited) return dispatch(changeRelease(id, { type: "editDetails", fields }, formKeys));
+    const templateIds = PHASES.map(chosenFor).filter(Boolean);
+    return dispatch(addRelease({ id, fields, source, templateIds, declined }, formKeys));
   };
 
   return (
@@ -65,7 +78,12 @@ const ReleaseForm = ({ edited, source }) => {
           <MainFields form={form} sourceTime={source?.release.scheduledAt}>
             {source && <BlockerOffers form={form} blockers={offeredBlockers(source)} />}
             {!source && !edited && (
-              <TemplateChoices pre={form.values.pre} post={form.values.post} onChoose={form.set} />
+              <TemplateChoices
+                rows={templates}
+                pre={chosenFor("pre")}
+                post={chosenFor("post")}
+                onChoose={form.set}
+              />
             )}
           </MainFields>
           <MoreDetails form={form} />

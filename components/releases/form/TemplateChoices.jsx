@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useList } from "../../../hooks/useList";
 import { useWords } from "../../../hooks/useWords";
 import { withDistinctLabels } from "../../../rules/templates";
 import { PHASES } from "../../../rules/values";
@@ -10,9 +9,8 @@ import ChoiceField from "../../UI/form/ChoiceField";
 import ShowMore from "../../UI/ShowMore";
 
 // A template for each phase that has any. Its items are copied into the new release.
-const TemplateChoices = ({ onChoose, ...chosen }) => {
+const TemplateChoices = ({ rows, onChoose, ...chosen }) => {
   const t = useWords();
-  const { rows = [] } = useList("templates");
   if (rows.length === 0) return null;
 
   const templates = withDistinctLabels(rows);
@@ -26,14 +24,13 @@ const TemplateChoices = ({ onChoose, ...chosen }) => {
       templates.filter((one) => one.phase === phase).map((one) => [one.id, one]),
     );
     if (byId.size === 0) return null;
-    const current = byId.get(chosen[phase]);
-    const value = current?.id ?? null;
+    const value = chosen[phase];
     return (
       <ShowMore key={phase} rows={[...byId.keys()]} atFirst={12}>
         {(ids) => (
           <ChoiceField
             label={t(`form.template.${phase}`)}
-            hint={current && describe(current)}
+            hint={value && describe(byId.get(value))}
             value={value}
             onChange={(id) => onChoose(phase, id)}
             options={[...new Set([null, ...ids, value])]}

@@ -1,10 +1,13 @@
 import { layout } from "../../../constants/layout";
 import { useWords } from "../../../hooks/useWords";
+import { pick } from "../../../rules/collections";
 import Card from "../../UI/Card";
 import FormPage from "../../UI/form/FormPage";
 import NumberField from "../../UI/form/NumberField";
 import TextField from "../../UI/form/TextField";
 import { useActionForm } from "../useActionForm";
+
+const NEW_CHECKPOINT = { dueOffsetMin: 15, status: "pending" };
 
 // Adds a checkpoint, or edits the checkpoint `row`.
 const CheckpointForm = ({ record, row }) => {
@@ -12,8 +15,8 @@ const CheckpointForm = ({ record, row }) => {
   const page = useActionForm(record, {
     action: { type: "saveCheckpoint", id: row?.id },
     draft: row ? ["checkpoints", row.id] : ["newCheckpoint"],
-    row,
-    blank: { dueOffsetMin: 15, status: "pending" },
+    offered: row ? pick(row, ["label", "dueOffsetMin", "note"]) : NEW_CHECKPOINT,
+    editing: !!row,
   });
   const { form } = page;
   return (

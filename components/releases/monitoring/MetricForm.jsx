@@ -1,5 +1,7 @@
 import { layout } from "../../../constants/layout";
 import { useWords } from "../../../hooks/useWords";
+import { pick } from "../../../rules/collections";
+import { metricFields } from "../../../rules/records";
 import { DIRECTIONS } from "../../../rules/values";
 import Card from "../../UI/Card";
 import ChoiceField from "../../UI/form/ChoiceField";
@@ -11,8 +13,12 @@ import { useActionForm } from "../useActionForm";
 // Adds a metric, or edits the metric `row`.
 const MetricForm = ({ record, row }) => {
   const t = useWords();
-  const draft = row ? ["metrics", row.id, "edit"] : ["newMetric"];
-  const page = useActionForm(record, { action: { type: "saveMetric", id: row?.id }, draft, row });
+  const page = useActionForm(record, {
+    action: { type: "saveMetric", id: row?.id },
+    draft: row ? ["metrics", row.id, "edit"] : ["newMetric"],
+    offered: row ? pick(row, Object.keys(metricFields)) : {},
+    editing: !!row,
+  });
   const { form } = page;
   return (
     <FormPage title={t(row ? "monitoring.editMetric" : "monitoring.add.metrics")} {...page}>

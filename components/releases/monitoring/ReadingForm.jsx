@@ -16,7 +16,7 @@ const ReadingForm = ({ record, row: metric }) => {
   const page = useActionForm(record, {
     action: { type: "addReading", metricId: metric.id },
     draft: ["metrics", metric.id, "reading"],
-    blank: { recordedAt: useNow() },
+    offered: { recordedAt: useNow() },
   });
   const { form } = page;
   return (

@@ -12,13 +12,17 @@ import {
   restart,
   sees,
   seesNo,
+  storedDrafts,
+  takeLog,
   tap,
+  typeAndRestart,
   wait,
 } from "../../support/app";
 import { itemOf } from "../../support/driver";
 
 const RESTORED = "Your unsaved draft was restored.";
-const stored = () => phone.data.releaseStore.list("drafts");
+
+const ended = new Promise(() => {});
 
 let made;
 beforeEach(async () => {
@@ -29,11 +33,6 @@ beforeEach(async () => {
   made = { id, item: items[0].id, metric: metric.id, template: template.id };
 });
 const address = (pattern) => pattern.replace(/:(\w+)/g, (match, name) => made[name]);
-const typeAndRestart = async (url, values) => {
-  await fill(values);
-  await wait(600);
-  await restart(url);
-};
 
 test.each([
   ["/release-form", { Title: "Typed", "Service name": "api" }, "Save"],
@@ -51,7 +50,7 @@ test.each([
   ["/template", { Name: "Typed" }, "Save"],
   ["/template/:template", { Name: "Typed" }, "Save"],
 ])(
-  "the draft of %s survives a restart, says so, and goes when it is saved",
+  "the draft of %s survives a restart, says so, and goes with its save",
   async (pattern, values, save) => {
     await open(address(pattern));
     seesNo(RESTORED);
@@ -60,8 +59,13 @@ test.each([
     for (const [name, text] of Object.entries(values)) expect(field(name).props.value).toBe(text);
 
     const before = await phone.data.exportText();
+    // The app is ended as soon as the save has committed.
+    phone.db.beforeStatement = (sql) => {
+      if (sql === "COMMIT") phone.db.beforeStatement = () => ended;
+    };
     await tap(save);
-    expect(await stored()).toEqual([]);
+    expect(phone.db.engine.all("SELECT * FROM drafts")).toEqual([]);
+    phone.db.beforeStatement = null;
     expect(await phone.data.exportText()).not.toBe(before);
   },
 );
@@ -77,12 +81,17 @@ test("a template's unsaved items survive a restart", async () => {
   ]);
 });
 
-test("a draft is written at once when the app goes to the background, and never by a keystroke", async () => {
+test("a draft whose write failed is written with the next one", async () => {
   await open("/release-form");
-  await act(async () => fireEvent.changeText(field("Title"), "Typed"));
-  expect(await stored()).toEqual([]);
+  phone.db.beforeStatement = (sql) => {
+    if (sql === "COMMIT") throw new Error("database or disk is full");
+  };
+  await fill({ Title: "Typed" });
+  await wait(600);
+  expect(takeLog()).toMatch(/disk is full/);
+  phone.db.beforeStatement = null;
   await leaveApp();
-  expect(await stored()).toMatchObject([{ edits: { title: "Typed" } }]);
+  expect(await storedDrafts()).toMatchObject([{ edits: { title: "Typed" } }]);
 });
 
 test.each([[["Discard draft"]], [["Cancel", "Discard changes"]]])(
@@ -115,9 +124,9 @@ test.each([
 ])("a draft goes when its %s is deleted", async (kind, form, name, page, taps) => {
   await open(address(form));
   await typeAndRestart(address(page), { [name]: "Typed" });
-  expect(await stored()).toHaveLength(1);
+  expect(await storedDrafts()).toHaveLength(1);
   await tap(...taps);
-  expect(await stored()).toEqual([]);
+  expect(await storedDrafts()).toEqual([]);
 });
 
 test("a note's draft goes with its item, and the release's other drafts stay", async () => {
@@ -126,7 +135,7 @@ test("a note's draft goes with its item, and the release's other drafts stay", a
   await typeAndRestart(address("/release/:id"), { Note: "Typed" });
   await act(async () => void fireEvent(screen.getByRole("checkbox"), "longPress"));
   await tap("Delete", "Delete item");
-  expect(await stored()).toMatchObject([{ edits: { reason: "Kept" } }]);
+  expect(await storedDrafts()).toMatchObject([{ edits: { reason: "Kept" } }]);
 });
 
 test("drafts go on import", async () => {
@@ -135,7 +144,7 @@ test("drafts go on import", async () => {
   await importFile(await phone.data.exportText());
   await tap("Replace all data", "Back", "New release");
   expect(field("Title")).toHaveDisplayValue("");
-  expect(await stored()).toEqual([]);
+  expect(await storedDrafts()).toEqual([]);
 });
 
 test("a restored edit changes only the fields that were touched", async () => {

@@ -21,7 +21,8 @@ import {
   tick,
 } from "../../support/app";
 import { itemOf } from "../../support/driver";
-import { watchRows } from "../../support/sqlite";
+import { copyOfFixture } from "../../support/fixtures";
+import { openTestDatabase, watchRows } from "../../support/sqlite";
 
 const FAILED = "That could not be done. Nothing was changed.";
 
@@ -119,8 +120,16 @@ describe("a failure", () => {
   test("to open the database gets its own screen", async () => {
     openDatabaseAsync.mockRejectedValueOnce(new Error("file is not a database"));
     await open();
-    sees("Your data could not be opened");
+    sees("Your data could not be opened", /reinstall the app.*import a backup/);
     expect(takeLog()).toMatch(/not a database/);
+  });
+
+  test("to find room for an upgrade says so", async () => {
+    phone.db = openTestDatabase(copyOfFixture("version-1.db"));
+    phone.db.beforeStatement = (sql) => sql === "COMMIT" && fail("database or disk is full");
+    await open();
+    sees("The device is out of space");
+    recover();
   });
 
   test("to know a newer database gets its own screen, and wipes nothing", async () => {

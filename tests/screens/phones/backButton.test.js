@@ -1,4 +1,4 @@
-// Leaving without a tap on a button: Android's back button, and VoiceOver's escape gesture.
+// Leaving without a tap on a button: Android's back button, iOS's swipe back, and VoiceOver's escape gesture.
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import {
@@ -13,6 +13,7 @@ import {
   seesNo,
   tap,
 } from "../../support/app";
+import { itemOf } from "../../support/driver";
 
 const leaveOverlay = () =>
   Platform.OS === "android"
@@ -21,7 +22,7 @@ const leaveOverlay = () =>
 
 let id;
 beforeEach(async () => {
-  id = await phone.data.create();
+  id = await phone.data.create({}, [itemOf("A")]);
   await openRelease(id);
 });
 
@@ -57,5 +58,33 @@ if (Platform.OS === "android") {
     expect(screen).toHavePathname(`/release/${id}`);
     await pressBackButton();
     expect(screen).toHavePathname("/");
+  });
+
+  test("the back button leaves a form over Organize first, and then Organize", async () => {
+    await tap("Organize", "More actions", "Edit");
+    await pressBackButton();
+    expect(screen).toHavePathname(`/release/${id}`);
+    sees("None selected");
+    await pressBackButton();
+    seesNo("None selected");
+  });
+}
+
+if (Platform.OS === "ios") {
+  test("a swipe back is held over a changed form, which asks first", async () => {
+    const front = () => screen.UNSAFE_getAllByType("RNSScreen").at(-1);
+    const swipeBack = () =>
+      fire(front(), "nativeDismissCancelled", { nativeEvent: { dismissCount: 1 } });
+    await tap("Add item");
+    expect(front().props.preventNativeDismiss).toBeFalsy();
+    await fill({ "Item title": "Half typed" });
+    expect(front().props.preventNativeDismiss).toBe(true);
+
+    await swipeBack();
+    await tap("Keep editing");
+    expect(field("Item title")).toHaveDisplayValue("Half typed");
+    await swipeBack();
+    await tap("Discard changes");
+    expect(screen).toHavePathname(`/release/${id}`);
   });
 }

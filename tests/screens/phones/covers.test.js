@@ -1,15 +1,15 @@
-// While all of the data is being rewritten, its progress covers the app.
+// While all of the data is read or rewritten, its progress covers the app.
 import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { importFile, open, phone, pressBackButton, sees, settle, tap } from "../../support/app";
 import { copyOfFixture, fixtureText } from "../../support/fixtures";
 import { openTestDatabase } from "../../support/sqlite";
 
-// Holds up the writing of events, and returns what lets it go on.
-const holdEvents = () => {
+// Holds up the statements that have `words`, and returns what lets it go on.
+const holdAt = (words) => {
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  phone.db.beforeStatement = (sql) => sql.includes("INTO events") && held;
+  phone.db.beforeStatement = (sql) => sql.includes(words) && held;
   return async () => {
     await act(async () => release());
     await settle();
@@ -21,7 +21,7 @@ test("an import leaves nothing to tap until it is done", async () => {
   await phone.data.create();
   await open("/settings");
   await importFile(await phone.data.exportText());
-  const goOn = holdEvents();
+  const goOn = holdAt("INTO events");
   await tap("Replace all data");
   if (Platform.OS === "android") await pressBackButton();
   sees("Importing…");
@@ -33,9 +33,21 @@ test("an import leaves nothing to tap until it is done", async () => {
   expect(buttons()).not.toEqual([]);
 });
 
+test("an export shows its progress, and leaves no release to open meanwhile", async () => {
+  await phone.data.create();
+  await open("/settings");
+  const goOn = holdAt("FROM events WHERE seq >");
+  await tap("Export backup");
+  sees("Exporting…");
+  expect(buttons()).toEqual([]);
+
+  await goOn();
+  expect(buttons()).not.toEqual([]);
+});
+
 test("a migration shows how far it has come, and then the releases", async () => {
   phone.db = openTestDatabase(copyOfFixture("version-1.db"));
-  const goOn = holdEvents();
+  const goOn = holdAt("INTO events");
   await open("/releases");
   sees("Updating your data…", /^[1-9]\d%$/);
 

@@ -9,8 +9,10 @@ import {
   open,
   openRelease,
   phone,
+  restart,
   sees,
   seesNo,
+  tab,
   takeLog,
   tap,
 } from "../../support/app";
@@ -45,6 +47,18 @@ describe("an import", () => {
     expect((await counts()).releases).toBe(releases);
     expect(onDisk()).toEqual([USERS_FILE]);
     expect(disk.files.get(USERS_FILE).toString()).toBe(text);
+  });
+
+  test("replaces what a release that was open before it showed", async () => {
+    const id = await phone.data.create({ title: "Before" });
+    await restart(`/release/${id}`);
+    await tap("Back", "Settings");
+    await importFile((await phone.data.exportText()).replace('"Before"', '"After"'));
+    await tap("Replace all data", "Back");
+    await tab("Releases");
+    await tap(/After/);
+    sees("After");
+    seesNo("Before");
   });
 
   test("that is cancelled in the picker changes nothing, and shows no error", async () => {
