@@ -1,5 +1,6 @@
 import pLimit from "p-limit";
 import { isCardItem } from "../rules/cards";
+import { isGo } from "../rules/gate";
 import { TABLE_NAMES, TABLES } from "../rules/records";
 import { searchTextOf, searchWords } from "../rules/search";
 import { briefOf } from "../rules/snapshots";
@@ -57,6 +58,7 @@ export const createMemoryStore = () => {
     release,
     cardItems: under("releaseItems", release.id).filter(isCardItem),
     lastDecision: briefsOf(release).at(-1) ?? null,
+    lastGo: briefsOf(release).findLast(isGo) ?? null,
     ...monitoringOf(release.stage === "complete" ? null : release.id),
   });
 
@@ -65,7 +67,7 @@ export const createMemoryStore = () => {
       release,
       items: under("releaseItems", release.id),
       decisions: briefsOf(release),
-      lastSnapshot: under("decisions", release.id).at(-1)?.snapshot ?? null,
+      goSnapshot: under("decisions", release.id).findLast(isGo)?.snapshot ?? null,
       ...monitoringOf(release.id),
     }),
     template: (template) => ({ template, items: under("templateItems", template.id) }),

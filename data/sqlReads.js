@@ -26,14 +26,17 @@ const monitoring = (filter = "") => ({
   ),
 });
 
-const ofLastDecision = (value) =>
-  `coalesce((SELECT ${value} FROM decisions WHERE releaseId = r.id ORDER BY seq DESC LIMIT 1), 'null')`;
+const IS_GO = "AND brief ->> 'verdict' = 'go'";
+const ofLastDecision = (value, filter = "") =>
+  `coalesce((SELECT ${value} FROM decisions WHERE releaseId = r.id ${filter}
+    ORDER BY seq DESC LIMIT 1), 'null')`;
 
 // See rules/cards.js.
 const OUTLINE = object({
   release: "r.body",
   cardItems: children("releaseItems", "AND onCard = 1"),
   lastDecision: ofLastDecision("brief"),
+  lastGo: ofLastDecision("brief", IS_GO),
   ...monitoring("AND r.stage != 'complete'"),
 });
 
@@ -41,7 +44,7 @@ const RELEASE = object({
   release: "r.body",
   items: children("releaseItems"),
   decisions: array("brief", "decisions WHERE releaseId = r.id", "seq"),
-  lastSnapshot: ofLastDecision("body -> '$.snapshot'"),
+  goSnapshot: ofLastDecision("body -> '$.snapshot'", IS_GO),
   ...monitoring(),
 });
 

@@ -1,44 +1,56 @@
 // A list reads only an outline of each release:
-// { release, cardItems, lastDecision, checkpoints, metrics, readings }.
+// { release, cardItems, lastDecision, lastGo, checkpoints, metrics, readings }.
 // No rule but cardOf takes one, and cardOf asks only what an outline can answer.
 import { isDone, mustBeDone } from "./checklist";
 import { concernsOf } from "./concerns";
-import { hasStandingGo, latestVerdict, openRequired, unmetBlockers } from "./gate";
-import { overdueCheckpoints } from "./monitoring";
-import { isBeforeDeploy, isDeciding, isDeploying, isMonitored, shownOutcome } from "./stages";
+import { isRolledBack, latestDecision, openBlocking, openRequired } from "./gate";
+import {
+  isBeforeDeploy,
+  isDeciding,
+  isDeploying,
+  isMonitored,
+  shownOutcome,
+  shownVerdict,
+} from "./stages";
 import { alarmsOf } from "./status";
+import { PHASES } from "./values";
 
 export const isCardItem = (item) => item.blocking || (mustBeDone(item) && !isDone(item));
 
-const WATCHED_IN_MONITORING = ["unmetBlocker", "standingNoGo", "outdatedGo", "openBlocking"];
+const WATCHED_IN_MONITORING = [
+  "unmetBlocker",
+  "standingNoGo",
+  "outdatedGo",
+  "openBlocking",
+  "overdueCheckpoint",
+  "pendingCheckpoint",
+];
 
 const awaited = (record) => {
-  if (hasStandingGo(record)) return "awaitsDeploy";
-  return latestVerdict(record) ? "awaitsNewDecision" : "awaitsDecision";
+  const decision = latestDecision(record);
+  if (!decision) return "awaitsDecision";
+  return shownVerdict(record, decision) === "go" ? "awaitsDeploy" : "awaitsNewDecision";
 };
 
-const monitoringReasons = (record, now) => {
-  const kindsOf = (kinds) => concernsOf(record, { now }, kinds).map(({ kind }) => kind);
-  const late = overdueCheckpoints(record, now).map(() => "overdueCheckpoint");
-  const onTime = kindsOf(["pendingCheckpoint"]).slice(late.length);
-  return [...kindsOf(WATCHED_IN_MONITORING), ...late, ...onTime];
-};
+const kindsOf = (concerns) => concerns.map(({ kind }) => kind);
 
 // `alarms` and `reasons` are kinds, each as many times as it occurs.
-export const cardOf = ({ cardItems, lastDecision, ...parts }, now) => {
-  const record = { ...parts, items: cardItems, decisions: lastDecision ? [lastDecision] : [] };
+export const cardOf = ({ cardItems, lastDecision, lastGo, ...parts }, now) => {
+  const record = { ...parts, items: cardItems, decisions: [lastGo, lastDecision].filter(Boolean) };
   const { release } = record;
-  const alarms = alarmsOf(record, now).map(({ kind }) => kind);
+  const alarms = kindsOf(alarmsOf(record, now));
+  const phases = isBeforeDeploy(record) || isRolledBack(record) ? ["pre"] : PHASES;
+  const countOf = (find) => phases.flatMap((phase) => find(record, phase)).length;
   return {
     release,
     outcome: shownOutcome(record),
-    blockingCount: unmetBlockers(record).length,
-    requiredCount: openRequired(record, "pre").length,
+    blockingCount: countOf(openBlocking),
+    requiredCount: countOf(openRequired),
     alarms,
     reasons: [
-      release.outcome === "rolledBack" && "rolledBack",
+      isRolledBack(record) && "rolledBack",
       ...alarms,
-      ...(isMonitored(record) ? monitoringReasons(record, now) : []),
+      ...kindsOf(isMonitored(record) ? concernsOf(record, { now }, WATCHED_IN_MONITORING) : []),
       isBeforeDeploy(record) && release.scheduledAt < now && "overdue",
       isDeploying(record) && "deploying",
       isDeciding(record) && awaited(record),

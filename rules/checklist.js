@@ -9,6 +9,9 @@ export const mustBeDone = (item) => item.blocking || item.level === "required";
 export const isOutstanding = (item) =>
   item.status === "open" || (item.status === "na" && mustBeDone(item));
 
+export const isNeededBeforeClosing = (item) =>
+  item.phase === "post" && mustBeDone(item) && !isDone(item);
+
 export const nextStatus = (item) => {
   if (item.status === "open") return "done";
   return isDone(item) && !mustBeDone(item) ? "na" : "open";

@@ -10,10 +10,14 @@ export const CONCERN_TABLE = {
   breach: { close: REASON },
   failedCheckpoint: { close: REASON },
   otherVersion: { startDeploy: ASKS, markDeployed: REASON, close: REASON },
+  deployedBeforeGo: {},
   waivedBlocker: { go: ASKS, startDeploy: ASKS },
+  waivedPost: { go: ASKS, startDeploy: ASKS },
   openBlocking: { close: REASON },
   changedSinceGo: { startDeploy: ASKS, markDeployed: ASKS },
+  staleGo: { startDeploy: ASKS },
   openRequiredPost: { close: REASON },
+  overdueCheckpoint: { close: REASON },
   pendingCheckpoint: { close: REASON },
   openRequired: { go: ASKS },
   noRollbackCriteria: { go: ASKS },
@@ -21,3 +25,4 @@ export const CONCERN_TABLE = {
 };
 
 export const CONCERN_KINDS = Object.keys(CONCERN_TABLE);
+export const WAIVER_KINDS = ["waivedBlocker", "waivedPost"];

@@ -1,7 +1,7 @@
 // What Duplicate takes from a release.
 import { pick } from "./collections";
 import { releaseFields } from "./records";
-import { blocksAgain, isStillMissed, lastOfEachItem, removedBlockersOf } from "./removals";
+import { isRestoredBy, isStillMissed, lastOfEachItem, removalsOf } from "./removals";
 
 // These say something of one release only.
 const LEFT_OUT = ["scheduledAt", "version", "changeSummary", "notes"];
@@ -15,11 +15,12 @@ const isSameCheck = (a, b) =>
 
 // The removed blockers that a copy can take back. One that left both phases comes back to pre.
 export const offeredBlockers = (source) => {
-  const missed = removedBlockersOf(source).filter(
+  const missed = removalsOf(source).filter(
     (entry) =>
+      entry.blocking &&
       entry.how !== "leftOut" &&
       isStillMissed(entry) &&
-      !source.items.some((item) => blocksAgain(entry, item) && isSameCheck(entry, item)),
+      !source.items.some((item) => isRestoredBy(entry, item) && isSameCheck(entry, item)),
   );
   const of = (phase) => missed.filter((entry) => entry.phase === phase);
   return lastOfEachItem([...of("post"), ...of("pre")]).filter(

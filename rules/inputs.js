@@ -13,6 +13,7 @@ import {
   templateFields,
 } from "./records";
 import { InvalidInput, Question } from "./refusals";
+import { looksBlank } from "./text";
 
 const form = (fields, ...numberKeys) =>
   group({
@@ -26,6 +27,7 @@ export const templateItemInput = form(itemFields);
 export const templateInput = form(templateFields);
 export const decisionInput = form(decisionFields);
 export const reasonInput = form({ reason: decisionFields.reason });
+export const rollbackInput = form({ ...decisionFields, rolledBackAt: time });
 export const deployTimeInput = form({ deployedAt: time });
 export const checkpointInput = form(checkpointFields, "dueOffsetMin");
 export const readingInput = form(readingFields, "value");
@@ -37,8 +39,17 @@ export const metricInput = v.pipe(
   ),
 );
 
+// Not in the schemas, which must still take such a text where it is stored already.
+const withoutBlanks = (input) =>
+  Object.fromEntries(
+    Object.entries(input).map(([key, value]) => [
+      key,
+      typeof value === "string" && looksBlank(value) ? "" : value,
+    ]),
+  );
+
 export const readInput = (schema, input) => {
-  const result = v.safeParse(schema, input, { abortPipeEarly: true });
+  const result = v.safeParse(schema, withoutBlanks(input), { abortPipeEarly: true });
   if (result.success) return result.output;
   throw new InvalidInput(
     Object.fromEntries(result.issues.map((issue) => [v.getDotPath(issue), faultOf(issue)])),

@@ -5,16 +5,11 @@ import { groupedBy } from "./collections";
 export const dueAt = (checkpoint, { deployedAt }) =>
   deployedAt ? dayjs(deployedAt).add(checkpoint.dueOffsetMin, "minute") : null;
 
-export const isCheckpointOverdue = (checkpoint, release, now) =>
-  checkpoint.status === "pending" &&
-  release.stage !== "complete" &&
-  !!dueAt(checkpoint, release)?.isBefore(now);
-
-export const overdueCheckpoints = ({ release, checkpoints }, now) =>
-  checkpoints.filter((checkpoint) => isCheckpointOverdue(checkpoint, release, now));
-
-export const checkpointsWith = ({ checkpoints }, status) =>
-  checkpoints.filter((checkpoint) => checkpoint.status === status);
+// Its status, or "overdue" for a pending one that is past its time.
+export const checkpointState = (checkpoint, release, now) => {
+  const isLate = release.stage !== "complete" && dueAt(checkpoint, release)?.isBefore(now);
+  return checkpoint.status === "pending" && isLate ? "overdue" : checkpoint.status;
+};
 
 export const byDueTime = (checkpoints) =>
   [...checkpoints].sort((a, b) => a.dueOffsetMin - b.dueOffsetMin);
@@ -56,8 +51,5 @@ export const latestReading = ({ release, readings }, metric, now) => {
   return all.find((one) => !isPostdated(one, limit) || breaches(metric, one)) ?? all[0];
 };
 
-export const breachedMetrics = (record, now) =>
-  record.metrics.filter((metric) => {
-    const latest = latestReading(record, metric, now);
-    return !!latest && breaches(metric, latest);
-  });
+export const lastBreach = ({ readings }, metric) =>
+  readingsOf(readings, metric).find((reading) => breaches(metric, reading));

@@ -100,7 +100,8 @@ const without = (key, { [key]: dropped, ...fields }) => fields;
 
 export const removedItemFields = {
   phase: phaseOrPre,
-  ...without("blocking", itemFields),
+  ...itemFields,
+  blocking: v.nullish(flag, true),
   status,
   sourceTemplateId: orNull(id),
 };
@@ -120,28 +121,39 @@ const removedBlocker = group({
   how: oneOf(REMOVALS),
   reason: longText,
   at: time,
+  unmet: orNull(flag),
 });
+
+const changedValue = orNull(v.union([anyText, number, flag], "unknownValue"));
+const change = group({ field: name, label: subject, from: changedValue, to: changedValue });
+
+// A breaching reading, with the limit as it was then.
+const breach = group({ ...without("note", readingFields), ...without("name", metricFields) });
+
+const keptConcerns = listOf(
+  group({
+    kind: oneOf(CONCERN_KINDS),
+    subject,
+    change: orNull(change),
+    reason: longText,
+    reading: orNull(breach),
+  }),
+);
 
 const snapshot = group({
   release: group({ ...releaseFields, stage: oneOf(STAGES) }),
   items: listOf(group(snapshotItemFields)),
   removedBlockers: listOf(removedBlocker),
   bothPhases: orFalse,
+  issues: keptConcerns,
 });
-
-const changedValue = orNull(v.union([anyText, number, flag], "unknownValue"));
-const change = group({ field: name, label: subject, from: changedValue, to: changedValue });
-
-const acceptedConcerns = listOf(
-  group({ kind: oneOf(CONCERN_KINDS), subject, change: orNull(change), reason: longText }),
-);
 
 const knownDetail = group({
   kind: anyText,
   subject,
   changes: listOf(change),
   titles: listOf(requiredText(LIMITS.note)),
-  issues: acceptedConcerns,
+  issues: keptConcerns,
   reason: longText,
   decisionId: orNull(id),
   outdatesGo: orFalse,
@@ -165,15 +177,27 @@ export const TABLES = {
       outcome: oneOf(OUTCOMES),
       deployStartedAt: orNull(time),
       deployedAt: orNull(time),
+      deployedVersion: optionalName,
+      deployedBeforeGo: orFalse,
       completedAt: orNull(time),
       createdAt: time,
       updatedAt: time,
+      templateIds: listOf(id),
       reachedDecision: orFalse,
       enteredDeploy: orFalse,
       goOutdatedBy: listOf(group({ kind: oneOf(OUTDATED_CAUSES), subject })),
       removedBlockers: listOf(removedBlocker),
-      rollback: orNull(group({ reason, criteria: longText, at: time })),
-      closing: orNull(group({ reason: longText, issues: acceptedConcerns })),
+      rollback: orNull(
+        group({
+          reason,
+          criteria: longText,
+          at: time,
+          decider: note,
+          version: optionalName,
+          issues: keptConcerns,
+        }),
+      ),
+      closing: orNull(group({ reason: longText, issues: keptConcerns })),
     }),
   },
   templates: { schema: group({ id, ...templateFields, createdAt: time, updatedAt: time }) },

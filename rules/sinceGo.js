@@ -1,9 +1,9 @@
-// What differs from the release that the latest Go was given on, each as { change, reason }.
+// What differs from the release that the governing Go was given on, each as { change, reason }.
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { changesBetween } from "./changes";
 import { inListOrder, mustBeDone } from "./checklist";
-import { latestDecision, latestVerdict } from "./gate";
-import { removalOf } from "./removals";
+import { governingGo } from "./gate";
+import { removalOf, waiversOf } from "./removals";
 import { itemName } from "./sections";
 
 const WATCHED_FIELDS = [
@@ -15,43 +15,56 @@ const WATCHED_FIELDS = [
   "rollbackCriteria",
   "rollbackPlan",
 ];
-const TRAITS = ["title", "level", "blocking", "phase"];
+const REMOVING_FIELDS = ["level", "blocking", "phase"];
+const TRAITS = ["title", ...REMOVING_FIELDS];
 // Ticking a post-release item is the work that the Go expected.
 const WATCHED_ITEM_FIELDS = { pre: [...TRAITS, "status"], post: TRAITS };
 
-export const versionSinceGo = (record) => {
-  const decision = latestDecision(record);
-  if (decision?.verdict !== "go" || !decision.hasSnapshot) return [];
-  return changesBetween(decision, record.release, ["version"]).map((change) => ({ change }));
+// What was deployed or rolled back counts, whatever the field says now.
+export const otherVersions = (record) => {
+  const { version, deployedVersion, rollback } = record.release;
+  const from = governingGo(record)?.version;
+  if (!from) return [];
+  const versions = new Set([deployedVersion, rollback?.version].filter(Boolean)).add(version);
+  versions.delete(from);
+  return [...versions].map((to) => ({ change: { field: "version", from, to } }));
 };
 
-const itemChanges = ({ release, items, lastSnapshot }, then, now) => {
+// A change that is itself a waiver says so, since a list that names the waivers leaves it out.
+const itemChanges = (record, then, now) => {
+  const { release, items, goSnapshot } = record;
   if (!(then && mustBeDone(then)) && !(now && mustBeDone(now))) return [];
   const { id, blocking } = then ?? now;
-  const label = now ? itemName(items, now) : itemName(lastSnapshot.items, then);
-  const removed = then && removalOf(then, now);
-  const reason = removed && release.removedBlockers.findLast(({ itemId }) => itemId === id)?.reason;
+  const label = now ? itemName(items, now) : itemName(goSnapshot.items, then);
+  const isOwn = ({ itemId }) => itemId === id;
+  const removal = then &&
+    removalOf(record, then, now) && {
+      reason: release.removedBlockers.findLast(isOwn)?.reason,
+      isWaiver: waiversOf(record).some(isOwn),
+    };
   if (then && now) {
     return changesBetween(then, now, WATCHED_ITEM_FIELDS[now.phase]).map((change) => ({
       change: { ...change, label },
-      reason: ["blocking", "phase"].includes(change.field) ? reason : null,
+      ...(REMOVING_FIELDS.includes(change.field) && removal),
     }));
   }
   const field = `${blocking ? "blocker" : "item"}${now ? "Added" : "Deleted"}`;
-  return [{ change: { field, from: null, to: label }, reason }];
+  return [{ change: { field, from: null, to: label }, ...removal }];
 };
 
 export const changesSinceGo = weakMapMemoize((record) => {
-  const { release, items, lastSnapshot: snapshot } = record;
-  if (latestVerdict(record) !== "go" || !snapshot) return [];
+  const { release, items, goSnapshot: snapshot } = record;
+  if (!snapshot || !governingGo(record)) return [];
   const then = new Map(snapshot.items.map((item) => [item.id, item]));
   const now = new Map(items.map((item) => [item.id, item]));
   // A snapshot of the pre-release phase alone cannot tell which other items are new.
   const added = inListOrder(items).filter(
     ({ id, phase }) => !then.has(id) && (snapshot.bothPhases || phase === "pre"),
   );
+  // A Go that names no version is never for another one.
+  const fields = snapshot.release.version ? WATCHED_FIELDS : ["version", ...WATCHED_FIELDS];
   return [
-    ...changesBetween(snapshot.release, release, WATCHED_FIELDS).map((change) => ({ change })),
+    ...changesBetween(snapshot.release, release, fields).map((change) => ({ change })),
     ...[...snapshot.items, ...added].flatMap(({ id }) =>
       itemChanges(record, then.get(id), now.get(id)),
     ),

@@ -1,6 +1,15 @@
 // What a release can do at its stage. Views and actions both ask here.
 import { refusalAt } from "./concerns";
-import { hasStandingGo, isOutdated, isRolledBack, latestVerdict } from "./gate";
+import {
+  hasEnteredDeploy,
+  hasStandingGo,
+  isGo,
+  isOutdated,
+  isRolledBack,
+  latestDecision,
+  latestVerdict,
+} from "./gate";
+import { otherVersions } from "./sinceGo";
 import { STAGES } from "./values";
 
 export const isComplete = ({ release }) => release.stage === "complete";
@@ -9,18 +18,17 @@ export const isMonitored = ({ release }) => release.stage === "monitoring";
 export const isDeploying = (record) => record.release.stage === "deploy" && !isRolledBack(record);
 export const hasEnded = (record) => isComplete(record) || isRolledBack(record);
 
-// An imported release has neither of these marks until its first change. Being complete proves
-// nothing, since a release can be closed from preparation.
-export const hasReachedDecision = ({ release, decisions }) =>
-  release.reachedDecision ||
-  !["prep", "complete"].includes(release.stage) ||
-  decisions.some(({ verdict }) => verdict === "go");
-export const hasEnteredDeploy = ({ release }) =>
-  release.enteredDeploy || ["deploy", "monitoring"].includes(release.stage);
-
 export const phaseOfNewItems = (record) => (isBeforeDeploy(record) ? "pre" : "post");
 
-export const canEverGoAgain = (record) => !hasEnded(record) && !isMonitored(record);
+// What would clear an outdated Go.
+export const remedyOf = (record) => {
+  if (hasEnded(record) || isMonitored(record)) return "none";
+  return hasEnteredDeploy(record) ? "newGo" : "newDecision";
+};
+
+// What to tell the user before `causes` outdate a standing Go. Null when they do not.
+export const outdatingOf = (record, causes = []) =>
+  causes.length > 0 && hasStandingGo(record) ? { causes, remedy: remedyOf(record) } : null;
 
 // Why a Go cannot be recorded now, or null if it can.
 export const goObstacle = (record) => {
@@ -49,13 +57,25 @@ export const isDecisionDue = (record) => isDeciding(record) && !hasStandingGo(re
 
 export const canRollBack = (record) => hasEnteredDeploy(record) && !hasEnded(record);
 
-export const canCloseUndeployed = (record) =>
-  isBeforeDeploy(record) && latestVerdict(record) === "nogo" && !isRolledBack(record);
+export const canCloseUndeployed = (record) => isBeforeDeploy(record) && !isRolledBack(record);
+
+const stateOfGo = (record) => {
+  if (isOutdated(record)) return "goOutdated";
+  return otherVersions(record).length > 0 ? "goForOtherVersion" : "go";
+};
+
+// A decision's verdict as it is shown. A Go that no longer stands says why.
+export const shownVerdict = (record, decision) => {
+  if (!isGo(decision)) return decision.verdict;
+  const isLastGo = decision.id === record.decisions.findLast(isGo).id;
+  if (isLastGo && isRolledBack(record)) return "goRolledBack";
+  return decision.id === latestDecision(record).id ? stateOfGo(record) : "goReplaced";
+};
 
 // The outcome as it is shown, which says more than the stored one.
 export const shownOutcome = (record) => {
   const { outcome, closing, enteredDeploy } = record.release;
-  if (outcome === "go" && isOutdated(record)) return "goOutdated";
+  if (outcome === "go") return stateOfGo(record);
   if (outcome === "succeeded" && (closing?.issues.length > 0 || isOutdated(record))) {
     return "succeededWithIssues";
   }

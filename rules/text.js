@@ -16,3 +16,8 @@ export const fitsIn = (text, max) =>
 
 export const shorten = (text, max) =>
   fitsIn(text, max) ? text : `${[...text.slice(0, max * 2)].slice(0, max - 1).join("")}…`;
+
+// Zero-width spaces and joiners, direction marks and fillers, which a paste can bring along unseen.
+const BLANK =
+  /^[\s\u00AD\u180E\u200B-\u200F\u202A-\u202E\u2060-\u206F\u2800\u3164\uFE00-\uFE0F\uFFA0]*$/;
+export const looksBlank = (text) => BLANK.test(text);

@@ -7,7 +7,14 @@ export const ITEM_STATUSES = ["open", "done", "na"];
 export const VERDICTS = ["go", "nogo"];
 export const CHECKPOINT_STATUSES = ["pending", "ok", "failed"];
 export const DIRECTIONS = ["below", "above"];
-export const REMOVALS = ["deleted", "unflagged", "movedToPost", "leftOut"];
+export const REMOVALS = [
+  "deleted",
+  "unflagged",
+  "movedToPost",
+  "leftOut",
+  "downgraded",
+  "movedToPre",
+];
 export const OUTDATED_CAUSES = [
   "reopened",
   "added",

@@ -1,10 +1,15 @@
 import { createSlice } from "@reduxjs/toolkit";
 
+const UNFILTERED = { stage: null, search: "" };
+
 // What narrows the Releases list.
 export const filterSlice = createSlice({
   name: "filter",
-  initialState: { stage: null, search: "" },
-  reducers: { filterChanged: (state, { payload }) => ({ ...state, ...payload }) },
+  initialState: UNFILTERED,
+  reducers: {
+    filterChanged: (state, { payload }) => ({ ...state, ...payload }),
+    filterCleared: () => UNFILTERED,
+  },
 });
 
-export const { filterChanged } = filterSlice.actions;
+export const { filterChanged, filterCleared } = filterSlice.actions;

@@ -26,10 +26,10 @@ export const shareMarkdown = (id) => async (dispatch, getState, services) => {
 };
 
 export const copyDecisionSummary =
-  (release, decisionId) =>
+  (record, decisionId) =>
   async (dispatch, getState, { releaseStore, device, i18n }) => {
     const decision = await releaseStore.get("decision", decisionId);
-    await device.copyText(decisionSummary(i18n.t, release, decision));
+    await device.copyText(decisionSummary(i18n.t, record, decision, device.now()));
   };
 
 export const copyRollbackSummary =

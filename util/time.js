@@ -3,9 +3,9 @@ import "dayjs/locale/ja";
 
 // `pattern` names one of the locale's formats, in which LT stands for the phone's clock.
 export const formatTime = (t, time, pattern = "dateTime") =>
-  dayjs(time, { locale: t("formats.locale") }).format(
-    t(`formats.${pattern}`).replace("LT", t("phone:clock")),
-  );
+  dayjs(time)
+    .locale(t("formats.locale"))
+    .format(t(`formats.${pattern}`).replace("LT", t("phone:clock")));
 
 // Counted in elapsed time, which stays right in the hour that a clock change repeats.
 export const nextFullHour = (now) => {

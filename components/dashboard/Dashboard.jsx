@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
+import { useDispatch } from "react-redux";
 import { CheckCircle } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
@@ -9,6 +10,7 @@ import { useNow } from "../../hooks/useNow";
 import { useWords } from "../../hooks/useWords";
 import { attentionOf } from "../../rules/attention";
 import { cardOf } from "../../rules/cards";
+import { filterCleared } from "../../store/filter";
 import ReleaseCard from "../releases/ReleaseCard";
 import { newReleaseAction } from "../releases/routes";
 import AppButton from "../UI/AppButton";
@@ -26,6 +28,7 @@ const keyOf = ({ card }) => card.release.id;
 // The releases that need attention, most urgent group first.
 const Dashboard = () => {
   const t = useWords();
+  const dispatch = useDispatch();
   const now = useNow();
 
   const { rows: outlines, failed, retry } = useList("active");
@@ -47,11 +50,15 @@ const Dashboard = () => {
       </Section>
     );
   };
+  const showAll = () => {
+    dispatch(filterCleared());
+    router.navigate("/releases");
+  };
   const others = otherCount > 0 && (
     <AppButton
       look="plain"
       label={t(rows.length > 0 ? "dashboard.others" : "dashboard.open", { count: otherCount })}
-      onPress={() => router.navigate("/releases")}
+      onPress={showAll}
     />
   );
   return (

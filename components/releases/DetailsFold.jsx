@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/tokens";
 import { useWords } from "../../hooks/useWords";
 import { briefTime } from "../../util/time";
-import { ALL_FACTS, dotted, factsOf } from "../../util/wording/values";
+import { dotted, releaseFacts } from "../../util/wording/values";
 import Disclosure from "../UI/Disclosure";
 import FactList from "../UI/FactList";
 
@@ -22,7 +22,7 @@ const DetailsFold = ({ release, today }) => {
       />
       {open && (
         <View style={styles.facts}>
-          <FactList facts={factsOf(t, release, ALL_FACTS)} />
+          <FactList facts={releaseFacts(t, release)} />
         </View>
       )}
     </>

@@ -30,6 +30,7 @@ const ReleaseDetail = ({ record }) => {
   const t = useWords();
   const { release } = record;
   const now = useNow();
+  const trouble = troubleOf(record, now);
   const openMenu = useReleaseMenu(record);
   // `visit` counts changes of segment. The rest is what was asked of the segment on show.
   const [{ segment, visit, itemId, organizing, deciding }, setView] = useState({
@@ -57,7 +58,14 @@ const ReleaseDetail = ({ record }) => {
       overline={<ReleaseReference serviceName={release.serviceName} version={release.version} />}
       onBack={router.back}
       action={{ icon: More, label: t("common.moreActions"), onPress: openMenu }}
-      underTitle={<SegmentTabs value={segment} onChange={show} {...troubleOf(record, now)} />}
+      underTitle={
+        <SegmentTabs
+          value={segment}
+          onChange={show}
+          decision={trouble.decision.length > 0}
+          monitoring={trouble.monitoring.length > 0}
+        />
+      }
     >
       <View style={layout.fill}>
         <Pane shown={segment === "checklist" && !organizing}>

@@ -9,7 +9,7 @@ import { useNow } from "../../hooks/useNow";
 
 import { useWords } from "../../hooks/useWords";
 import { cardOf } from "../../rules/cards";
-import { filterChanged } from "../../store/filter";
+import { filterCleared } from "../../store/filter";
 import EmptyState from "../UI/page/EmptyState";
 import FloatingButton from "../UI/page/FloatingButton";
 import LoadingOrFailed from "../UI/page/LoadingOrFailed";
@@ -37,7 +37,7 @@ const ReleaseList = () => {
   }, [filter]);
 
   const renderRow = (outline) => <ReleaseCard card={cardOf(outline, now)} />;
-  const clearFilter = () => dispatch(filterChanged({ search: "", stage: null }));
+  const clearFilter = () => dispatch(filterCleared());
   const empty = filtered ? (
     <EmptyState
       icon={Search}

@@ -1,11 +1,12 @@
 import { Flag, Rollback, Warning } from "../../constants/icons";
 import { useWords } from "../../hooks/useWords";
+import { withoutWaivers } from "../../rules/concerns";
 import { outdatedCauses } from "../../rules/gate";
-import { canEverGoAgain, hasEnded, shownOutcome } from "../../rules/stages";
-import { alarmsOf } from "../../rules/status";
+import { hasEnded, remedyOf, shownOutcome } from "../../rules/stages";
+import { alarmsOf, endingConcerns } from "../../rules/status";
 import { copyRollbackSummary } from "../../store/sharing";
 import { causeText } from "../../util/wording/gate";
-import { factsOf } from "../../util/wording/values";
+import { endingFacts, factsOf } from "../../util/wording/values";
 import AppText from "../UI/AppText";
 import BulletList from "../UI/BulletList";
 import FactList from "../UI/FactList";
@@ -18,16 +19,10 @@ import { outcomeTone } from "./outcomeTone";
 // How the release ended, and whether its Go is outdated.
 const ReleaseNotices = ({ record, now }) => {
   const t = useWords();
-  const { rollback, closing, completedAt } = record.release;
+  const { release } = record;
   const causes = outdatedCauses(record);
   const outcome = shownOutcome(record);
-  const ending = {
-    rollbackReason: rollback?.reason,
-    criteriaThen: rollback?.criteria,
-    rolledBackAt: rollback?.at,
-    closingReason: closing?.reason,
-    completedAt,
-  };
+  const remedy = remedyOf(record);
   return (
     <>
       {hasEnded(record) && (
@@ -36,9 +31,9 @@ const ReleaseNotices = ({ record, now }) => {
           icon={outcome === "rolledBack" ? Rollback : Flag}
           title={t(outcome === "none" ? "stage.complete" : `outcome.${outcome}`)}
         >
-          <FactList facts={factsOf(t, ending)} />
-          {closing && <ConcernList concerns={closing.issues} plain />}
-          {rollback && (
+          <FactList facts={[...endingFacts(t, release), ...factsOf(t, release, ["completedAt"])]} />
+          <ConcernList concerns={withoutWaivers(endingConcerns(record))} plain />
+          {release.rollback && (
             <PillRow>
               <CopySummary copy={copyRollbackSummary(record)} />
             </PillRow>
@@ -48,8 +43,8 @@ const ReleaseNotices = ({ record, now }) => {
       {causes.length > 0 && (
         <Notice tone="orange" icon={Warning} title={t("decision.outdated")}>
           <BulletList lines={causes.map((cause) => causeText(t, cause))} atFirst={3} />
-          {canEverGoAgain(record) && (
-            <AppText variant="secondary">{t("decision.outdatedText")}</AppText>
+          {remedy !== "none" && (
+            <AppText variant="secondary">{t(`decision.remedy.${remedy}`)}</AppText>
           )}
         </Notice>
       )}

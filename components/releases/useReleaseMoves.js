@@ -10,13 +10,13 @@ export const useReleaseMoves = (record) => {
   const { id } = record.release;
   const perform = useReleaseAction(id);
   const move = (icon, key, run) => ({ icon, label: t(`move.${key}`), run });
-  const stopped = canCloseUndeployed(record);
+  const undeployed = canCloseUndeployed(record);
   return {
-    reschedule: stopped && move(Calendar, "reschedule", () => openReleasePage(id, "reschedule")),
+    reschedule: undeployed && move(Calendar, "reschedule", () => openReleasePage(id, "reschedule")),
     backToPrep:
       isDeciding(record) && move(Back, "backToPrep", () => perform({ type: "backToPrep" })),
     closeUndeployed:
-      stopped && move(CrossCircle, "closeUndeployed", () => perform({ type: "close" })),
+      undeployed && move(CrossCircle, "closeUndeployed", () => perform({ type: "close" })),
     rollBack:
       canRollBack(record) && move(Rollback, "rollBack", () => openReleasePage(id, "rollback")),
   };

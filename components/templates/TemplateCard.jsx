@@ -8,6 +8,7 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { useWords } from "../../hooks/useWords";
 import { deleteRecord } from "../../store/records";
 import { duplicateTemplate } from "../../store/templates";
+import { dotted, withColon } from "../../util/wording/values";
 import ActionArea from "../UI/ActionArea";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
@@ -42,11 +43,15 @@ const TemplateCard = ({ template }) => {
       <ActionArea onPress={() => router.push(`/template/${id}`)} style={styles.main}>
         <AppText variant="title">{name}</AppText>
         <AppText variant="secondary" muted>
-          {`${t(`phase.${phase}`)} · ${t("common.items", { count: itemCount })}`}
+          {dotted(t(`phase.${phase}`), t("common.items", { count: itemCount }))}
         </AppText>
       </ActionArea>
-      <IconAction icon={Copy} label={`${t("common.duplicate")}: ${name}`} onPress={duplicate} />
-      <IconAction icon={Trash} label={`${t("common.delete")}: ${name}`} onPress={remove} />
+      <IconAction
+        icon={Copy}
+        label={withColon(t, t("common.duplicate"), name)}
+        onPress={duplicate}
+      />
+      <IconAction icon={Trash} label={withColon(t, t("common.delete"), name)} onPress={remove} />
     </Card>
   );
 };

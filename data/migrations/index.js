@@ -6,8 +6,11 @@ import { putRows } from "../sqlWrites";
 import { version1 } from "./version1";
 import { version2 } from "./version2";
 
+// It only added optional keys, and changed what the search and the briefs hold.
+const version3 = () => {};
+
 // MIGRATIONS[n] takes a database from version n to n + 1. Never edit one that was released.
-export const MIGRATIONS = [version1, version2];
+export const MIGRATIONS = [version1, version2, version3];
 
 // Passes every row through today's schemas and columns, as an import does.
 const renewRows = async (db, onProgress) => {

@@ -1,6 +1,13 @@
-import { outdatedCauses } from "../gate";
+import {
+  hasEnteredDeploy,
+  hasReachedDecision,
+  hasStandingGo,
+  isDeployedBeforeGo,
+  outdatedCauses,
+} from "../gate";
 import { isPostdated, lastEntryTime } from "../monitoring";
-import { hasEnteredDeploy, hasReachedDecision } from "../stages";
+import { withUnmetMarks } from "../removals";
+import { isComplete } from "../stages";
 import { EVENT_TYPE_OF_KIND } from "../values";
 
 const withPostdatedMarks = ({ release, readings }, now) => {
@@ -21,7 +28,9 @@ export const withHistoryMarks = (record, now) => ({
     ...record.release,
     reachedDecision: hasReachedDecision(record),
     enteredDeploy: hasEnteredDeploy(record),
+    deployedBeforeGo: isDeployedBeforeGo(record),
     goOutdatedBy: outdatedCauses(record),
+    removedBlockers: isComplete(record) ? record.release.removedBlockers : withUnmetMarks(record),
   },
 });
 
@@ -40,8 +49,7 @@ export const commit = (record, { detail, release, outdatedBy = [], ...lists }, c
     },
     now,
   );
-  const outdatesGo =
-    record.release.goOutdatedBy.length === 0 && next.release.goOutdatedBy.length > 0;
+  const outdatesGo = hasStandingGo(record) && next.release.goOutdatedBy.length > 0;
   const event = {
     id: newId(),
     releaseId: patched.id,

@@ -15,6 +15,7 @@ const blankRecord = (id, fields, now) => ({
     outcome: "none",
     deployStartedAt: null,
     deployedAt: null,
+    deployedVersion: null,
     completedAt: null,
     createdAt: now,
     updatedAt: now,
@@ -27,7 +28,7 @@ const blankRecord = (id, fields, now) => ({
   },
   items: [],
   decisions: [],
-  lastSnapshot: null,
+  goSnapshot: null,
   checkpoints: [],
   metrics: [],
   readings: [],
@@ -78,7 +79,7 @@ export const duplicateRelease = ({ id, fields, source, declined = [] }, context)
 
   const items = newItems(id, [], sources, context);
   const copyIds = new Map(sources.map((item, index) => [item.id, items[index].id]));
-  const leftOut = { how: "leftOut", status: "open", reason: null, at: now };
+  const leftOut = { how: "leftOut", status: "open", unmet: true, reason: null, at: now };
   const removedBlockers = offered
     .filter(isDeclined)
     .map((entry) => ({ ...entry, ...leftOut, itemId: copyIds.get(entry.itemId) ?? newId() }));

@@ -1,20 +1,33 @@
 import { changesBetween } from "../changes";
-import { concernsAt } from "../concerns";
-import { isRolledBack, openRequired } from "../gate";
+import { concernsAt, concernsOf, kindsAt } from "../concerns";
+import { hasEnteredDeploy, isRolledBack, openRequired } from "../gate";
 import { decisionInput, readInput, requireAnswer } from "../inputs";
 import { Refusal } from "../refusals";
-import { briefOf, snapshotOf } from "../snapshots";
+import { briefOf, concernsThen, snapshotOf } from "../snapshots";
 import { goObstacle, isDeploying } from "../stages";
+
+// A decision does not keep the concerns that it settles, nor those that its snapshot tells anyway.
+const NOT_KEPT = {
+  nogo: [...kindsAt("go"), "standingNoGo", "staleGo"],
+  go: [...kindsAt("go"), ...kindsAt("startDeploy")],
+};
+
+const keptConcerns = (record, verdict, now) =>
+  hasEnteredDeploy(record)
+    ? concernsOf(record, { now }).filter(({ kind }) => !NOT_KEPT[verdict].includes(kind))
+    : [];
 
 export const decide = (record, action, { now, newId }) => {
   const { release } = record;
   const { verdict } = action;
-  const obstacle = verdict === "go" && goObstacle(record);
+  const isGo = verdict === "go";
+  const obstacle = isGo && goObstacle(record);
   if (obstacle) throw new Refusal(obstacle);
   const fields = readInput(decisionInput, action.fields);
-  const issues = verdict === "go" ? concernsAt("go", record, { now, ...fields }) : [];
-  if (issues.length > 0) requireAnswer(action, "go", { concerns: issues });
+  const asked = isGo ? concernsAt("go", record, { now, ...fields }) : [];
+  if (asked.length > 0) requireAnswer(action, "go", { concerns: asked });
 
+  const snapshot = snapshotOf(record, keptConcerns(record, verdict, now));
   const decision = {
     id: newId(),
     releaseId: release.id,
@@ -22,22 +35,23 @@ export const decide = (record, action, { now, newId }) => {
     ...fields,
     openRequiredCount: openRequired(record, "pre").length,
     decidedAt: now,
-    snapshot: snapshotOf(record),
+    snapshot,
   };
   const patch = {
-    stage: verdict === "nogo" && isDeploying(record) ? "decision" : release.stage,
+    stage: !isGo && isDeploying(record) ? "decision" : release.stage,
     outcome: isRolledBack(record) ? release.outcome : verdict,
-    goOutdatedBy: [],
+    goOutdatedBy: isGo ? [] : release.goOutdatedBy,
   };
   const changes = [
     ...changesBetween(null, { ...release, ...fields }, ["decider", "version"]),
     ...changesBetween(release, patch, ["stage"]),
   ];
+  const issues = isGo ? [...asked, ...snapshot.issues] : concernsThen(decision);
   return {
     release: patch,
     newDecisions: [decision],
     decisions: [...record.decisions, briefOf(decision)],
-    lastSnapshot: decision.snapshot,
+    goSnapshot: isGo ? snapshot : record.goSnapshot,
     detail: { kind: verdict, reason: fields.reason, decisionId: decision.id, changes, issues },
   };
 };

@@ -1,6 +1,6 @@
 import { changesBetween, customFieldChanges } from "../changes";
+import { governingGo, isDeployedBeforeGo } from "../gate";
 import { deployTimeInput, readInput, releaseInput, requireAnswer, requirePast } from "../inputs";
-import { isLaterMinute } from "../monitoring";
 import { releaseFields } from "../records";
 import { Refusal } from "../refusals";
 import { isComplete, isMonitored } from "../stages";
@@ -21,15 +21,14 @@ export const editDetails = (record, action) => {
 };
 
 export const correctDeployTime = (record, action, { now }) => {
-  const { release, decisions } = record;
+  const { release } = record;
   if (!isMonitored(record)) throw new Refusal("wrongStage");
   const fields = readInput(deployTimeInput, action.fields);
   const changes = changesBetween(release, fields, ["deployedAt"]);
   if (changes.length === 0) return null;
   requirePast(fields, "deployedAt", now);
-  const go = decisions.findLast(({ verdict }) => verdict === "go");
-  if (go && isLaterMinute(go.decidedAt, fields.deployedAt)) {
-    requireAnswer(action, "deployedBeforeGo", { at: go.decidedAt });
+  if (isDeployedBeforeGo({ ...record, release: { ...release, ...fields } })) {
+    requireAnswer(action, "deployedBeforeGo", { at: governingGo(record).decidedAt });
   }
   return { release: fields, detail: { kind: "edited", changes } };
 };

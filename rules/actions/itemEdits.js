@@ -1,6 +1,6 @@
 // Editing and deleting items. One item is a selection of one, so both follow the same rules.
 import { changesBetween } from "../changes";
-import { inListOrder, isBlocker, mustBeDone, renumbered } from "../checklist";
+import { inListOrder, isBlocker, isDone, mustBeDone, renumbered } from "../checklist";
 import { hasDecidingBegun } from "../gate";
 import { itemInput, readInput, requireAnswer } from "../inputs";
 import { releaseItemFields } from "../records";
@@ -8,6 +8,7 @@ import { Refusal } from "../refusals";
 import { removalEntry, removalOf } from "../removals";
 import { withRows } from "../rows";
 import { gatheredInSections, itemName } from "../sections";
+import { outdatingOf } from "../stages";
 import { PHASES } from "../values";
 
 const FIELDS = [...Object.keys(releaseItemFields), "status"];
@@ -19,21 +20,39 @@ const selection = ({ items }, { itemIds }) => {
   return selected;
 };
 
-// Lists the blocking items that `edits` ({ item, next }) remove. Once deciding has begun, that
-// needs a reason.
-const removalsIn = (record, edits, action, now) => {
+const questionAbout = (entries, edits) => {
+  if (edits[0].next) {
+    const waives = entries.some((entry) => entry.how !== "movedToPost" && !isDone(entry));
+    return waives ? "waive" : "removeBlockers";
+  }
+  if (edits.length > 1) return "deleteWithBlockers";
+  return entries[0].blocking ? "removeBlockers" : "deleteNeeded";
+};
+
+// Lists the removals among `edits` ({ item, next }). Once deciding has begun, they need a reason,
+// and that one question also tells of any `outdating`. `names` are those of the blocking items.
+const removalsIn = (record, edits, action, { now, outdating }) => {
   const { release, items } = record;
   const entries = edits.flatMap(({ item, next }) => {
-    const how = removalOf(item, next);
+    const how = removalOf(record, item, next);
     return how ? removalEntry(items, item, { how, at: now }) : [];
   });
-  const names = entries.map(({ name }) => name);
+  const namesOf = (some) => some.map(({ name }) => name);
+  const question = {
+    names: namesOf(entries),
+    count: entries.length,
+    total: edits.length,
+    needsReason: true,
+    ...outdating,
+  };
   const asks = entries.length > 0 && hasDecidingBegun(record);
-  const question = { names, count: names.length, total: edits.length, needsReason: true };
-  const code = !edits[0].next && edits.length > 1 ? "deleteWithBlockers" : "removeBlockers";
-  const reason = asks ? requireAnswer(action, code, question) : null;
+  const reason = asks ? requireAnswer(action, questionAbout(entries, edits), question) : null;
   const listed = entries.map((entry) => ({ ...entry, reason }));
-  return { names, reason, release: { removedBlockers: [...release.removedBlockers, ...listed] } };
+  return {
+    names: namesOf(entries.filter(({ blocking }) => blocking)),
+    reason,
+    release: { removedBlockers: [...release.removedBlockers, ...listed] },
+  };
 };
 
 const eventOf = (verb, edits, { names, reason }) => {
@@ -81,14 +100,16 @@ export const editItems = (record, action, { now }) => {
 
   const items = placed(record.items, edits);
   const named = edits.map((edit) => ({ ...edit, name: itemName(items, edit.next) }));
-  const removals = removalsIn(record, edits, action, now);
+  const outdatedBy = named
+    .filter(({ item, next }) => isBlocker(next) && !isBlocker(item))
+    .map(({ item, name }) => ({ kind: item.blocking ? "movedToPre" : "flagged", subject: name }));
+  const outdating = outdatingOf(record, outdatedBy);
+  const removals = removalsIn(record, edits, action, { now, outdating });
   const onlyNote = edits.length === 1 && edits[0].changes.every(({ field }) => field === "note");
   return {
     items,
     release: removals.release,
-    outdatedBy: named
-      .filter(({ item, next }) => isBlocker(next) && !isBlocker(item))
-      .map(({ item, name }) => ({ kind: item.blocking ? "movedToPre" : "flagged", subject: name })),
+    outdatedBy,
     detail: eventOf(onlyNote ? "Noted" : "Edited", named, removals),
   };
 };
@@ -103,7 +124,7 @@ export const deleteItems = (record, action, { now }) => {
     name: itemName(record.items, item),
     changes: changesBetween(item, null, selected.size === 1 ? LAST_STATE : ["status", "note"]),
   }));
-  const removals = removalsIn(record, edits, action, now);
+  const removals = removalsIn(record, edits, action, { now });
   const names = edits.map(({ name }) => name);
   requireAnswer(action, "deleteItems", { names, count: names.length });
   if (selected.size === 1 && removals.names.length > 0) {

@@ -73,17 +73,19 @@ export const addReading = ({ metrics, readings }, action, { now, newId }) => {
   const metric = rowById(metrics, action.metricId);
   const row = { id: newId(), metricId: metric.id, ...readInput(readingInput, action.fields) };
   requirePast(row, "recordedAt", now);
-  const changes = changesBetween(null, { ...row, unit: metric.unit }, [...READING_FIELDS, "unit"]);
+  const notable = breaches(metric, row);
+  const told = [...READING_FIELDS, "unit", ...(notable ? ["threshold"] : [])];
+  const changes = changesBetween(null, { ...metric, ...row }, told);
   return {
     readings: [...readings, row],
-    detail: { kind: "readingAdded", subject: metric.name, changes, notable: breaches(metric, row) },
+    detail: { kind: "readingAdded", subject: metric.name, changes, notable },
   };
 };
 
 export const deleteReading = ({ metrics, readings }, action) => {
   const row = rowById(readings, action.id);
   const { name } = rowById(metrics, row.metricId);
-  requireAnswer(action, "deleteReading", { subject: `${name}: ${plainNumber(row.value)}` });
+  requireAnswer(action, "deleteReading", { subject: `${name} ${plainNumber(row.value)}` });
   const changes = changesBetween(row, null, READING_FIELDS);
   return {
     readings: withoutRow(readings, row.id),

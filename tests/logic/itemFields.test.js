@@ -44,7 +44,7 @@ describe.each(Object.entries(itemInput.entries))("an item's %s", (field, schema)
     expect(detail.changes).toMatchObject([{ field, from: USUAL[field], to: value }]);
     for (const language of Object.keys(LANGUAGES)) {
       const label = i18n.getResource(language, "translation", `field.${field}`);
-      expect(await app.markdown(id, language)).toMatch(new RegExp(`- ${label}: .+\n$`));
+      expect(await app.markdown(id, language)).toMatch(new RegExp(`- ${label}(: |：).+\n$`));
     }
   });
 

@@ -139,7 +139,7 @@ describe("a further migration", () => {
     migrate(db, MIGRATIONS.length, null, [...MIGRATIONS, () => db.execAsync(sql)]);
 
   test("can rebuild a parent table, and end in a comment", async () => {
-    const db = openTestDatabase(copyOfFixture("version-2.db"));
+    const db = openTestDatabase(copyOfFixture(`version-${MIGRATIONS.length}.db`));
     const { rows } = contentOf(db);
     const { sql } = db.engine.get("SELECT sql FROM sqlite_schema WHERE name = 'releases'");
     await run(
@@ -151,7 +151,7 @@ describe("a further migration", () => {
   });
 
   test("is undone if it leaves a row without its parent", async () => {
-    const db = openTestDatabase(copyOfFixture("version-2.db"));
+    const db = openTestDatabase(copyOfFixture(`version-${MIGRATIONS.length}.db`));
     const before = contentOf(db);
     await expect(run(db, "DELETE FROM metrics")).rejects.toThrow("readings without its parent");
     expect(contentOf(db)).toEqual(before);

@@ -113,7 +113,7 @@ describe.each([
     await app.act(id, "editDetails", { fields: { version: "v2" } });
     const saved = await app.decide(id, "nogo");
     expect(await app.get(id)).toEqual(saved);
-    expect(saved.lastSnapshot.release.version).toBe("v2");
+    expect(saved.decisions.at(-1).version).toBe("v2");
     expect(saved.decisions[0]).not.toHaveProperty("snapshot");
     const first = await store.get("decision", saved.decisions[0].id);
     expect(first.snapshot.release.version).toBe("v1");
@@ -140,7 +140,7 @@ describe.each([
       "Item marked: B",
       "Item moved: Gate",
       "Metric added: errors",
-      "Reading added: errors",
+      "Reading added: errors (breach)",
     ]);
   });
 

@@ -43,7 +43,7 @@ describe.each([
     const t = i18n.getFixedT(language);
     const outline = await outlineOf(title);
     const { id } = outline.release;
-    const inFile = new RegExp(`(?<=- ${t("field.outcome")}: ).*`, "g");
+    const inFile = new RegExp(`(?<=- ${t("field.outcome")}${t("common.colon")}).*`, "g");
     return [
       t(`outcome.${shownOutcome(await app.get(id))}`),
       t(`outcome.${cardOf(outline, NOW).outcome}`),

@@ -13,6 +13,7 @@ const areTwins = (a, b) =>
 export const checkOffer = (model, offered) => {
   const missed = model.removals.filter(
     (removal) =>
+      removal.blocking &&
       removal.how !== "leftOut" &&
       isMissed(model, removal) &&
       !model.items.some((item) => standsFor(removal, item) && areTwins(removal, item)),
@@ -46,7 +47,7 @@ export const modelOfNew = ({ record }, fields, items, parts) => {
 export const modelOfCopy = (source, { taken, declined, now }, view) => {
   const { record, decisions, events } = view;
   const { release } = record;
-  same([decisions.length, record.lastSnapshot, events.length], [0, null, 1], "the copy's history");
+  same([decisions.length, record.goSnapshot, events.length], [0, null, 1], "the copy's history");
   for (const field of ["deployStartedAt", "completedAt", "rollback", "closing"]) {
     same(release[field], null, `the copy's ${field}`);
   }
@@ -76,7 +77,7 @@ export const modelOfCopy = (source, { taken, declined, now }, view) => {
   const own = (rows) => rows.map((row) => ({ ...row }));
   return modelOfNew(view, { ...source.fields, ...fresh }, items, {
     isCopy: true,
-    removals: own(release.removedBlockers),
+    removals: release.removedBlockers.map((entry) => ({ ...entry, open: true, everOpen: true })),
     checkpoints: own(record.checkpoints),
     metrics: own(record.metrics),
   });

@@ -8,7 +8,7 @@ import { savedTemplate } from "../../rules/templates";
 import { releaseMarkdown } from "../../util/markdown/release";
 
 // Looking up the same few labels would otherwise take a sixth of a story's time.
-const t = keepingPlainStrings(createI18n("en").t);
+export const t = keepingPlainStrings(createI18n("en").t);
 
 // The rules and the stored rows' schemas alone, which is fast enough for thousands of stories.
 export const rulesDesk = ({ now, newId }) => {
@@ -19,11 +19,12 @@ export const rulesDesk = ({ now, newId }) => {
     const { record, writes } = planSave("release", view.record, after);
     const grown = (list) =>
       view[list].concat(writes.find(({ table }) => table === list)?.put ?? []);
-    const { items, decisions, lastSnapshot, ...parts } = record;
+    const { items, decisions, goSnapshot, ...parts } = record;
     const outline = {
       ...parts,
       cardItems: items.filter(isCardItem),
       lastDecision: decisions.at(-1),
+      lastGo: decisions.findLast(({ verdict }) => verdict === "go"),
     };
     view = { record, outline, decisions: grown("decisions"), events: grown("events") };
   };

@@ -6,7 +6,7 @@ import { concernsOf } from "../../rules/concerns";
 import { outdatedCauses } from "../../rules/gate";
 import { canRollBack, shownOutcome, stageProgress } from "../../rules/stages";
 import { gateState } from "../../rules/status";
-import { columnAt, concernsIn, goStands, mayRollBack, outcomeIn } from "./gateModel";
+import { columnAt, concernsIn, mayRollBack, outcomeIn } from "./gateModel";
 
 export const TRAITS = ["title", "description", "phase", "level", "section", "indent"];
 const STATE = ["title", "phase", "level", "section", "blocking", "status", "doneAt", "note"];
@@ -61,19 +61,22 @@ export const checkQuestion = (model, expected, { code, detail }) => {
   same(detail.offersRollback, expected.offersRollback, "whether it offers a rollback");
   if (expected.removes && expected.needsReason) same(detail.count, expected.removes, "its count");
   if (!expected.outdates) return;
-  same(detail.renewable, model.stage !== "monitoring" && !model.rolledBack, "a promised new Go");
+  same(
+    detail.remedy !== "none",
+    model.stage !== "monitoring" && !model.rolledBack,
+    "a promised new Go",
+  );
 };
 
 const checkDecision = (model, { record, decisions }, now) => {
   const { snapshot } = decisions.at(-1);
   sameRows(snapshot.items, model.items, ["id", ...STATE], "the snapshot's items");
   sameRows(snapshot.removedBlockers, model.removals, REMOVAL, "the snapshot's removals");
-  const { version, unmetCount, waivedCount, openRequiredCount } = record.decisions.at(-1);
+  const { version, counts } = record.decisions.at(-1);
   const concerns = concernsIn(model, now);
-  const counts = ["unmetBlocker", "waivedBlocker", "openRequired"].map((kind) =>
-    countOf(concerns, kind),
-  );
-  same([unmetCount, waivedCount, openRequiredCount], counts, "the decision's counts");
+  for (const kind of ["unmetBlocker", "waivedBlocker", "waivedPost", "openRequired"]) {
+    same(counts[kind] ?? 0, countOf(concerns, kind), `the decision's count of ${kind}`);
+  }
   same(version, model.fields.version, "the decision's version");
 };
 
@@ -91,8 +94,12 @@ export const checkTrace = (model, { action, expected, reason, now }, view) => {
   const { detail, at } = view.events.at(-1);
   same([at, detail.reason], [now, reason ?? action.fields?.reason ?? null], "the event's reason");
   same(detail.outdatesGo, !!expected.outdates, "whether the event outdated the Go");
-  sameConcerns(detail.issues, expected.concerns ?? [], "the concerns that were accepted");
-  if (action.type === "decide") checkDecision(model, view, now);
+  sameConcerns(
+    detail.issues,
+    expected.kept?.() ?? expected.concerns ?? [],
+    "the concerns on record",
+  );
+  if (expected.decides) checkDecision(model, view, now);
   if (expected.step === "close") {
     const { closing } = view.record.release;
     sameConcerns(closing.issues, expected.concerns, "the closing issues");
@@ -103,7 +110,11 @@ export const checkTrace = (model, { action, expected, reason, now }, view) => {
   const names = detail.titles.length > 0 ? detail.titles : [detail.subject];
   same(names.map(titleIn).sort(), [...expected.titles].sort(), "the items that the event names");
   const removals = detail.changes.filter(({ field }) => field === "blockerRemoved");
-  same(detail.kind === "blockerRemoved" ? 1 : removals.length, expected.removes, "logged removals");
+  same(
+    detail.kind === "blockerRemoved" ? 1 : removals.length,
+    expected.removesBlocking,
+    "logged removals",
+  );
   if (/^item(Marked|Moved)$/.test(detail.kind)) {
     same(detail.notable, expected.touchesBlocker, "whether it is a key event");
   }
@@ -113,21 +124,23 @@ export const checkTrace = (model, { action, expected, reason, now }, view) => {
   }
 };
 
-const ALARMS = ["breach", "failedCheckpoint", "otherVersion", "waivedBlocker"];
+export const LASTING = ["deployedBeforeGo", "waivedBlocker", "waivedPost"];
+export const ALARMS = ["breach", "failedCheckpoint", "otherVersion", ...LASTING];
 const WATCHED = ["unmetBlocker", "standingNoGo", "outdatedGo", "openBlocking"];
 const AWAITED = ["awaitsDecision", "awaitsNewDecision", "awaitsDeploy"];
 const among = (kinds, wanted) => kinds.filter((kind) => wanted.includes(kind)).sort();
 
 const checkCard = (model, card, kinds) => {
   same(card.outcome, outcomeIn(model), "the card's outcome");
-  same(card.blockingCount, among(kinds, ["unmetBlocker"]).length, "the card's open blockers");
+  const counted = ["unmetBlocker", !["prep", "decision"].includes(model.stage) && "openBlocking"];
+  same(card.blockingCount, among(kinds, counted).length, "the card's open blocking items");
   if (model.closedAs) return;
   same([...card.alarms].sort(), among(kinds, ALARMS), "the card's alarms");
   if (model.stage === "monitoring") {
     same(among(card.reasons, WATCHED), among(kinds, WATCHED), "the Dashboard's reasons");
   }
   if (model.stage === "decision" && !model.rolledBack) {
-    const awaited = AWAITED[Number(!!model.decision) + Number(goStands(model))];
+    const awaited = AWAITED[Number(!!model.decision) + Number(outcomeIn(model) === "go")];
     same(among(card.reasons, AWAITED), [awaited], "what the card waits for");
   }
 };

@@ -1,14 +1,19 @@
 // What each action must do to the model: { refused }, { unchanged }, or whether it `asks` and
-// `needsReason`, with `apply(record, reason)`. The app's record only supplies the ids that it chose.
+// `needsReason`, with `apply(record, reason)`, after which `kept()` gives the concerns on its record.
+// The app's record only supplies the ids that it chose.
 import assert from "node:assert/strict";
 import {
   columnAt,
+  concernsIn,
   decidingBegan,
   goStands,
+  howRemoved,
   isBlocker,
   isNeeded,
+  isOver,
   mayRollBack,
   minuteOf,
+  theGo,
 } from "./gateModel";
 
 const REFUSED = { refused: true };
@@ -22,15 +27,9 @@ const moveTo = (model, stage) => {
   model.visited.add(stage);
 };
 
-const howRemoved = (then, now) => {
-  if (!then?.blocking) return null;
-  if (!now?.blocking) return now ? "unflagged" : "deleted";
-  return then.phase === "pre" && now.phase === "post" ? "movedToPost" : null;
-};
-
 // Any change to the list, as pairs of an item before and after, either of which may be null.
 const changeItems = (model, pairs, at) => {
-  const removed = pairs.filter(([then, now]) => howRemoved(then, now));
+  const removed = pairs.filter(([then, now]) => howRemoved(model, then, now));
   const raised = pairs.some(
     ([then, now]) =>
       isBlocker(now) && (!isBlocker(then) || (then.status === "done" && now.status !== "done")),
@@ -42,6 +41,7 @@ const changeItems = (model, pairs, at) => {
     titles: pairs.map(([then, now]) => (now ?? then).title),
     touchesBlocker: pairs.some(([then, now]) => then?.blocking || now?.blocking),
     removes: removed.length,
+    removesBlocking: removed.filter(([then]) => then.blocking).length,
     outdates,
     needsReason,
     asks: outdates || needsReason || pairs.some(([, now]) => !now),
@@ -49,9 +49,11 @@ const changeItems = (model, pairs, at) => {
       const gone = pairs.map(([then]) => then);
       model.items = model.items.filter((item) => !gone.includes(item));
       model.items.push(...pairs.flatMap(([, now]) => now ?? []));
-      model.outdated ||= outdates;
+      model.outdated ||= raised && !!theGo(model);
       for (const [then, now] of removed) {
-        model.removals.push({ ...then, itemId: then.id, how: howRemoved(then, now), reason, at });
+        const open = then.status !== "done";
+        const how = howRemoved(model, then, now);
+        model.removals.push({ ...then, itemId: then.id, how, reason, at, open, everOpen: open });
       }
     },
   };
@@ -100,8 +102,15 @@ const addItems = (model, inputs, now) => {
 const mark = (model, item, status, now) =>
   changeItems(model, [[item, { ...item, status, doneAt: status === "done" ? now : null }]], now);
 
+const recordDecision = (model, verdict, at) => {
+  model.decision = { verdict, at, fields: model.fields, items: [...model.items] };
+  if (verdict === "go") model.lastGo = model.decision;
+  if (verdict === "go" || !model.visited.has("deploy")) model.outdated = false;
+};
+
 const close = (model, action, now) => {
-  const stopped = ["prep", "decision"].includes(model.stage) && model.decision?.verdict === "nogo";
+  const stopped = ["prep", "decision"].includes(model.stage) && !model.rolledBack;
+  const decides = stopped && model.decision?.verdict !== "nogo";
   if (!model.rolledBack && !stopped && model.stage !== "monitoring") return REFUSED;
   const column = columnAt("close", model, now);
   let outcome = column.concerns.length > 0 ? "succeededWithIssues" : "succeeded";
@@ -111,9 +120,13 @@ const close = (model, action, now) => {
   return {
     ...column,
     outcome,
-    needsReason: column.needsReason && !model.rolledBack,
+    decides,
+    needsReason: decides || (column.needsReason && !model.rolledBack),
     offersRollback: alarming && mayRollBack(model),
-    apply: () => moveTo(Object.assign(model, { closedAs: outcome }), "complete"),
+    apply: () => {
+      if (decides) recordDecision(model, "nogo", now);
+      moveTo(Object.assign(model, { closedAs: outcome }), "complete");
+    },
   };
 };
 
@@ -134,6 +147,8 @@ const deleteRow = (list) => (model, action) => ({
     model.readings = model.readings.filter(({ metricId }) => metricId !== action.id);
   },
 });
+
+const NOT_KEPT_BY_A_ROLLBACK = ["breach", "openRequired", "noRollbackCriteria", "staleGo"];
 
 const ACTIONS = {
   addItem: (model, { fields }, now) => addItems(model, [fields], now),
@@ -175,7 +190,7 @@ const ACTIONS = {
     refused:
       model.stage !== "monitoring" ||
       (deployedAt !== model.deployedAt && minuteOf(deployedAt) > minuteOf(now)),
-    asks: minuteOf(deployedAt) < minuteOf(model.lastGoAt),
+    asks: minuteOf(deployedAt) < minuteOf(model.lastGo?.at),
     apply: () => (model.deployedAt = deployedAt),
   }),
 
@@ -183,19 +198,31 @@ const ACTIONS = {
     const mayGo = ["decision", "deploy"].includes(model.stage) && !model.rolledBack;
     if (!fields.reason.trim() || (verdict === "go" && !mayGo)) return REFUSED;
     const apply = () => {
-      model.decision = { verdict, fields: model.fields, items: [...model.items] };
-      model.outdated = false;
-      if (verdict === "go") model.lastGoAt = now;
-      else if (model.stage === "deploy" && !model.rolledBack) moveTo(model, "decision");
+      recordDecision(model, verdict, now);
+      if (verdict === "nogo" && model.stage === "deploy" && !model.rolledBack)
+        moveTo(model, "decision");
     };
-    return { ...(verdict === "go" && columnAt("go", model, now, fields.decider)), apply };
+    const decider = verdict === "go" ? fields.decider : undefined;
+    const kept = () =>
+      model.visited.has("deploy")
+        ? concernsIn(model, now, { decider }).filter(({ kind }) => kind !== "standingNoGo")
+        : columnAt("go", model, now, decider).concerns;
+    return {
+      ...(verdict === "go" && columnAt("go", model, now, decider)),
+      decides: true,
+      apply,
+      kept,
+    };
   },
   advance: (model, action, now) => {
     if (action.from !== model.stage) return UNCHANGED;
     if (model.rolledBack || model.stage === "monitoring") return close(model, action, now);
     if (model.stage === "prep") return { apply: () => moveTo(model, "decision") };
     if (model.stage === "deploy") {
-      const apply = () => moveTo(Object.assign(model, { deployedAt: now }), "monitoring");
+      const apply = () => {
+        model.shippedVersions.push(model.fields.version);
+        moveTo(Object.assign(model, { deployedAt: now }), "monitoring");
+      };
       return { ...columnAt("markDeployed", model, now), apply };
     }
     if (!model.decision) return REFUSED;
@@ -206,13 +233,24 @@ const ACTIONS = {
     asks: goStands(model),
     outdates: goStands(model),
     apply: () => {
-      model.outdated ||= goStands(model);
+      model.outdated ||= !!theGo(model);
       moveTo(model, "prep");
     },
   }),
-  rollBack: (model, { fields }) => ({
+  rollBack: (model, { fields }, now) => ({
     refused: !mayRollBack(model) || !fields.reason.trim(),
-    apply: () => (model.rolledBack = true),
+    apply: () => {
+      model.rolledBack = true;
+      model.shippedVersions.push(model.fields.version);
+    },
+    kept: () => [
+      ...concernsIn(model, now).filter(({ kind }) => !NOT_KEPT_BY_A_ROLLBACK.includes(kind)),
+      ...model.metrics
+        .filter((metric) =>
+          model.readings.some((one) => one.metricId === metric.id && isOver(metric, one)),
+        )
+        .map(({ name }) => ({ kind: "breach", about: name })),
+    ],
   }),
   close,
 

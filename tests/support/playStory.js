@@ -13,6 +13,7 @@ import {
 import { isAhead } from "./gateModel";
 import { expectedOf } from "./modelActions";
 import { actionOf, FIRST_FIELDS, minutesFrom } from "./randomActions";
+import { checkAgreement, checkNothingCleared } from "./recordChecks";
 import { situationsOfAction, situationsOfCopy, situationsOfState } from "./situations";
 
 // A clock that only the story moves, and ids that are the same in each run.
@@ -63,7 +64,16 @@ const userAction = async ({ desk, model, view, now, count }, action) => {
   const reason = expected.needsReason ? action.reason : null;
   expected.apply(after.record, reason);
   for (const reading of model.readings) reading.postdated = isAhead(reading, now);
-  checkHistory(view, after, { events: 1, decisions: Number(action.type === "decide") });
+  for (const removal of model.removals) {
+    const item = model.items.find(({ id }) => id === removal.itemId);
+    if (item) removal.open = item.status !== "done";
+    removal.everOpen ||= removal.open;
+  }
+  if (action.verdict === "nogo" || action.type === "rollBack" || (expected.removes && reason)) {
+    checkNothingCleared(view.record, after.record, now);
+    count(["a step that must clear nothing"]);
+  }
+  checkHistory(view, after, { events: 1, decisions: Number(!!expected.decides) });
   checkTrace(model, { action, expected, reason, now }, after);
   return { view: after };
 };
@@ -126,6 +136,7 @@ export const playStory = async (desk, device, { template, items, headStart, step
     if (!changed) return;
     Object.assign(scene, changed);
     checkState(scene.model, scene.view, device.now());
+    checkAgreement(scene.model, scene.view, device.now());
     count(situationsOfState(scene.model, device.now()));
   };
 

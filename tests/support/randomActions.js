@@ -83,6 +83,9 @@ const decision = (verdict) => ({
 });
 const inBulk = { bulk: fc.constant(true) };
 const rollBack = step(2, "rollBack", { fields: fc.record({ reason }) });
+const editVersion = step(2, "editDetails", {
+  fields: fc.record({ version: any(["v1", "v2", null]) }),
+});
 // Steps that chance alone would too seldom put in a row.
 const inARow = (weight, ...steps) => ({
   weight,
@@ -97,8 +100,13 @@ const anyStep = fc.oneof(
   step(2, "decide", decision("nogo")),
   inARow(1, step(1, "decide", decision("nogo")), rollBack),
   inARow(1, step(1, "decide", decision("nogo")), step(1, "close")),
+  inARow(
+    1,
+    step(1, "decide", decision("go")),
+    step(1, "moveClock", { minutes: any([1440, 4000]) }),
+  ),
   step(2, "backToPrep"),
-  step(2, "close"),
+  step(1, "close"),
   rollBack,
   inARow(1, rollBack, step(1, "decide", { ...decision("go"), verdict: any(VERDICTS) })),
   step(6, "cycleItem"),
@@ -117,13 +125,14 @@ const anyStep = fc.oneof(
   step(3, "deleteItems"),
   step(2, "deleteItems", inBulk),
   step(2, "editDetails", { fields: fc.oneof(oneOf(details), oneOf(details), some(details)) }),
-  step(2, "editDetails", { fields: fc.record({ version: any(["v1", "v2", null]) }) }),
+  editVersion,
+  inARow(1, step(1, "decide", decision("go")), editVersion),
   step(2, "correctDeployTime", { minutes: any([-600, -1, 0, 0.25, 5]) }),
   step(2, "saveCheckpoint", {
     edit: fc.boolean(),
     fields: fc.record({
       label: words,
-      dueOffsetMin: fc.nat(10_080),
+      dueOffsetMin: any([0, 5, 10_080]),
       status: any(CHECKPOINT_STATUSES),
       note: wordsOrNone,
     }),

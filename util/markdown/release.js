@@ -1,13 +1,14 @@
-import { isBlocker, itemsOfPhase, progressOf } from "../../rules/checklist";
-import { concernsOf } from "../../rules/concerns";
+import { itemsOfPhase, progressOf } from "../../rules/checklist";
+import { beyond, concernsOf } from "../../rules/concerns";
 import { latestDecision, outdatedCauses } from "../../rules/gate";
-import { byDueTime, lastEntryTime, latestReading } from "../../rules/monitoring";
-import { removedBlockersOf } from "../../rules/removals";
+import { byDueTime } from "../../rules/monitoring";
+import { removalsOf } from "../../rules/removals";
 import { depthsOf, sectionsOf } from "../../rules/sections";
 import { isComplete, shownOutcome } from "../../rules/stages";
+import { alarmsOf, endingConcerns, GATE_ALARMS, lacksBlockingItems } from "../../rules/status";
 import { PHASES } from "../../rules/values";
 import { causeText } from "../wording/gate";
-import { ALL_FACTS, factsOf, labelled } from "../wording/values";
+import { endingFacts, labelled, releaseFacts, withColon } from "../wording/values";
 import {
   checkpointLines,
   concernLines,
@@ -15,6 +16,7 @@ import {
   decisionText,
   entry,
   eventLines,
+  factLines,
   itemLines,
   metricLines,
   removalLines,
@@ -23,25 +25,31 @@ import {
 import { bullet, bullets, heading } from "./syntax";
 
 // A complete release has its closing issues instead of the other kinds.
-const SHOWN_WHEN_COMPLETE = ["otherVersion", "waivedBlocker", "changedSinceGo"];
+const SHOWN_WHEN_COMPLETE = [...GATE_ALARMS, "changedSinceGo"];
 
-const statusLines = (t, record, now) => {
-  const { stage, rollback, closing } = record.release;
+// Each concern stands once: under the outcome, as an alarm in the head, or with the rest below.
+const concernsByPlace = (record, now) => {
+  const ending = endingConcerns(record);
+  const alarms = beyond(ending, alarmsOf(record, now));
+  const all = concernsOf(record, { now }, isComplete(record) ? SHOWN_WHEN_COMPLETE : undefined);
+  return { ending, alarms, rest: beyond([...ending, ...alarms], all) };
+};
+
+const headLines = (t, record, { ending, alarms }, now) => {
+  const { release } = record;
   const decision = latestDecision(record);
-  const verdict = decision ? decisionText(t, decision) : t("outcome.none");
+  const verdict = decision ? decisionText(t, record, decision) : t("outcome.none");
+  const causes = outdatedCauses(record).map((cause) => causeText(t, cause));
   return [
     ...entry(labelled(t, "verdict", verdict), [labelled(t, "reason", decision?.reason)]),
-    ...entry(labelled(t, "outcome", t(`outcome.${shownOutcome(record)}`)), [
-      labelled(t, "rollbackReason", rollback?.reason),
-      labelled(t, "rolledBackAt", when(t, rollback?.at)),
-      labelled(t, "criteriaThen", rollback?.criteria),
-      labelled(t, "closingReason", closing?.reason),
-    ]),
-    ...concernLines(t, closing?.issues ?? [], 1),
+    bullet(labelled(t, "outcome", t(`outcome.${shownOutcome(record)}`))),
+    ...factLines(t, endingFacts(t, release, "zoned"), 1),
+    ...concernLines(t, ending, 1),
+    ...bullets(causes.map((cause) => withColon(t, t("decision.outdated"), cause))),
+    ...concernLines(t, alarms, 0),
     ...bullets([
-      ...outdatedCauses(record).map((cause) => `${t("decision.outdated")}: ${causeText(t, cause)}`),
-      labelled(t, "stage", t(`stage.${stage}`)),
-      !record.items.some(isBlocker) && t("gate.noBlockers"),
+      labelled(t, "stage", t(`stage.${release.stage}`)),
+      lacksBlockingItems(record) && t("gate.noBlockers"),
       labelled(t, "sharedAt", when(t, now)),
     ]),
   ];
@@ -67,28 +75,22 @@ const phaseBlocks = (t, items, phase) => {
 // `decisions` are whole, with their snapshots, and `events` are oldest first.
 export const releaseMarkdown = (t, record, { decisions, events, now }) => {
   const { release, items, checkpoints, metrics } = record;
-  const facts = factsOf(t, release, ALL_FACTS, "zoned").filter(({ field }) => field !== "title");
-  const concerns = concernsOf(
-    record,
-    { now },
-    isComplete(record) ? SHOWN_WHEN_COMPLETE : undefined,
-  );
+  const facts = releaseFacts(t, release, "zoned").filter(({ field }) => field !== "title");
+  const concerns = concernsByPlace(record, now);
   const outcome = shownOutcome(record);
   const listOf = (key, rows, linesOf) => part(t(key), rows.flatMap(linesOf));
   const blocks = [
     heading(1, release.title),
-    statusLines(t, record, now).join("\n"),
-    ...listOf("release.details", facts, ({ label, text }) => bullet(`${label}: ${text}`)),
-    ...part(t("decision.concerns"), concernLines(t, concerns, 0)),
+    headLines(t, record, concerns, now).join("\n"),
+    ...listOf("table.decisions", decisions, (row) => decisionLines(t, record, row)),
+    ...part(t("release.details"), factLines(t, facts, 0)),
+    ...part(t("decision.concerns"), concernLines(t, concerns.rest, 0)),
     ...PHASES.flatMap((phase) => phaseBlocks(t, items, phase)),
-    ...listOf("decision.removedBlockers", removedBlockersOf(record), (row) => removalLines(t, row)),
-    ...listOf("table.decisions", decisions, (row) => decisionLines(t, row)),
+    ...listOf("decision.removedBlockers", removalsOf(record), (row) => removalLines(t, row)),
     ...listOf("table.checkpoints", byDueTime(checkpoints), (row) =>
       checkpointLines(t, row, release, now),
     ),
-    ...listOf("table.metrics", metrics, (row) =>
-      metricLines(t, row, latestReading(record, row, now), lastEntryTime(release, now)),
-    ),
+    ...listOf("table.metrics", metrics, (row) => metricLines(t, record, row, now)),
     ...listOf("segment.timeline", events, (row) => eventLines(t, row, outcome)),
   ];
   return `${blocks.join("\n\n")}\n`;

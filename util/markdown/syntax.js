@@ -1,15 +1,19 @@
-// Builds Markdown in which the users' text renders exactly as typed.
+// Builds Markdown in which the users' text renders exactly as typed. A backslash inside a command or
+// an address would spoil it for whoever reads the file raw, so a line that needs one is set as code.
 
 // Japanese runs on with no space, so it is part of an address only where a path or value starts.
 const ADDRESS =
   /(?:https?:\/\/|\bwww\.)[a-z\d](?:[!#-;=?-[\]-_a-~]|(?<=[/=#])[^\0-\x7F\s\u3000-\u303F\uFF00-\uFF65]+)*/i;
 
-const escapeText = (text) =>
-  text
-    .replace(/[\\`*_[\]<>&~|#$@]/g, "\\$&")
-    // What is left of an address would become a link, with the escapes inside it showing.
-    .replace(/:(?=\/\/)/g, "\\:")
-    .replace(/(www)\./gi, "$1\\.");
+// What could start emphasis, code, maths, a link, a tag, an entity or a mention, or end a heading.
+const MARKUP = /[\\`*~$]|(?<![a-z\d])[_@]|_(?![a-z\d])|\][(:]|<\S|&#?\w+;|:\/\/|www\.|#\s*$/i;
+
+const asCode = (text) => {
+  const runs = text.match(/`+/g) ?? [];
+  const fence = "`".repeat(1 + Math.max(0, ...runs.map((run) => run.length)));
+  const padding = /^[` ]|`$/.test(text) ? " " : "";
+  return fence + padding + text + padding + fence;
+};
 
 const OPENER_OF = { ")": "(", "]": "[" };
 
@@ -26,33 +30,50 @@ const addressAtStartOf = (found) => {
   return found.slice(0, end);
 };
 
-// Nothing is escaped inside angle brackets or a code span, so an address can be used as it stands.
-const escapeAroundAddresses = (line) => {
-  let [escaped, rest] = ["", line];
+// The line's text and its addresses by turns, starting and ending with text.
+const splitAtAddresses = (line) => {
+  const parts = [];
+  let rest = line;
   for (let found = ADDRESS.exec(rest); found; found = ADDRESS.exec(rest)) {
     const address = addressAtStartOf(found[0]);
-    escaped += escapeText(rest.slice(0, found.index));
-    escaped += /^www/i.test(address) ? `\`${address}\`` : `<${address}>`;
+    parts.push(rest.slice(0, found.index), address);
     rest = rest.slice(found.index + address.length);
   }
-  return escaped + escapeText(rest);
+  return [...parts, rest];
 };
 
-const escapeLine = (line) =>
-  escapeAroundAddresses(line)
-    .replace(/^[-+=:]/, "\\$&")
-    .replace(/^(\d+)([.)])(?=\s|$)/, "$1\\$2")
-    .replace(/^[ \t]+/, (indent) => "&nbsp;".repeat(indent.length));
+// A plain address between spaces stays bare, and one in a sentence or alone is marked off. Null for
+// any other, which could be part of a command that the marks would spoil.
+const addressText = (before, address, after) => {
+  const isPlain = !MARKUP.test(address.replace(/^(https?:\/\/)?(www\.)?/i, ""));
+  const isWord = /(^| )$/.test(before) && /^( |$)/.test(after);
+  if (isPlain && isWord) return address;
+  if ((isWord && before) || /["'=]$/.test(before)) return null;
+  return /^www/i.test(address) ? asCode(address) : `<${address}>`;
+};
+
+const escapeLine = (line) => {
+  if (!line.trim()) return "&nbsp;";
+  const written = splitAtAddresses(line).map((part, at, parts) => {
+    if (at % 2 === 1) return addressText(parts[at - 1], part, parts[at + 1]);
+    return MARKUP.test(part) ? null : part;
+  });
+  if (written.includes(null) || /^\s/.test(line)) return asCode(line);
+  return written
+    .join("")
+    .replace(/^[-+=:>#|[]/, "\\$&")
+    .replace(/^(\d+)([.)])(?=\s|$)/, "$1\\$2");
+};
 
 export const heading = (level, text) =>
   `${"#".repeat(level)} ${escapeLine(text.replace(/\n/g, " "))}`;
 
 // One list entry. Further lines stay inside it, after a hard break.
-export const bullet = (text, { depth = 0, checked } = {}) => {
+// `before` and `after` are the app's own words around the user's text.
+export const bullet = (text, { depth = 0, before = "", after = "" } = {}) => {
   const indent = "  ".repeat(depth);
-  const box = checked === undefined ? "" : `[${checked ? "x" : " "}] `;
-  const lines = text.split("\n").map((line) => escapeLine(line) || "&nbsp;");
-  return `${indent}- ${box}${lines.join(`  \n${indent}  `)}`;
+  const lines = text.split("\n").map(escapeLine);
+  return `${indent}- ${before}${lines.join(`  \n${indent}  `)}${after}`;
 };
 
 // Entries for those of `texts` that are filled.

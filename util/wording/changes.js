@@ -1,5 +1,5 @@
 import { diffArrays } from "diff/lib/diff/array.js";
-import { dotted, valueText, wordFor } from "./values";
+import { dotted, valueText, withColon, wordFor } from "./values";
 
 // These name a thing that came or went, so they have no old value to show.
 const ONE_SIDED = /^(item|blocker)(Added|Deleted|Removed)$/;
@@ -16,8 +16,8 @@ export const describeChange = (t, { field, label, from, to }, { showNone, timePa
   };
 };
 
-export const changeText = ({ label, from, to }) =>
-  from === null ? `${label}: ${to}` : `${label}: ${from} → ${to}`;
+export const changeText = (t, { label, from, to }) =>
+  withColon(t, label, from === null ? to : `${from} → ${to}`);
 
 // Past this many changed lines the text counts as rewritten, and the search stops.
 const MOST_CHANGED_LINES = 200;

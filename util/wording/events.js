@@ -1,7 +1,9 @@
 import { describeChange } from "./changes";
 
-export const eventHeadline = (t, { kind, subject, titles = [] }) =>
-  t(`event.${kind}`, { subject, ...(kind.startsWith("items") && { count: titles.length }) });
+export const eventHeadline = (t, { kind, subject, notable, titles = [] }) => {
+  const key = kind === "readingAdded" && notable ? "breachAdded" : kind;
+  return t(`event.${key}`, { subject, ...(kind.startsWith("items") && { count: titles.length }) });
+};
 
 // A change of these only repeats the headline when the thing is new or gone.
 const NAMING_FIELDS = ["label", "name"];

@@ -1,13 +1,22 @@
 // The words for concerns, outdated Gos, removed blockers and decisions.
 import { groupedByKind } from "../../rules/concerns";
+import { CONCERN_KINDS } from "../../rules/concernTable";
+import { formatTime } from "../time";
 import { changedLinesOf, changeText, describeChange } from "./changes";
-import { dotted, labelled } from "./values";
+import { dotted, labelled, measureText, thresholdText, withColon } from "./values";
 
-const concernLine = (t, { subject, change, reason }, timePattern) =>
+const breachText = (t, name, reading, timePattern) =>
   dotted(
-    subject,
+    withColon(t, name, measureText(reading.value, reading.unit)),
+    thresholdText(t, reading),
+    labelled(t, "recordedAt", formatTime(t, reading.recordedAt, timePattern)),
+  );
+
+const concernLine = (t, { subject, reading, change, reason }, timePattern) =>
+  dotted(
+    reading ? breachText(t, subject, reading, timePattern) : subject,
     change &&
-      changeText(describeChange(t, changedLinesOf(change), { showNone: true, timePattern })),
+      changeText(t, describeChange(t, changedLinesOf(change), { showNone: true, timePattern })),
     labelled(t, "reason", reason),
   );
 
@@ -26,17 +35,13 @@ export const removalText = (t, { how, phase, status, restored }) =>
     t(`removal.${how}`),
     phase === "post" && t("phase.post"),
     t(`removal.was.${how === "leftOut" ? "neverDone" : status}`),
-    restored && t("removal.restored"),
+    restored && t(`removal.restored.${phase}`),
   );
 
-// What was open or waived at a decision, from its brief.
-export const tallyText = (t, { unmetCount, waivedCount, openRequiredCount }) => {
-  const counts = {
-    unmetBlocker: unmetCount,
-    waivedBlocker: waivedCount,
-    openRequired: openRequiredCount,
-  };
-  return dotted(
-    ...Object.entries(counts).map(([kind, count]) => count > 0 && t(`concern.${kind}`, { count })),
+// What was irregular at a decision, from its brief.
+export const tallyText = (t, { counts }) =>
+  dotted(
+    ...CONCERN_KINDS.map(
+      (kind) => counts[kind] > 0 && t(`concern.${kind}`, { count: counts[kind] }),
+    ),
   );
-};

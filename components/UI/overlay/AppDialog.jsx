@@ -6,28 +6,19 @@ import { BAR_TEXT_SCALE, colors, radius, space } from "../../../constants/tokens
 import { useWords } from "../../../hooks/useWords";
 import AppButton from "../AppButton";
 import AppText from "../AppText";
+import Badge from "../Badge";
 import OverlayTitle from "./OverlayTitle";
 
 // Asks one question, with buttons that name the action. `field` stays in view above them.
-// `confirm` and the optional `alternative` are { label, look, onPress }.
-const AppDialog = ({
-  title,
-  text,
-  confirm,
-  alternative,
-  cancelLabel,
-  onCancel,
-  field,
-  children,
-}) => {
+// Each of `buttons` is { label, look, onPress }, or falsy to leave it out.
+const AppDialog = ({ title, badge, text, buttons, onDismiss, field, children }) => {
   const t = useWords();
-  const shared = { style: layout.share, textScale: BAR_TEXT_SCALE };
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <View style={layout.fill}>
         <Modal
           visible
-          onDismiss={onCancel}
+          onDismiss={onDismiss}
           overlayAccessibilityLabel={t("common.dismiss")}
           style={styles.margins}
           contentContainerStyle={styles.surface}
@@ -41,19 +32,24 @@ const AppDialog = ({
               keyboardShouldPersistTaps="handled"
             >
               <OverlayTitle>{title}</OverlayTitle>
+              {badge && (
+                <View style={layout.wrap}>
+                  <Badge label={badge} tone="orange" />
+                </View>
+              )}
               {text && <AppText muted>{text}</AppText>}
               {children}
             </ScrollView>
             {field}
             <View style={layout.wrap}>
-              <AppButton
-                look="outlined"
-                label={cancelLabel ?? t("common.cancel")}
-                onPress={onCancel}
-                {...shared}
-              />
-              {alternative && <AppButton look="outlined" {...alternative} {...shared} />}
-              <AppButton {...confirm} {...shared} />
+              {buttons.filter(Boolean).map((button) => (
+                <AppButton
+                  key={button.label}
+                  {...button}
+                  textScale={BAR_TEXT_SCALE}
+                  style={layout.share}
+                />
+              ))}
             </View>
           </View>
         </Modal>

@@ -13,8 +13,12 @@ const SectionDialog = ({ labels, draft, onSave, close }) => {
   const form = useForm(BLANK, draft);
   const { save, cancel } = useDialogForm(form, onSave, close);
   const label = t("organize.setSection");
+  const buttons = [
+    { label: t("common.cancel"), look: "outlined", onPress: cancel },
+    { label, onPress: save },
+  ];
   return (
-    <AppDialog title={label} confirm={{ label, onPress: save }} onCancel={cancel}>
+    <AppDialog title={label} buttons={buttons} onDismiss={cancel}>
       <RestoredNotice form={form} />
       <SuggestingField
         {...form.field("section")}

@@ -1,19 +1,22 @@
 import { useWords } from "../../../hooks/useWords";
-import { concernsOf } from "../../../rules/concerns";
-import { concernGroups } from "../../../util/wording/gate";
-import BulletList from "../../UI/BulletList";
+import { beyond, concernsOf, withoutWaivers } from "../../../rules/concerns";
+import { WAIVER_KINDS } from "../../../rules/concernTable";
+import { endingConcerns } from "../../../rules/status";
 import Card from "../../UI/Card";
 import Section from "../../UI/Section";
+import ConcernList from "../ConcernList";
 
-// What is no longer as it was when the Go was given, old beside new.
+// What is no longer as it was when the Go was given, old beside new. The removals below it name
+// the waivers, and the notice above it what the ending kept.
 const ChangedSinceGo = ({ record }) => {
   const t = useWords();
-  const concerns = concernsOf(record, {}, ["otherVersion", "changedSinceGo"]);
+  const all = concernsOf(record, {}, ["otherVersion", "changedSinceGo", ...WAIVER_KINDS]);
+  const concerns = beyond(endingConcerns(record), withoutWaivers(all));
   if (concerns.length === 0) return null;
   return (
-    <Section title={t("decision.changedSinceGo")} aside={concerns.length}>
+    <Section title={t("decision.changedSinceGo")}>
       <Card>
-        <BulletList lines={concernGroups(t, concerns).flatMap(({ lines }) => lines)} />
+        <ConcernList concerns={concerns} atFirst={5} />
       </Card>
     </Section>
   );

@@ -2,6 +2,8 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
+import { WAIVER_KINDS } from "../../../rules/concernTable";
+import { shownVerdict } from "../../../rules/stages";
 import { copyDecisionSummary } from "../../../store/sharing";
 import { formatTime } from "../../../util/time";
 import { tallyText } from "../../../util/wording/gate";
@@ -16,15 +18,17 @@ import PastDecisionLink from "../PastDecisionLink";
 
 // Who decided what, why, when, on which version, and with what still open.
 // `opened` is for the head of the page that shows the decision as it stood.
-const DecisionCard = ({ release, decision, opened }) => {
+const DecisionCard = ({ record, decision, opened }) => {
   const t = useWords();
-  const { id, verdict, decider, reason, decidedAt, version, waivedCount } = decision;
+  const { id, decider, reason, decidedAt, version, counts } = decision;
+  const verdict = shownVerdict(record, decision);
+  const waivers = WAIVER_KINDS.filter((kind) => counts[kind]);
   const time = formatTime(t, decidedAt, opened ? "zoned" : "dateTime");
   const tally = tallyText(t, decision);
   return (
     <Card style={styles.card}>
       <View style={layout.wrap}>
-        <Badge label={t(`outcome.${verdict}`)} tone={outcomeTone(verdict, waivedCount)} />
+        <Badge label={t(`outcome.${verdict}`)} tone={outcomeTone(verdict, waivers.length)} />
         <AppText variant="title" muted={!decider} style={layout.shrink}>
           {decider ?? t("decision.noDecider")}
         </AppText>
@@ -36,8 +40,8 @@ const DecisionCard = ({ release, decision, opened }) => {
         </AppText>
         {!!tally && <AppText variant="secondary">{tally}</AppText>}
         <PillRow>
-          {!opened && <PastDecisionLink releaseId={release.id} decisionId={id} />}
-          <CopySummary copy={copyDecisionSummary(release, id)} />
+          {!opened && <PastDecisionLink releaseId={record.release.id} decisionId={id} />}
+          <CopySummary copy={copyDecisionSummary(record, id)} />
         </PillRow>
       </View>
     </Card>

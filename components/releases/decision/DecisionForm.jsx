@@ -20,7 +20,7 @@ import DeciderField from "./DeciderField";
 const DecisionForm = ({ record, request }) => {
   const t = useWords();
   const { announce } = useFeedback();
-  const { id, owner, approver } = record.release;
+  const { id, owner } = record.release;
   const reveal = useReveal();
   const view = useRef(null);
   const perform = useReleaseAction(id);
@@ -49,12 +49,7 @@ const DecisionForm = ({ record, request }) => {
     <View ref={view} collapsable={false}>
       <Card>
         <RestoredNotice form={form} />
-        <DeciderField
-          field={form.field("decider")}
-          owner={owner}
-          approver={approver}
-          lastDecider={record.decisions.findLast(({ decider }) => decider)?.decider}
-        />
+        <DeciderField field={form.field("decider")} record={record} />
         <TextField {...form.field("reason")} required multiline />
         <View style={layout.wrap}>
           <AppButton

@@ -37,7 +37,7 @@ const DecisionSegment = ({ record, now, visit, deciding, onShowItem }) => {
     scroll.current?.scrollToTop();
   }, [decisions.length, release.stage]);
 
-  const card = (one) => <DecisionCard key={one.id} release={release} decision={one} />;
+  const card = (one) => <DecisionCard key={one.id} record={record} decision={one} />;
   const last = latest && <Section title={t("decision.last")}>{card(latest)}</Section>;
   // A decision that still holds is the first thing to know. An outdated one is background.
   const lastComesFirst = !isOutdated(record) || isComplete(record);

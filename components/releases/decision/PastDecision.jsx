@@ -24,13 +24,13 @@ const rowsOf = (snapshot) =>
   );
 
 // The decision `row` as it stood, whatever has changed since.
-const PastDecision = ({ record: { release }, row }) => {
+const PastDecision = ({ record, row }) => {
   const t = useWords();
-  const leave = useLeave(releasePath(release.id));
+  const leave = useLeave(releasePath(record.release.id));
   const { record: decision, ...load } = useRecord("decision", row.id);
   const header = (
     <View style={layout.fields}>
-      <DecisionCard release={release} decision={row} opened />
+      <DecisionCard record={record} decision={row} opened />
       {decision ? <SnapshotFacts decision={decision} /> : <LoadingOrFailed {...load} />}
     </View>
   );

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { useWords } from "../../../hooks/useWords";
 import { groupedBy } from "../../../rules/collections";
-import { removedBlockersOf } from "../../../rules/removals";
+import { removalsOf } from "../../../rules/removals";
 import { formatTime } from "../../../util/time";
 import { removalText } from "../../../util/wording/gate";
 import { dotted } from "../../../util/wording/values";
@@ -14,7 +14,7 @@ import ShowMore from "../../UI/ShowMore";
 // Every blocker that was taken out of the gate: how, when and why, the latest step first.
 const RemovedBlockers = ({ record }) => {
   const t = useWords();
-  const byItem = [...groupedBy(removedBlockersOf(record).reverse(), ({ itemId }) => itemId)];
+  const byItem = [...groupedBy(removalsOf(record).reverse(), ({ itemId }) => itemId)];
   if (byItem.length === 0) return null;
 
   const history = ([itemId, entries]) => (

@@ -1,7 +1,8 @@
 import { useWords } from "../../../hooks/useWords";
-import { isBlocker } from "../../../rules/checklist";
+import { withoutWaivers } from "../../../rules/concerns";
 import { concernsThen, recordAsItStood } from "../../../rules/snapshots";
-import { ALL_FACTS, factsOf } from "../../../util/wording/values";
+import { lacksBlockingItems } from "../../../rules/status";
+import { factsOf, releaseFacts } from "../../../util/wording/values";
 import AppText from "../../UI/AppText";
 import Card from "../../UI/Card";
 import FactList from "../../UI/FactList";
@@ -15,7 +16,9 @@ const SnapshotFacts = ({ decision }) => {
   if (!decision.snapshot) return <AppText muted>{t("past.noSnapshot")}</AppText>;
 
   const record = recordAsItStood(decision.snapshot);
-  const concerns = concernsThen(decision);
+  // The removals name the waivers.
+  const concerns = withoutWaivers(concernsThen(decision));
+  const facts = [...releaseFacts(t, record.release), ...factsOf(t, record.release, ["stage"])];
   const part = (key, content) => (
     <Section title={t(key)}>
       <Card>{content}</Card>
@@ -23,13 +26,10 @@ const SnapshotFacts = ({ decision }) => {
   );
   return (
     <>
-      {!record.items.some(isBlocker) && <AppText muted>{t("gate.noBlockers")}</AppText>}
+      {lacksBlockingItems(record) && <AppText muted>{t("gate.noBlockers")}</AppText>}
       {concerns.length > 0 && part("past.concerns", <ConcernList concerns={concerns} />)}
       <RemovedBlockers record={record} />
-      {part(
-        "past.details",
-        <FactList facts={factsOf(t, record.release, [...ALL_FACTS, "stage"])} />,
-      )}
+      {part("past.details", <FactList facts={facts} />)}
     </>
   );
 };

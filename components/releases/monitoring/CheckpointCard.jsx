@@ -2,7 +2,7 @@ import { Check, Clear, Timer } from "../../../constants/icons";
 import { toneOf } from "../../../constants/tokens";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useWords } from "../../../hooks/useWords";
-import { dueAt, isCheckpointOverdue } from "../../../rules/monitoring";
+import { checkpointState, dueAt } from "../../../rules/monitoring";
 import { CHECKPOINT_STATUSES } from "../../../rules/values";
 import { formatTime } from "../../../util/time";
 import { dotted } from "../../../util/wording/values";
@@ -33,8 +33,8 @@ const CheckpointCard = ({ checkpoint, release, now, perform, readOnly }) => {
         onEdit={() => openReleasePage(checkpoint.releaseId, `checkpoint?row=${id}`)}
         onDelete={() => perform({ type: "deleteCheckpoint", id })}
       />
-      {!readOnly && isCheckpointOverdue(checkpoint, release, now) && (
-        <IconLine icon={Timer} tone="red" text={t("monitoring.overdue")} />
+      {checkpointState(checkpoint, release, now) === "overdue" && (
+        <IconLine icon={Timer} tone="red" text={t("status.overdue")} />
       )}
       {note && <AppText selectable>{note}</AppText>}
       <PillRow role="radiogroup" aria-label={label}>

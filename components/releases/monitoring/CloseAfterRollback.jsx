@@ -14,7 +14,7 @@ const CloseAfterRollback = ({ releaseId, rolledBack }) => {
   useEffect(() => {
     if (!rolledBack || !inFront || asked.current) return;
     asked.current = true;
-    report(() => perform({ type: "close" }));
+    report(() => perform({ type: "close", unasked: true }));
   }, [rolledBack, inFront, perform, report]);
   return null;
 };

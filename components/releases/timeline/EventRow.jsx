@@ -28,16 +28,18 @@ const LOOKS = {
 };
 
 // One event on the timeline's rail, under its day's heading if it is that day's first.
-const EventRow = ({ event, opensDay, outcome }) => {
+const EventRow = ({ event, previousAt, outcome }) => {
   const t = useWords();
   const { at, releaseId } = event;
+  const day = formatTime(t, at, "day");
+  const opensDay = !previousAt || day !== formatTime(t, previousAt, "day");
   const detail = detailOf(event);
   const [icon, tone] = LOOKS[detail?.kind] ?? LOOKS[event.type];
   return (
     <View>
       {opensDay && (
         <AppText variant="title" role="heading" aria-level={2} style={styles.day}>
-          {formatTime(t, at, "day")}
+          {day}
         </AppText>
       )}
       <View style={styles.row}>

@@ -7,7 +7,6 @@ import { usePagedList } from "../../../hooks/useList";
 import { useWords } from "../../../hooks/useWords";
 import { shownOutcome } from "../../../rules/stages";
 import { blockerNames } from "../../../rules/timeline";
-import { localDayOf } from "../../../util/time";
 import AppText from "../../UI/AppText";
 import LoadingOrFailed from "../../UI/page/LoadingOrFailed";
 import RowList from "../../UI/page/RowList";
@@ -19,10 +18,7 @@ import EventRow from "./EventRow";
 const [EVENT_HEIGHT, ABOVE_EVENTS] = [78, 230];
 const keyOf = ({ event }) => event.id;
 
-const withDays = (event, index, events) => ({
-  event,
-  opensDay: index === 0 || localDayOf(event.at) !== localDayOf(events[index - 1].at),
-});
+const withPrevious = (event, index, events) => ({ event, previousAt: events[index - 1]?.at });
 
 // The release's events, grouped by day and read a page at a time.
 const TimelineSegment = ({ record, now, paused }) => {
@@ -56,7 +52,7 @@ const TimelineSegment = ({ record, now, paused }) => {
   const loaded = !!rows && !load.failed;
   return (
     <RowList
-      rows={loaded ? rows.map(withDays) : []}
+      rows={loaded ? rows.map(withPrevious) : []}
       keyOf={keyOf}
       renderRow={(row) => <EventRow {...row} outcome={outcome} />}
       rowHeight={EVENT_HEIGHT}

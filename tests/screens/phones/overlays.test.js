@@ -25,9 +25,10 @@ const answer = jest.fn();
 const dialog = (
   <AppDialog
     title="Snapshot taken"
-    confirm={{ label: "Delete", onPress: () => answer("delete") }}
-    alternative={{ label: "Keep", onPress: () => answer("keep") }}
-    onCancel={() => answer("cancel")}
+    buttons={["Cancel", "Keep", "Delete"].map((label) => ({
+      label,
+      onPress: () => answer(label.toLowerCase()),
+    }))}
   />
 );
 const choices = [..."123456789"].map((run) => ({ icon: Pencil, label: `Choice ${run}`, run }));

@@ -178,10 +178,10 @@ test("a blocker cannot be smuggled to n/a", async () => {
     await tap("Save");
   };
   await flip();
-  await tap("Remove blocker");
+  await tap("Waive");
   sees("This is required.");
   await fill({ Reason: "Not needed" });
-  await tap("Remove blocker");
+  await tap("Waive");
   await tick("Backup");
   await tick("Backup");
   expect(item("Backup")).toBePartiallyChecked();
@@ -200,7 +200,7 @@ test("a rollback stays the outcome through to complete", async () => {
   await fill({ Reason: "Errors at 4%" });
   await tap("Record rollback");
   expect((await onlyRelease()).release).toMatchObject({ stage: "deploy", outcome: "rolledBack" });
-  await tap("Cancel");
+  await tap("Keep it open");
   await nextStage("Close release");
 
   expect((await onlyRelease()).release).toMatchObject({

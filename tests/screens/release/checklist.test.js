@@ -214,7 +214,8 @@ describe("the meeting", () => {
     expect(phone.clipboard.split("\n")).toEqual([
       "Go: Spring release (checkout · 4.12)",
       "Decided by: Ops",
-      "Time: Jan 10, 2027, 9:20 AM UTC+00:00",
+      "Decided at: Jan 10, 2027, 9:20 AM UTC+00:00",
+      "Scheduled time: Jan 15, 2099, 10:00 AM UTC+00:00",
       "Reason: All is ready",
     ]);
     await tab("Timeline");

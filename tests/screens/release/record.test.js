@@ -264,7 +264,7 @@ describe("the decision", () => {
       "1 checkpoint failed",
       "Logs",
       "1 metric in breach",
-      "errors",
+      /^errors: /,
       "The last decision is No-Go",
     );
   });
