@@ -51,6 +51,12 @@ test("the preview draws further rows though the browser is never idle", async ({
   await expect(page.getByRole("checkbox", { name: "Step 25", exact: true })).toBeAttached();
 });
 
+test("a tap on the drawn switch makes its row blocking", async ({ phone, page }) => {
+  await paste(phone, "Tag");
+  await page.getByRole("switch").click({ position: { x: 30, y: 15 } });
+  await expect(page.getByRole("switch", { name: "Blocking: Tag" })).toBeChecked();
+});
+
 test("a long path wraps within its row", async ({ phone, page }) => {
   const path = "apps/storefront/src/constants/release/checkout/version.js";
   await paste(phone, `- [ ] ${path}`);
@@ -74,7 +80,7 @@ for (const language of ["en", "ja"]) {
       page,
     }) => {
       await paste(phone, readFileSync(`tests/fixtures/runbook.${language}.md`, "utf8"), language);
-      await expect(page.getByRole("button", { name: /2\. / })).toBeVisible();
+      await expect(page.getByRole("checkbox", { name: /queue|キュー/ })).toBeVisible();
 
       const { violations } = await new AxeBuilder({ page }).analyze();
       expect(violations.filter(({ impact }) => ["serious", "critical"].includes(impact))).toEqual(

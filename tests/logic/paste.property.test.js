@@ -14,6 +14,7 @@ const SHAPES = [
   ...['- [ ] [@](https://a.example/@ "@") ![@](@.png)', "[@]: ./@", "---\nname: @\n---"],
   ...["|@|Task|\n|-|-|\n|@|@|\n|@||\n|⬜|@|@|", "|Phase|@|\n|-|-|\n|@|@|\n||@ @ @|"],
   ...['No\tTask\t@\n1\t"@\n@"\t@\n2\t\t@', "@\t@\n@\t@\t@", 'Task,Owner\n"@, @",@\n@,@'],
+  ...["✅ @", "- ❌ @", "[必] @", "$ @", "  cd /@\n  # @\n  > @", "**@:**", "|@|\n|-|\n|`@|@`|"],
   ...["## References", "## 1. @\n```\n@\n```", "|@|@|\n|-|-|\n|@|@|"],
   ...[`- [ ] ${"@ ".repeat(50)}`, `## ${"@ ".repeat(50)}`, `# ${"@ ".repeat(25)}`],
 ];
@@ -55,13 +56,26 @@ test("every word is in a title, a description, a section or Left out, whatever i
     for (const starts of group ? [group.starts, [group.lines[pick % group.lines.length].at]] : []) {
       const marks = withMark({}, starts, { taken: true });
       const next = resultOf(text, marks);
-      const rows = next.sections.flatMap((section) => section.rows.map(({ at }) => at));
+      const rows = next.sections.flatMap((section) => section.rows.map(({ line }) => line.at));
       expect(rows).toEqual(expect.arrayContaining(starts));
       expect(lostWords(text, next)).toEqual([]);
       expectSound(next, marks);
     }
   });
   fc.assert(property, { seed: 12, numRuns: 1000 });
+});
+
+test("making a row blocking changes nothing else", () => {
+  const property = fc.property(mixedText, fc.nat(), (text, pick) => {
+    const { sections, items } = resultOf(text);
+    fc.pre(items.length > 0);
+    const place = pick % items.length;
+    const { line } = sections.flatMap(({ rows }) => rows)[place];
+    expect(resultOf(text, { [line.at]: { blocking: true } }).items).toEqual(
+      items.map((item, index) => ({ ...item, blocking: index === place })),
+    );
+  });
+  fc.assert(property, { seed: 12, numRuns: 300 });
 });
 
 const SPLINTERS = [

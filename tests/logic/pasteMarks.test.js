@@ -33,3 +33,28 @@ test.each([
 ])("a mark passes to no other row when %s", (name, texts) => {
   expect(blockersAfter(...texts)).toEqual([]);
 });
+
+test("a draft of the first release opens with its choices", () => {
+  const text = "- A\n- B\n## 1. Stop\n~~~\nx\n~~~\n## 2. Start\n~~~\ny\n~~~\n- It is up\n## Z\n- C";
+  const marks = {
+    top: { skipped: false, phase: "post" },
+    0: { dropped: true },
+    1: { blocking: true, open: true },
+    2: { taken: true, level: "optional" },
+    10: { blocking: true },
+    11: { skipped: true },
+    "gone D": { blocking: true },
+  };
+  expect(itemsOfPaste({ text, phase: "pre", marks })).toMatchObject([
+    { title: "B", phase: "post", blocking: true },
+    { title: "1. Stop", phase: "pre", level: "optional" },
+    { title: "2. Start", phase: "pre", level: "required" },
+    { title: "It is up", phase: "pre", blocking: true },
+  ]);
+});
+
+test("an older draft's choice for a heading that is now an item reaches no later step", () => {
+  const text = "## 1. Stop\n$ stop\n- It is down\n## 2. Start\n$ start";
+  const items = itemsOfPaste({ text, phase: "pre", marks: { 0: { phase: "post" } } });
+  expect(items.map(({ phase }) => phase)).toEqual(["post", "pre"]);
+});

@@ -1,4 +1,5 @@
 import { emptyPaste, itemsOfPaste, resultOfPaste } from "../../util/paste";
+import { withPostFrom } from "../../util/paste/marks";
 
 const itemsOf = (text, values) => itemsOfPaste({ ...emptyPaste(), text, ...values });
 const under = (...headings) => headings.map((heading) => `## ${heading}\n- [ ] A`).join("\n");
@@ -57,7 +58,8 @@ test.each([
   "After",
   "Post-release tasks",
   "After the deploy",
-  "One week after",
+  "Post-release checks",
+  "🚀 Deploy steps (10 min)",
   "Ａｆｔｅｒ",
   "ﾘﾘｰｽ後",
   "リリース後",
@@ -72,6 +74,9 @@ test.each([
   "Database",
   "Blog post",
   "After code freeze",
+  "One week after",
+  "After 17:00",
+  "Rollback (dry run)",
   "Before and after",
   "リリース前後",
   "Deploy",
@@ -80,13 +85,77 @@ test.each([
   expect(phasesOf(under(heading), { phase: "post" })).toEqual(["post"]);
 });
 
-test("the deploy and its checks are post-release once a section has said what comes before", () => {
-  const text = under("Validation", "Before", "Deploy", "Smoke tests", "Approvals");
-  expect(phasesOf(text)).toEqual(["pre", "pre", "post", "post", "pre"]);
+test.each([
+  ["Readiness|Deployment|Monitoring|Security validation", "pre pre pre pre"],
+  ["Before|Deploy|Smoke tests|After", "pre post pre post"],
+  ["Deploy|After", "pre post"],
+  ["Before|Deploy|Before the cutover|After", "pre pre pre post"],
+  ["リリース前|本番作業|リリース後", "pre post post"],
+])("a bare deploy is post only between before and after: %s", (headings, phases) => {
+  expect(phasesOf(under(...headings.split("|"))).join(" ")).toBe(phases);
 });
 
-test("an outer heading decides the phase", () => {
-  expect(phasesOf("# Now\n- A\n# After\n## Preparation of 2.1\n- B")).toEqual(["pre", "post"]);
+test.each([
+  ["Before the deploy", "Rollback plan", "pre required"],
+  ["Before the deploy", "Rollback", "pre required"],
+  ["After the deploy", "Database", "post required"],
+  ["After the deploy", "Rollback", "post optional"],
+  ["After the deploy", "Before the switch", "pre required"],
+  ["Rollback", "Database", "post optional"],
+  ["Rollback", "Approval", "pre required"],
+  ["Deploy steps", "Backups", "pre required"],
+])("under “%s”, the items of “%s” are %s", (outer, inner, expected) => {
+  const [, { phase, level }] = itemsOf(`${under("Build")}\n## ${outer}\n### ${inner}\n- [ ] B`);
+  expect(`${phase} ${level}`).toBe(expected);
+});
+
+test.each([
+  ["a title that says after", "# Post-release checks\n## Logs\n- A", "post required"],
+  ["a title that says before", "# Pre-release\n## Rollback\n- A", "pre required"],
+  ["a title that says both", "# Pre- and post-release\n## After\n- A", "post required"],
+  ["any other title", "# Rollback procedure\n## Backups\n- A", "pre required"],
+  ["a label amid steps", "1. Migrate\n\n**Rollback:**\n- Restore\n\n2. Sign off", "pre required"],
+  ["a label amid boxes", "- [ ] Migrate\nRollback:\n- Restore\n- [ ] Sign off", "pre required"],
+  ["a lead-in", "## Deploy steps\nIn this order:\n1. A", "post required"],
+  [
+    "a bare Rollback over its plan",
+    "## Rollback\n- Plan is written\n- Image is kept",
+    "pre required",
+  ],
+  ["a plain line that reads Rollback", "Backups\nRollback\nSign-off", "pre required"],
+])("the phase and level under %s", (name, text, expected) => {
+  const { phase, level } = itemsOf(text).at(-1);
+  expect(`${phase} ${level}`).toBe(expected);
+});
+
+test.each([
+  ["Migrate (if applicable)", "recommended"],
+  ["If applicable, migrate", "recommended"],
+  ["告知する（該当する場合）", "recommended"],
+  ["Run the tests (optional: with coverage)", "required"],
+])("the item “%s” is %s", (title, level) => {
+  expect(itemsOf(title)).toMatchObject([{ title, level }]);
+});
+
+test("a comment in an indented block is no heading", () => {
+  const text = "## After the deploy\n\n    # warm the cache\n    warm all\n\n- [ ] A\n- [ ] B";
+  const after = { section: "After the deploy", phase: "post" };
+  expect(itemsOf(text)).toMatchObject([after, after]);
+});
+
+test("Post from here does not reach back to the first part of a section that resumes", () => {
+  const text = "- [ ] A\n- DB\n  - [ ] B\n- [ ] C\n- CDN\n  - [ ] D";
+  const { sections } = resultOfPaste({ ...emptyPaste(), text });
+  const marks = withPostFrom({}, sections, sections[2].at);
+  expect(phasesOf(text, { marks })).toEqual(["pre", "pre", "post", "post"]);
+});
+
+test.each([
+  ["pre", ["Before", "Logs"]],
+  ["post", ["Logs", "After", "Rollback"]],
+])("a %s template skips the sections of the other phase", (phase, sections) => {
+  const items = itemsOf(under("Before", "Logs", "After", "Rollback"), { phase, fixedPhase: true });
+  expect(items).toMatchObject(sections.map((section) => ({ section, phase })));
 });
 
 test.each([
@@ -97,13 +166,20 @@ test.each([
   ["Emergency response", "post", "optional"],
   ["トラブルシューティング", "post", "optional"],
   ["Emergency contacts", "pre", "required"],
+  ["Rollback plan", "pre", "required"],
+  ["Checks on the message broker", "pre", "required"],
+  ["Sign-off on failover plan", "pre", "required"],
+  ["Hypercare plan", "pre", "required"],
+  ["切り戻し手順の確認", "pre", "required"],
+  ["Security checks (not optional)", "pre", "required"],
+  ["Mobile (if applicable)", "pre", "recommended"],
   ["障害対応の準備", "pre", "required"],
   ["Rollback readiness", "pre", "required"],
   ["切り戻しの準備", "pre", "required"],
   ["Extras (optional)", "pre", "optional"],
   ["推奨", "pre", "recommended"],
 ])("the items under “%s” are %s and %s", (heading, phase, level) => {
-  expect(itemsOf(under("Build", heading))[1]).toMatchObject({ phase, level });
+  expect(itemsOf(under("Preparation", heading))[1]).toMatchObject({ phase, level });
 });
 
 test("the user's phase, level and skip win over the guess", () => {

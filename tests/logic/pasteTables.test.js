@@ -54,6 +54,18 @@ test.each([
   ["a repeated header", "Task\tOwner\nTag\tDev\nTask\tOwner\nPush\tOps", "Tag|Push"],
   ["a cell that starts with a quote", 'Task\tOwner\n"Go" call\tDev\nPush\tOps', '"Go" call|Push'],
   ["a Step column of numbers", "|Step|Work|\n|-|-|\n|1|Tag|\n|2|Push|", "Tag|Push"],
+  [
+    "a Step column with letters",
+    "Step,Description,Done\n1,Tag,\n1a,Sign,\n2,Push,\n2a,Tell,",
+    "Tag|Sign|Push|Tell",
+  ],
+  ["a Task column of keys", "Task\tWork\nREL-101\tTag\nREL-102\tPush", "Tag|Push"],
+  [
+    "a row with stray quotes",
+    'No,Task,Done\n1,"Build, sign",\n2,"Tag "v1" now",\n3,"Push, tell",',
+    'Build, sign|"Tag "v1" now"|Push, tell',
+  ],
+  ["a row whose quote is never closed", 'No,Task\n1,"Tag\n2,"Push, tell"', '"Tag|Push, tell'],
   ["boxes in the title cells", "|Task|Who|\n|-|-|\n|[ ] Tag|Dev|\n|[x] Push|Ops|", "Tag|Push"],
   [
     "sentences with commas",
@@ -86,6 +98,12 @@ test("a lone cell outside the title column heads a section", () => {
   expect(itemsOf("No\tTask\n1\tTag\nAfter\t\n2\tSmoke")).toMatchObject([
     { title: "Tag", section: null },
     { title: "Smoke", section: "After" },
+  ]);
+});
+
+test("a bar between backticks stays in its cell", () => {
+  expect(itemsOf("|Task|How|Owner|\n|-|-|-|\n|Look|`get pods | grep api`|Ops|")).toMatchObject([
+    { title: "Look", description: "How: get pods | grep api\nOwner: Ops" },
   ]);
 });
 

@@ -1,76 +1,55 @@
-// A paste as its form holds it, { text, phase, marks }, and the items that it comes to.
+// Turns a paste, { text, phase, marks }, into its preview and its items. Read from here down: each
+// stage is a file, and none changes what it is given.
 import { lruMemoize } from "@reduxjs/toolkit";
-import { Refusal } from "../../rules/refusals";
-import { fitsIn } from "../../rules/text";
-import { LIMITS } from "../../rules/values";
-import { levelTagOf } from "./meaning";
-import { previewOfPaste } from "./preview";
+import { withChoices } from "./choices";
+import { withGuesses } from "./guesses";
+import { pickItemLines } from "./itemLines";
+import { leftOutOf } from "./leftOut";
+import { itemsRefusalOf, lengthRefusalOf } from "./limits";
+import { readLines } from "./lines";
+import { outlineOf } from "./outline";
+import { rowsOf } from "./rows";
+import { groupInSections } from "./sections";
 
 const NO_MARKS = {};
+const NO_PREVIEW = { sections: [], tables: [], leftOut: [], leftOutCount: 0, items: [] };
 
-// `phase` is for the sections whose heading names none.
+// `phase` is for the sections whose heading names none, and `marks` are the user's choices.
 export const emptyPaste = (phase = "pre") => ({ text: "", phase, marks: NO_MARKS });
 
-export const lengthRefusalOf = (text) =>
-  fitsIn(text, LIMITS.pastedText) ? null : new Refusal("pasteTooLong", { max: LIMITS.pastedText });
-
-const refusalOf = (items) => {
-  if (items.length === 0) return new Refusal("nothingToPaste");
-  if (items.length > LIMITS.pastedItems) {
-    return new Refusal("tooManyItems", { max: LIMITS.pastedItems });
-  }
-  const place = 1 + items.findIndex((item) => !fitsIn(item.description ?? "", LIMITS.longText));
-  return place ? new Refusal("entryTooLong", { place, max: LIMITS.longText }) : null;
-};
-
-// Most marks do not change how the text is read, so they must not cost another reading.
-const read = lruMemoize((text, shaping) => previewOfPaste(text, JSON.parse(shaping)));
-const shapingOf = (marks) =>
-  JSON.stringify(
-    Object.fromEntries(
-      Object.entries(marks)
-        .filter(([, { taken, column }]) => taken || column !== undefined)
-        .map(([at, { taken, column }]) => [at, { taken, column }]),
-    ),
-  );
-
-const itemsOf = (section, marks) => {
-  const { name, phase, skipped, rows } = section;
-  // The children of a dropped row move out, or they would seem to belong to the row above it.
-  let keptParents = [];
-  return (skipped ? [] : rows).flatMap(({ at, title, description, indent: depth }) => {
-    const { dropped, blocking = false } = marks[at] ?? {};
-    keptParents = keptParents.filter((parent) => parent < depth);
-    if (dropped) return [];
-    const indent = keptParents.push(depth) - 1;
-    const level = marks[section.at]?.level ?? levelTagOf(title) ?? section.level;
-    return { title, description, section: name, indent, level, blocking, phase };
-  });
-};
-
-const resolve = lruMemoize((text, phase, marks) => {
+const resolve = lruMemoize((text, marks, phase, fixedPhase) => {
   const tooLong = lengthRefusalOf(text);
-  const { tables, leftOut, ...found } = read(tooLong ? "" : text, shapingOf(marks));
-  const sections = found.sections.map((section) => {
-    const mark = marks[section.at];
-    const chosen = {
-      ...section,
-      phase: mark?.phase ?? section.guess.phase ?? phase,
-      level: mark?.level ?? section.guess.level,
-      skipped: !!mark?.skipped,
-    };
-    return { ...chosen, items: itemsOf(chosen, marks) };
-  });
+  if (tooLong) return { ...NO_PREVIEW, refusal: tooLong };
+
+  // 1. The text becomes lines, each with its kind and with the line and heading that hold it.
+  const { lines, tables, links } = readLines(text, marks);
+  // 2. Of the lines, a set is picked to be the items.
+  const itemLines = pickItemLines(lines, marks);
+  // 3. Those become an outline: each with the lines that describe it and the headings over it.
+  const outline = outlineOf(lines, itemLines, marks, links);
+  // 4. The outline is worded as rows, each with a title and a description.
+  const rows = rowsOf(outline, links);
+  if (rows.length < outline.length) return { ...NO_PREVIEW, refusal: itemsRefusalOf(rows) };
+  // 5. Each row gets a guess at its phase and level, from its headings.
+  const guessedRows = withGuesses(rows);
+  // 6. Neighbouring rows with the same heading and guess become a section.
+  const guessedSections = groupInSections(guessedRows, marks);
+  // 7. The user's choices go over the guesses, which gives each section its items.
+  const sections = withChoices(guessedSections, { marks, phase, fixedPhase });
+  // 8. The lines that no section shows are gathered in groups, as Left out.
+  const leftOut = leftOutOf(lines, sections);
+
   const items = sections.flatMap((section) => section.items);
-  const leftOutCount = leftOut.reduce((sum, { lines }) => sum + lines.length, 0);
-  return { sections, tables, leftOut, leftOutCount, items, refusal: tooLong ?? refusalOf(items) };
+  const leftOutCount = leftOut.reduce((sum, group) => sum + group.lines.length, 0);
+  return { sections, tables, leftOut, leftOutCount, items, refusal: itemsRefusalOf(items) };
 });
 
-// The preview with the user's choices applied. The editor, its summary and the save share one.
-export const resultOfPaste = ({ text, phase, marks }) => resolve(text, phase, marks);
+// The editor, its summary and the save share one result. A template has a `fixedPhase`.
+export const resultOfPaste = ({ text, marks, phase, fixedPhase = false }) =>
+  resolve(text, marks, phase, fixedPhase);
 
-export const itemsOfPaste = (values) => {
-  const { items, refusal } = resultOfPaste(values);
+export const itemsOfPaste = (paste) => {
+  const { items, refusal } = resultOfPaste(paste);
   if (refusal) throw refusal;
   return items;
 };

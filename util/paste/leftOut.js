@@ -1,4 +1,4 @@
-// Gathers the lines that found no place, in groups that one tap can make into items.
+// Gathers the lines that no section shows, in groups that one tap can make into items.
 
 // As in a runbook, whose steps are headings with commands under them.
 const isStep = ({ heading, lines }) =>
@@ -9,9 +9,10 @@ const isStep = ({ heading, lines }) =>
 // The lines of a group that become items. The rest of it then describes them.
 const startsOf = (group) => {
   if (isStep(group)) return [group.heading];
+  const members = new Set(group.lines);
   const outermost = (kind) =>
     group.lines.filter(
-      (line) => line.kind === kind && (line.parent?.kind !== kind || line.parent.role),
+      (line) => line.kind === kind && !(members.has(line.parent) && line.parent.kind === kind),
     );
   const paragraphs = outermost("text").filter(({ gap }) => gap);
   const text = paragraphs.length > 1 ? paragraphs : outermost("text");
@@ -21,40 +22,29 @@ const startsOf = (group) => {
   return [outermost("entry"), text, blocks].find((found) => found.length > 0);
 };
 
-const isLeftOut = ({ role, shown, ofColumn }) =>
-  !role || (role === "section" && !shown && !ofColumn);
+const linesShownBy = ({ namedBy, rows }) =>
+  namedBy.concat(rows.flatMap(({ line, notes }) => [line, ...notes]));
 
-// A heading names the group under it, and with nothing under it is itself a line.
-export const leftOutOf = (lines) => {
+export const leftOutOf = (lines, sections) => {
+  const shown = new Set(sections.flatMap(linesShownBy));
+  // A Phase column's heading only repeats a cell of its row.
+  const isLeftOut = (line) => !!line && !shown.has(line) && !line.ofColumn;
+  const isContent = (line) => isLeftOut(line) && line.kind !== "heading";
   const groups = [];
-  let group = null;
   lines.forEach((line, index) => {
-    if (!isLeftOut(line)) {
-      group = null;
-      return;
-    }
-    const next = lines[index + 1];
-    const isHeading = line.role === "section" && !line.details && !!next && !next.role;
-    if (!group || isHeading || (line.role === "section" && !lines[index - 1].role)) {
-      group = { at: line.at, heading: isHeading ? line : null, lines: [] };
-      groups.push(group);
-    }
-    if (!isHeading) group.lines.push(line);
+    if (!isLeftOut(line)) return;
+    const [previous, next] = [lines[index - 1], lines[index + 1]];
+    // A heading names the group under it, and with nothing under it is itself a line.
+    const isHeading = line.kind === "heading";
+    if (isHeading && isContent(next)) groups.push({ heading: line, lines: [] });
+    else if (!isLeftOut(previous) || (isHeading && isContent(previous)))
+      groups.push({ lines: [line] });
+    else groups.at(-1).lines.push(line);
   });
-  return groups.map((found) => ({
-    at: found.at,
-    heading: found.heading?.text ?? null,
-    lines: found.lines.map(({ at, typed }) => ({ at, text: typed })),
-    starts: startsOf(found).map(({ at }) => at),
-    isStep: isStep(found),
+  return groups.map((group) => ({
+    heading: group.heading?.text ?? null,
+    lines: group.lines.map(({ at, typed }) => ({ at, text: typed })),
+    starts: startsOf(group).map(({ at }) => at),
+    isStep: isStep(group),
   }));
-};
-
-const NUMBERED = /^(?:step|手順|ステップ)?\s*[\d０-９①-⑳]/i;
-
-// The headings that one tap takes in together. Beside numbered ones, the others are examples.
-export const stepsOf = (leftOut) => {
-  const steps = leftOut.filter((group) => group.isStep);
-  const numbered = steps.filter(({ heading }) => NUMBERED.test(heading));
-  return (numbered.length > 1 ? numbered : steps).flatMap(({ starts }) => starts);
 };

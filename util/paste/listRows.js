@@ -1,46 +1,48 @@
 // Lays a paste's result out as one flat list. The rows hold plain values, so that a mark redraws
 // only its own. `last` closes a card.
-import { stepsOf } from "./leftOut";
+
+// `bullets` are those of the description, which could be items instead.
+const itemRow = ({ line, notes, title, description, indent }, marks) => {
+  const { at } = line;
+  const { taken = false, dropped = false, blocking = false } = marks[at] ?? {};
+  const own = notes.filter(({ kind, parent = line }) => kind === "entry" && parent === line);
+  const bullets = own.length > 0 ? own.map((note) => note.at) : null;
+  const words = { title, description, indent, bullets };
+  return { type: "item", key: `item ${at}`, at, ...words, taken, dropped, blocking };
+};
 
 const sectionRows = ({ sections, tables }, marks) => {
   const unasked = new Map(tables.map((table) => [table.at, table]));
-  return sections.flatMap(({ guess, rows, items, ...section }) => {
-    const head = {
-      type: "section",
-      key: `section ${rows[0].at}`,
-      ...section,
-      forFailure: guess.forFailure,
-      kept: items.length,
-      total: rows.length,
-      last: section.skipped,
-    };
-    if (section.skipped) return head;
-    const body = rows.flatMap(({ tableAt, ...row }, index) => {
-      const { dropped = false, blocking = false } = marks[row.at] ?? {};
-      const last = index === rows.length - 1;
-      const item = { type: "item", key: `item ${row.at}`, ...row, dropped, blocking, last };
-      const { column, columns } = unasked.get(tableAt) ?? {};
-      unasked.delete(tableAt);
-      if (!columns || columns.size < 2) return item;
-      return [{ type: "columns", key: `columns ${tableAt}`, at: tableAt, column, columns }, item];
+  return sections.flatMap(({ at, name, phase, level, skipped, guess, rows }, place) => {
+    const forFailure = guess.forFailure && phase === "post" && level === "optional";
+    const head = { type: "section", key: `section ${at}`, at, name, phase, level, skipped };
+    if (skipped) return { ...head, last: true };
+    const body = rows.flatMap((row, index) => {
+      const offersPostFromHere = index > 0 && row.line.kind === "heading" && phase === "pre";
+      const item = { ...itemRow(row, marks), phase, offersPostFromHere, last: row === rows.at(-1) };
+      const table = unasked.get(row.line.table?.at);
+      unasked.delete(table?.at);
+      if (!table || table.choices.size < 2) return item;
+      return [{ type: "columns", key: `columns ${table.at}`, table }, item];
     });
-    return [head, ...body];
+    const offersPostFromHere = phase === "pre" && place < sections.length - 1;
+    return [{ ...head, forFailure, offersPostFromHere }, ...body];
   });
 };
 
 const leftOutRows = ({ leftOut, leftOutCount }) => {
   if (leftOutCount === 0) return [];
-  const rows = leftOut.flatMap(({ at, heading, lines, starts }) => {
-    const grouped = !!heading || lines.length > 1;
-    const head = { type: "group", key: `group ${at}`, heading, count: lines.length, starts };
+  const rows = leftOut.flatMap(({ heading, lines, starts }) => {
+    const count = lines.length;
+    const grouped = !!heading || count > 1;
+    const head = { type: "group", key: `group ${lines[0].at}`, heading, count, starts };
     const body = lines.map((line) => ({ type: "line", key: `line ${line.at}`, ...line, grouped }));
     return grouped ? [head, ...body] : body;
   });
-  rows[rows.length - 1].last = true;
-  return [
-    { type: "leftOut", key: "leftOut", count: leftOutCount, steps: stepsOf(leftOut) },
-    ...rows,
-  ];
+  rows.at(-1).last = true;
+  const steps = leftOut.filter(({ isStep }) => isStep).flatMap(({ starts }) => starts);
+  const allSteps = steps.length > 1 ? { type: "group", key: "steps", starts: steps } : [];
+  return [{ type: "leftOut", key: "leftOut" }].concat(allSteps, rows);
 };
 
 export const listRowsOf = (result, marks, leftOutFirst) => {

@@ -1,10 +1,11 @@
-// All that markdown-it reads: headings, code, tables and comments, and the markup within a line.
+// All that markdown-it reads: headings, code and comments, and the markup within a line.
 import MarkdownIt from "markdown-it";
 import frontMatter from "markdown-it-front-matter";
+import { LIMITS } from "../../rules/values";
 
 // Escapes and entities stay off, so that \\host\_new arrives as typed.
 const parser = new MarkdownIt("zero", { html: true })
-  .enable(["heading", "fence", "table", "reference", "html_block"])
+  .enable(["heading", "fence", "reference", "html_block"])
   .enable(["backticks", "emphasis", "link", "image", "html_inline"])
   .use(frontMatter, () => {});
 // Addresses are only ever shown as text, so they stay as typed.
@@ -12,9 +13,9 @@ parser.normalizeLink = (address) => address;
 // Otherwise a plain line such as "[DB]: backup" would be the definition of a link.
 parser.validateLink = (address) => /[:/.#]/.test(address);
 
-export const blockTokens = (text, env) => {
+export const blockTokens = (text, links) => {
   const tokens = [];
-  parser.block.parse(text, parser, env, tokens);
+  parser.block.parse(text, parser, links, tokens);
   return tokens;
 };
 
@@ -27,10 +28,11 @@ const isBold = (parts, open, next) =>
   !/^[\w/\\]/.test(next?.content ?? "");
 
 // The text without its markup, and as `extras` the addresses and comments that it hid.
-export const plainOf = (typed, env, { keepBackticks } = {}) => {
-  if (!MARKUP.test(typed)) return { text: typed, extras: [] };
+export const plainOf = (typed, links, { keepBackticks } = {}) => {
+  // No item can hold a longer line, and unclosed markup is slow to read.
+  if (typed.length > LIMITS.longText || !MARKUP.test(typed)) return { text: typed, extras: [] };
   const [parts, extras, opened] = [[], [], []];
-  const tokens = parser.parseInline(typed, env)[0].children;
+  const tokens = parser.parseInline(typed, links)[0].children;
   tokens.forEach(({ type, content, markup, attrs }, index) => {
     if (attrs) extras.push(...attrs.map(([, value]) => value));
     if (type === "html_inline" && content.startsWith("<!--")) extras.push(content.slice(4, -3));

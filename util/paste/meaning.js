@@ -1,81 +1,100 @@
-// What a heading says about its items: when they are done, and whether they must be.
-const words = (...parts) => new RegExp(parts.join("|"), "i");
+// What a heading or a tag says. Whatever can take an item out of the gate must match as a whole,
+// and docs/paste.md lists it.
+const anywhere = (...forms) => new RegExp(forms.join("|"), "i");
+const asAWhole = (...forms) => new RegExp(`^(?:${forms.join("|")})$`, "i");
 
-const EVENT =
-  "(?:releas|deploy|launch|go(?:ing)?.live|roll.?out|cut.?over|publi|ship|change|migrat|upgrad|maintenance|implementation|flight)";
-const EVENT_JA = "(?:リリース|デプロイ|公開|反映|本番|作業|切り?替え?|移行|適用|実施)";
+const EVENT = "(?:the )?(?:deploy(?:ment|ing)?|releas(?:e|ing)|launch|go live|cutover)";
+const WORK = "(?: (?:checks|checklist|steps|tasks|verification|validation|monitoring))?";
+const EVENT_JA = "(?:本番)?(?:リリース|デプロイ|公開|反映|作業)";
+const WORK_JA = "(?:の?(?:(?:動作)?確認|作業|手順|チェック(?:リスト)?|監視|項目))?";
 
-const BEFORE = words(
-  "\\b(?:before(?:hand)?|prior to|pre|prep|preparations?|prerequisites?|preconditions?|readiness)\\b",
-  `\\bpre${EVENT}`,
-  "^prepare$",
-  `${EVENT_JA}直?前|事前|準備|前日|前提`,
+const CLOSED_LIST = Object.entries({
+  after: asAWhole(`(?:after|post)(?: ?${EVENT})?${WORK}`, `(?:${EVENT_JA}後|事後)${WORK_JA}`),
+  deploySteps: asAWhole("deploy(?:ment)? (?:steps|procedure)", "(?:本番)?デプロイ手順"),
+  deploy: asAWhole(`(?:during |production )?${EVENT}(?: steps)?`, `${EVENT_JA}(?:作業|手順)?`),
+  failure: asAWhole(
+    "roll ?back(?: steps| procedures?)?|troubleshooting|emergency (?:procedures?|response)",
+    `if (?:${EVENT}|the migration|something) (?:fails|goes wrong)`,
+    "(?:切り?戻し|ロールバック)(?:手順)?|トラブルシューティング|障害(?:発生)?時(?:の対応)?",
+  ),
+});
+const ONLY_BEFORE = asAWhole(
+  `(?:before|pre)(?: ?${EVENT})?${WORK}|preparation`,
+  `(?:${EVENT_JA}前|事前)(?:準備)?${WORK_JA}`,
 );
-const AFTER = words(
-  `\\b(?:after|post)\\W?(?:the |a |you |we )?(?:production )?${EVENT}`,
-  "^post$|\\bafter(?:wards?)?$|\\b(?:follow.?ups?|hypercare|post.?checks?)\\b",
-  `${EVENT_JA}(?:完了|直)?後|事後|翌日|前後`,
-);
-const DURING = words(
-  `^(?:during (?:the )?|production )?(?:${EVENT}(?:e|ing|ment|sh|shing)?|execution)(?: (?:steps|day|procedure|process|sequence|creation))?$`,
-  `^(?:本番)?(?:${EVENT_JA}|当日)(?:作業|手順|当日|実施|中)?$`,
-);
-const CHECKING = /\b(?:smoke|verif|validat|monitor|health)|動作確認|疎通|監視/i;
-const FAILURE = words(
-  "\\b(?:roll(?:ing)?.?back|back.?out|revert|abort|troubleshooting|contingency)\\b|^recovery$",
-  "\\b(?:if|when|on|in case)\\b.{0,60}\\b(?:fail|wrong|broke|emergenc|problem)",
-  "\\bemergency (?:procedure|response|step)",
-  "切り?戻し|ロールバック|トラブルシュー|(?:障害|緊急)対応",
-  "(?:障害|失敗|異常|緊急|問題|トラブル).{0,6}(?:時|とき|場合)",
-);
-// Being ready to roll back is part of every release, and so is "Deploy and rollback".
-const PRECAUTION = words(
-  "\\b(?:read(?:y|iness)|prepar|rehears|drill|test)",
-  "準備|リハーサル|訓練",
-  "(?:\\band|[&/・と]) ?(?:roll|切|ロール)",
-);
-const OPTIONAL = /\b(?:optional|nice.to.have)\b|任意/i;
-const RECOMMENDED = /\brecommended\b|推奨/i;
 
-const levelOf = (text) =>
-  OPTIONAL.test(text) ? "optional" : RECOMMENDED.test(text) ? "recommended" : null;
+// These keep an item in the gate, so one word is enough. "Before and after" says neither.
+const BEFORE = anywhere(
+  "\\b(?:before|pre)\\b(?!\\W+(?:and |or )?(?:after|post)\\b)",
+  `\\b(?:pre${EVENT}|preflight|prechecks?|beforehand|prior to|prep|preparations?|prerequisites?|preconditions?|readiness)\\b|^\\W*prepare$`,
+  "[^\\s名午以]前(?![後回])|準備|前日|前提",
+);
+const CHECK = anywhere(
+  "\\b(?:plan|approval|sign.?off|review|contact)s?\\b",
+  "計画|承認|レビュー|連絡先",
+);
 
-// Only a tag counts in a title: "Optional: …" or "…（任意）", but not "Test the optional fields".
-const LEVEL_TAG = /(?:^|[(（[【])(?:optional|recommended|任意|推奨)[:：)）\]】]/i;
-export const levelTagOf = (title) => levelOf(LEVEL_TAG.exec(title)?.[0] ?? "");
+const LEVEL_WORDS = {
+  optional: "optional|nice to have|任意",
+  recommended: "recommended|if applicable|推奨|該当する場合",
+};
+const ANY_LEVEL = Object.values(LEVEL_WORDS).join("|");
+const LEVEL_NAMES = Object.entries(LEVEL_WORDS).map(([level, words]) => [
+  level,
+  asAWhole(`(?:${words})${WORK}${WORK_JA}`),
+]);
+// "Optional: …" or "…（任意）", but not "Test the optional fields" or "(not optional)".
+const LEVEL_TAG = anywhere(
+  `[(（[［【「](${ANY_LEVEL})[)）\\]］】」]`,
+  `^(${ANY_LEVEL})[:：]`,
+  "^(if applicable|該当する場合)[,、は]",
+);
 
-// Without numbers, emoji and remarks in brackets: "3. 🚀 Deploy (10 min)" is "Deploy".
-const bare = (heading) =>
-  heading
-    .slice(0, 200)
-    .normalize("NFKC")
-    .replace(/\([^()]*\)|\b(?:phase|step|stage) \d+/gi, "")
-    .replace(/[^a-z\u3041-\u30FF\u4E00-\u9FFF]+/gi, " ")
+const BACKGROUND = asAWhole(
+  "(?:table of )?contents|overview|purpose|scope|background|assumptions|glossary|see also",
+  "(?:\\w+ )?(?:references?|tips|contacts|history)|related\\b.*",
+  "目次|概要|目的|背景|はじめに|用語集?|(?:参考|関連).{0,6}|.*(?:連絡先|[変改更].履歴)",
+);
+
+const NUMBERING =
+  /^[^\p{L}\d]*(?:(?:step|phase|stage|手順|ステップ|フェーズ) ?)?\d{1,2}(?:[.-]\d+)*(?!\d)/iu;
+const DURATION = /\((?:[\d\s:~〜–-]|min(?:ute)?s?|hours?|days?|weeks?|分|時間|日)+\)/i;
+
+const folded = (heading) => heading.slice(0, 200).normalize("NFKC");
+
+// Without its number, symbols, duration and tag: "3. 🚀 Deploy (10 min)" is "Deploy".
+const wordsOf = (heading) =>
+  [NUMBERING, DURATION, /^[\s.:)]+/, LEVEL_TAG]
+    .reduce((text, extra) => text.replace(extra, ""), folded(heading))
+    .replace(/[^\p{L}\d]+/gu, " ")
     .trim();
 
-// `time` is "before", "during", "checking", "after" or "failure". It and `level` may be null.
-export const meaningOf = (heading) => {
-  const name = bare(heading);
-  const [before, after] = [BEFORE, AFTER].map((time) => time.test(name) || time.test(heading));
-  const level = levelOf(heading);
-  if (FAILURE.test(heading) && !PRECAUTION.test(heading)) return { time: "failure", level };
-  if (before !== after) return { time: before ? "before" : "after", level };
-  return { time: DURING.test(name) ? "during" : CHECKING.test(name) ? "checking" : null, level };
+const lookUp = (list, words) => list.find(([, form]) => form.test(words))?.[0] ?? null;
+
+// "before", a key of the closed list, "check" for a plan or the like, or null.
+export const topicOf = (heading) => {
+  if (BEFORE.test(heading.normalize("NFKC"))) return "before";
+  return lookUp(CLOSED_LIST, wordsOf(heading)) ?? (CHECK.test(heading) ? "check" : null);
 };
 
-const ONLY_A_TIME = words(
-  `^(?:before|after|pre|post)(?: ?(?:the )?${EVENT}\\w*)?(?: (?:check(?:s|list)|steps|tasks|verification|validation))?$`,
-  "^(?:preparation|roll ?back(?: steps| procedure))$|^rollback$",
-  `^(?:${EVENT_JA}[前後]|事[前後]|切り?戻し)(?:準備|作業|確認|手順)?$`,
-);
+// In a list of checks, a bare "Rollback" stands over such items as "The plan is written".
+export const asksForRollbackPlan = (heading, title) =>
+  /\bplan\b|計画/i.test(title) && /^(?:roll ?back|切り?戻し|ロールバック)$/i.test(wordsOf(heading));
 
-// "After deploy" is a heading however it is written, and "Check the logs after deploy" is not.
-export const namesOnlyATime = (text) => text.length <= 40 && ONLY_A_TIME.test(bare(text));
+export const levelTagOf = (title) =>
+  lookUp(LEVEL_NAMES, LEVEL_TAG.exec(title)?.slice(1).find(Boolean) ?? "");
 
-const BACKGROUND = words(
-  "^(?:(?:table of )?contents|overview|purpose|scope|background|assumptions|glossary|see also)$",
-  "^(?:\\w+ )?(?:references?|tips|contacts|history)$|^related\\b",
-  "^(?:目次|概要|目的|背景|はじめに|用語集?)$|^(?:参考|関連).{0,6}$|(?:連絡先|[変改更].履歴)$",
-);
+export const levelOfHeading = (heading) =>
+  levelTagOf(heading) ?? lookUp(LEVEL_NAMES, wordsOf(heading));
 
-export const namesBackground = (heading) => BACKGROUND.test(bare(heading));
+// "After deploy" is a heading however it is written. "Deploy" and "Check it after deploy" are tasks.
+export const namesOnlyATime = (text) => {
+  if (text.length > 40) return false;
+  const words = wordsOf(text);
+  return ONLY_BEFORE.test(words) || ![null, "deploy"].includes(lookUp(CLOSED_LIST, words));
+};
+
+export const namesBackground = (heading) =>
+  BACKGROUND.test(wordsOf(folded(heading).replace(/\(.*\)/, "")));
+
+export const startsWithNumber = (heading) => NUMBERING.test(folded(heading));

@@ -1,29 +1,28 @@
 import { StyleSheet, View } from "react-native";
+import { Switch } from "react-native-paper";
 import { BAR_TEXT_SCALE, colors, radius, space, tones } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
 import AppText from "../../UI/AppText";
 import Tappable from "../../UI/Tappable";
 
-// A small switch that is red only when it is on. The system's is too wide for so dense a list.
+// A switch over its label. The two take the tap together, since a switch is too low for a thumb.
 const BlockingSwitch = ({ subject, on, onToggle }) => {
   const t = useWords();
+  const label = t("field.blocking");
+  const color = on ? tones.red.ink : colors.muted;
   return (
     <Tappable
       role="switch"
       aria-checked={on}
-      aria-label={t("paste.choiceFor", { choice: t("field.blocking"), subject })}
+      aria-label={t("paste.choiceFor", { choice: label, subject })}
       onPress={onToggle}
       style={styles.target}
     >
-      <View style={[styles.track, on && styles.trackOn]}>
-        <View style={[styles.thumb, on && styles.thumbOn]} />
+      <View aria-hidden inert style={styles.picture}>
+        <Switch value={on} color={color} />
       </View>
-      <AppText
-        variant="caption"
-        color={on ? tones.red.ink : colors.muted}
-        maxFontSizeMultiplier={BAR_TEXT_SCALE}
-      >
-        {t("field.blocking")}
+      <AppText variant="caption" color={color} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+        {label}
       </AppText>
     </Tappable>
   );
@@ -36,13 +35,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     maxWidth: "35%",
-    paddingLeft: space.xs,
-    paddingRight: space.md,
+    paddingHorizontal: space.sm,
     paddingTop: space.xs,
     borderRadius: radius.card,
   },
-  track: { width: 30, padding: 3, borderRadius: 9, borderWidth: 1, borderColor: colors.border },
-  trackOn: { alignItems: "flex-end", backgroundColor: tones.red.ink, borderColor: tones.red.ink },
-  thumb: { width: 10, height: 10, borderRadius: 5, backgroundColor: colors.border },
-  thumbOn: { backgroundColor: colors.card },
+  picture: { pointerEvents: "none" },
 });

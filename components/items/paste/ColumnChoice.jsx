@@ -7,15 +7,15 @@ import ChoiceField from "../../UI/form/ChoiceField";
 const NAME_LENGTH = 24;
 
 // Which column of a table gives the titles.
-const ColumnChoice = ({ at, column, columns, onMark }) => {
+const ColumnChoice = ({ table: { at, column, choices }, onMark }) => {
   const t = useWords();
   return (
     <View style={styles.inset}>
       <ChoiceField
         label={t("paste.titleColumn")}
         value={column}
-        options={[...columns.keys()]}
-        labelOf={(index) => shorten(columns.get(index), NAME_LENGTH)}
+        options={[...choices.keys()]}
+        labelOf={(index) => shorten(choices.get(index), NAME_LENGTH)}
         onChange={(index) => onMark([at], { column: index })}
       />
     </View>

@@ -5,10 +5,11 @@ import { useWords } from "../../../hooks/useWords";
 import AppText from "../../UI/AppText";
 import TextAction from "./TextAction";
 
-// Heads left-out lines that stood together, and takes them in at once.
+// Takes in a `count` of left-out lines that stood together, or else all of a runbook's steps.
 const LeftOutGroup = ({ heading, count, starts, onMark }) => {
   const t = useWords();
-  const name = heading ?? t("paste.lines", { count });
+  const total = starts.length;
+  const name = count ? (heading ?? t("paste.lines", { count })) : t("paste.steps", { total });
   return (
     <View style={[layout.row, styles.inset]}>
       <AppText variant="label" style={[layout.fill, styles.name]}>

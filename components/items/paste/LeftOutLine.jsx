@@ -1,12 +1,13 @@
 import { StyleSheet } from "react-native";
+import { PlusCircle } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { radius, space } from "../../../constants/tokens";
+import { colors, radius, space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
 import { shorten } from "../../../rules/text";
 import { LIMITS } from "../../../rules/values";
 import ActionArea from "../../UI/ActionArea";
 import AppText from "../../UI/AppText";
-import Sign from "./Sign";
+import Icon from "../../UI/Icon";
 
 // A line that will not be added, until a tap makes it an item.
 const LeftOutLine = ({ at, text, grouped, onMark }) => {
@@ -18,7 +19,7 @@ const LeftOutLine = ({ at, text, grouped, onMark }) => {
       onPress={() => onMark([at], { taken: true })}
       style={[layout.row, styles.line, grouped && styles.grouped]}
     >
-      <Sign plus />
+      <Icon icon={PlusCircle} color={colors.primary} />
       <AppText variant="secondary" muted style={layout.fill}>
         {subject}
       </AppText>

@@ -1,15 +1,15 @@
+import { Info } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { useWords } from "../../../hooks/useWords";
-import { PHASES } from "../../../rules/values";
 import { faultText } from "../../../util/faultText";
 import { marksAfterEdit } from "../../../util/paste/marks";
 import Card from "../../UI/Card";
-import ChoiceField from "../../UI/form/ChoiceField";
 import TextField from "../../UI/form/TextField";
+import IconLine from "../../UI/IconLine";
 import { useLengthGuard } from "./useLengthGuard";
 
-// The text itself, and the phase of all the sections that give no hint of their own.
-const PasteFields = ({ typed: { text, marks, phase }, set, result, fixedPhase }) => {
+// The text itself, with what stops it from being added and what a template skips.
+const PasteFields = ({ typed: { text, marks, phase }, set, result }) => {
   const t = useWords();
   const { refusal: tooLong, admits } = useLengthGuard();
 
@@ -19,9 +19,10 @@ const PasteFields = ({ typed: { text, marks, phase }, set, result, fixedPhase })
     set("text", next);
   };
 
-  const hasLines = result.sections.length + result.leftOutCount > 0;
-  const fault = tooLong ?? (hasLines ? result.refusal : null);
-  const unguessed = result.sections.filter(({ guess }) => !guess.phase);
+  // The count beside Add items already says when there are none.
+  const fault = tooLong ?? (result.refusal?.code !== "nothingToPaste" && result.refusal);
+  const ofOtherPhase = result.sections.filter((section) => section.ofOtherPhase && section.skipped);
+  const count = ofOtherPhase.flatMap(({ rows }) => rows).length;
   return (
     <Card style={layout.fields}>
       <TextField
@@ -35,14 +36,8 @@ const PasteFields = ({ typed: { text, marks, phase }, set, result, fixedPhase })
         verbatim
         spellCheck={false}
       />
-      {!fixedPhase && unguessed.length > 1 && (
-        <ChoiceField
-          value={phase}
-          onChange={(chosen) => set("phase", chosen)}
-          label={t("paste.defaultPhase")}
-          of="phase"
-          options={PHASES}
-        />
+      {count > 0 && (
+        <IconLine icon={Info} tone="orange" text={t(`paste.skippedIn.${phase}`, { count })} />
       )}
     </Card>
   );

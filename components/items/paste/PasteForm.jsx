@@ -11,6 +11,9 @@ const PasteForm = ({ phase, fixedPhase, draft, onSave, parent }) => {
   const t = useWords();
   const initial = useMemo(() => emptyPaste(phase), [phase]);
   const form = useForm(initial, draft);
+  // A draft may be older than a change of its template's phase.
+  const pasteOf = (values) => (fixedPhase ? { ...values, phase, fixedPhase } : values);
+  const typed = pasteOf(form.values);
   const [leftOutVisits, setLeftOutVisits] = useState(0);
   const visitLeftOut = () => setLeftOutVisits((count) => count + 1);
   return (
@@ -18,17 +21,12 @@ const PasteForm = ({ phase, fixedPhase, draft, onSave, parent }) => {
       ownScroll
       title={t("paste.title")}
       saveLabel={t("paste.add")}
-      footerNote={<PasteSummary typed={form.values} onShowLeftOut={visitLeftOut} />}
+      footerNote={<PasteSummary typed={typed} onShowLeftOut={visitLeftOut} />}
       form={form}
-      onSave={(values) => onSave(itemsOfPaste(values))}
+      onSave={(values) => onSave(itemsOfPaste(pasteOf(values)))}
       parent={parent}
     >
-      <PasteEditor
-        typed={form.values}
-        set={form.set}
-        fixedPhase={fixedPhase}
-        leftOutVisits={leftOutVisits}
-      />
+      <PasteEditor typed={typed} set={form.set} leftOutVisits={leftOutVisits} />
     </FormPage>
   );
 };

@@ -1,14 +1,12 @@
 import { useDeferredValue } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { ChevronRight } from "../../../constants/icons";
+import { Warning } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { BAR_TEXT_SCALE, radius, space } from "../../../constants/tokens";
+import { BAR_TEXT_SCALE, space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
 import { resultOfPaste } from "../../../util/paste";
 import AppText from "../../UI/AppText";
-import Badge from "../../UI/Badge";
-import Icon from "../../UI/Icon";
-import Tappable from "../../UI/Tappable";
+import Pill from "../../UI/Pill";
 
 // How many items a paste will add, and how many lines it will not, which leads to them.
 const PasteSummary = ({ typed, onShowLeftOut }) => {
@@ -26,14 +24,12 @@ const PasteSummary = ({ typed, onShowLeftOut }) => {
         {t("common.items", { count: items.length })}
       </AppText>
       {leftOutCount > 0 && (
-        <Tappable onPress={showLeftOut} style={styles.target}>
-          <Badge
-            label={t("paste.leftOutCount", { count: leftOutCount })}
-            tone="orange"
-            textScale={BAR_TEXT_SCALE}
-          />
-          <Icon icon={ChevronRight} size={16} />
-        </Tappable>
+        <Pill
+          compact
+          icon={Warning}
+          label={t("paste.leftOutCount", { count: leftOutCount })}
+          onPress={showLeftOut}
+        />
       )}
     </View>
   );
@@ -48,11 +44,5 @@ const styles = StyleSheet.create({
     width: "100%",
     minHeight: 40,
     marginVertical: -space.sm,
-  },
-  target: {
-    flexDirection: "row",
-    alignItems: "center",
-    maxWidth: "100%",
-    borderRadius: radius.chip,
   },
 });

@@ -10,29 +10,34 @@ import TextAction from "./TextAction";
 const [SHORT_LINES, SHORT_LENGTH] = [4, 160];
 
 // What will describe an item: its start, or all of it on request.
-const RowDescription = ({ subject, text, onSplit }) => {
+const RowDescription = ({ at, title, description, bullets, onMark, onPostFrom }) => {
   const t = useWords();
   const [open, setOpen] = useState(false);
-  const start = shorten(text.split("\n", SHORT_LINES).join("\n"), SHORT_LENGTH);
-  const hasActions = start !== text || onSplit;
+  const start = shorten(description.split("\n", SHORT_LINES).join("\n"), SHORT_LENGTH);
+  const split = () => onMark(bullets, { taken: true });
   return (
-    <View style={[styles.panel, !hasActions && styles.closed]}>
-      <AppText variant="caption" muted>
-        {open ? text : start}
+    <View style={styles.panel}>
+      <AppText variant="caption" muted style={styles.text}>
+        {open ? description : start}
       </AppText>
-      {hasActions && (
-        <PillRow>
-          {start !== text && (
-            <TextAction
-              label={open ? t("paste.showLess") : t("paste.showAll")}
-              subject={subject}
-              aria-expanded={open}
-              onPress={() => setOpen(!open)}
-            />
-          )}
-          {onSplit && <TextAction label={t("paste.split")} subject={subject} onPress={onSplit} />}
-        </PillRow>
-      )}
+      <PillRow>
+        {start !== description && (
+          <TextAction
+            label={t(open ? "paste.showLess" : "paste.showAll")}
+            subject={title}
+            aria-expanded={open}
+            onPress={() => setOpen(!open)}
+          />
+        )}
+        {bullets && <TextAction label={t("paste.split")} subject={title} onPress={split} />}
+        {onPostFrom && (
+          <TextAction
+            label={t("paste.postFromHere")}
+            subject={title}
+            onPress={() => onPostFrom(at)}
+          />
+        )}
+      </PillRow>
     </View>
   );
 };
@@ -41,13 +46,12 @@ export default RowDescription;
 
 const styles = StyleSheet.create({
   panel: {
-    marginLeft: 34,
+    marginLeft: 32,
     marginRight: space.md,
     marginBottom: space.sm,
     paddingHorizontal: space.sm,
-    paddingTop: 6,
     borderRadius: radius.tile,
     backgroundColor: colors.page,
   },
-  closed: { paddingBottom: 6 },
+  text: { paddingVertical: 6 },
 });

@@ -1,65 +1,76 @@
 import { StyleSheet, View } from "react-native";
 import { Sort } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { colors, radius, space } from "../../../constants/tokens";
+import { space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
 import { LEVELS, PHASES } from "../../../rules/values";
 import AppText from "../../UI/AppText";
-import Icon from "../../UI/Icon";
-import Section from "../../UI/Section";
-import Tappable from "../../UI/Tappable";
-import Segments from "./Segments";
+import Pill from "../../UI/Pill";
+import TextAction from "./TextAction";
+
+const WAYS = {
+  pre: { name: "phase.pre", change: { skipped: false, phase: "pre" } },
+  post: { name: "phase.post", change: { skipped: false, phase: "post" } },
+  keep: { name: "paste.keep", change: { skipped: false } },
+  skip: { name: "paste.skip", change: { skipped: true } },
+};
 
 // A section's name, with its phase and level, or the choice to skip it.
-const SectionHead = ({
-  at,
-  name,
-  phase,
-  level,
-  skipped,
-  forFailure,
-  kept,
-  total,
-  fixedPhase,
-  onMark,
-}) => {
+const SectionHead = ({ fixedPhase, onMark, onPostFrom, ...section }) => {
+  const { at, name, phase, level, skipped, forFailure } = section;
   const t = useWords();
   const subject = name ?? t("paste.noSection");
-  const segment = (label, choice, selected, change) => ({
-    label,
-    name: t("paste.choiceFor", { choice, subject }),
-    selected,
-    onPress: () => onMark([at], { skipped: false, ...change }),
-  });
-  const ways = fixedPhase
-    ? [segment(t("paste.keep"), t("paste.keep"), !skipped)]
-    : PHASES.map((one) =>
-        segment(t(`paste.${one}`), t(`phase.${one}`), !skipped && one === phase, { phase: one }),
-      );
-  const skip = segment(t("paste.skip"), t("paste.skip"), skipped, { skipped: true });
+  const ways = [...(fixedPhase ? ["keep"] : PHASES), "skip"];
+  const chosenWay = skipped ? "skip" : fixedPhase ? "keep" : phase;
   const nextLevel = LEVELS[(LEVELS.indexOf(level) + 1) % LEVELS.length];
+  const choose = (change) => onMark([at], { ...change, onward: true });
 
   return (
     <View style={styles.head}>
-      <Section title={subject} aside={kept === total ? total : `${kept}/${total}`} />
-      {forFailure && !skipped && (
+      <View style={layout.row}>
+        <AppText
+          variant="title"
+          role="heading"
+          aria-level={2}
+          muted={skipped}
+          style={[layout.fill, styles.name]}
+        >
+          {subject}
+        </AppText>
+        {!skipped && (
+          <Pill
+            compact
+            icon={Sort}
+            label={t(`level.${level}`)}
+            aria-label={t("paste.levelFor", { choice: t(`level.${level}`), subject })}
+            onPress={() => choose({ level: nextLevel })}
+          />
+        )}
+      </View>
+      {forFailure && (
         <AppText variant="caption" muted>
           {t("paste.forFailure")}
         </AppText>
       )}
       <View style={[layout.wrap, styles.choices]}>
-        <Segments label={subject} segments={[...ways, skip]} />
-        {!skipped && (
-          <Tappable
-            aria-label={t("paste.levelFor", { choice: t(`level.${level}`), subject })}
-            onPress={() => onMark([at], { level: nextLevel })}
-            style={styles.level}
-          >
-            <AppText variant="chip" color={colors.primary} style={layout.shrink}>
-              {t(`level.${level}`)}
-            </AppText>
-            <Icon icon={Sort} size={14} color={colors.primary} />
-          </Tappable>
+        <View role="radiogroup" aria-label={subject} style={[layout.wrap, styles.ways]}>
+          {ways.map((way) => (
+            <Pill
+              key={way}
+              compact
+              label={t(`paste.${way}`)}
+              aria-label={t("paste.choiceFor", { choice: t(WAYS[way].name), subject })}
+              selected={way === chosenWay}
+              onPress={() => choose(WAYS[way].change)}
+            />
+          ))}
+        </View>
+        {onPostFrom && (
+          <TextAction
+            label={t("paste.postFromHere")}
+            subject={subject}
+            onPress={() => onPostFrom(at)}
+          />
         )}
       </View>
     </View>
@@ -69,14 +80,8 @@ const SectionHead = ({
 export default SectionHead;
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
+  head: { paddingHorizontal: space.md },
+  name: { paddingVertical: space.md },
   choices: { justifyContent: "space-between", gap: 0 },
-  level: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "flex-end",
-    gap: space.xs,
-    maxWidth: "100%",
-    borderRadius: radius.chip,
-  },
+  ways: { flexShrink: 1, rowGap: 0, columnGap: space.xs },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
-import { lengthRefusalOf } from "../../../util/paste";
+import { lengthRefusalOf } from "../../../util/paste/limits";
 
 // Keeps a text over the limit out of the field, where laying it out alone would take seconds.
 export const useLengthGuard = () => {

@@ -27,6 +27,8 @@ const added = async () => {
   return (await onlyRelease()).items;
 };
 
+const phasesAdded = async () => (await added()).map(({ phase }) => phase);
+
 test("a paste gives open items in one event, less the dropped rows, with blockers marked", async () => {
   await paste("");
   await tap("Add items");
@@ -78,8 +80,30 @@ test("a section is moved, given a level or skipped with one tap each", async () 
   ]);
 });
 
+test("Post from here moves a section and every later one, and a skipped one stays skipped", async () => {
+  await paste([..."ABCDE"].map((name) => `## ${name}\n- [ ] Do ${name}`).join("\n"));
+  await pick("Skip: D");
+  await tap("Post from here: B");
+  expect(await phasesAdded()).toEqual(["pre", "post", "post", "post"]);
+});
+
+test("Post from here divides a runbook between two of its step headings", async () => {
+  await paste("## 1. Build\n$ make\n## 2. Ship\n$ ship\n## 3. Look\n$ top\n## Last\n- Tell");
+  await tap("Post from here: 2. Ship");
+  expect(await phasesAdded()).toEqual(["pre", "post", "post", "post"]);
+});
+
+test("a blocking row says that it will not stop a Go, while its section is post", async () => {
+  await paste("## After the deploy\n- [ ] Smoke");
+  seesNo(/will not stop a Go/);
+  await press(blocking("Smoke"));
+  sees(/will not stop a Go/);
+  await pick("Pre-release: After the deploy");
+  seesNo(/will not stop a Go/);
+});
+
 test("a left-out group, a left-out line and a description's bullets become items", async () => {
-  await paste("Ask Ops first.\n\n- [ ] Get approval\n  - From QA\n## Steps\n1. Stop\n2. Start");
+  await paste("Ask Ops first.\n\n- [ ] Get approval\n  - From QA\n## Steps\n- Stop\n- Start");
   await tap("Left out: 3", "Make items: Steps", "Make an item: Ask Ops first.");
   await tap("Make its bullets items: Get approval");
   seesNo(/Left out/);
@@ -131,13 +155,14 @@ test("of 500 rows, about one screen is drawn at first", async () => {
   expect(screen.getAllByRole("switch").length).toBeLessThan(30);
 });
 
-test("in a template, a section is kept or skipped but has no phase", async () => {
+test("a template skips the other phase's sections and says so, until they are kept", async () => {
   await open("/templates");
   await tap("New template", "Paste items");
-  await fill({ "Text to paste": "## Before\n- Tag\n## After\n- Smoke" });
+  await fill({ "Text to paste": "## Before\n- Tag\n## After\n- Smoke\n- Tell" });
   expect(screen.queryByRole("radio", { name: "Post-release: After" })).toBeNull();
-  await pick("Skip: After");
-  sees("1 item");
+  sees("1 item", /^2 post-release items are skipped/);
+  seesNo("Post from here");
   await pick("Keep: After");
-  sees("2 items");
+  sees("3 items");
+  seesNo(/are skipped/);
 });

@@ -1,4 +1,6 @@
 // Finds the headings of plain text: underlined, in bold, in 【】, or after a mark such as ■.
+import { namesOnlyATime } from "../meaning";
+import { endsInColon, isListed } from "./split";
 
 // Markdown's own headings rank 1 to 6, and a heading holds those of a higher number.
 export const RANK = { bracketed: 7, marked: 8, bold: 9, label: 10, row: 11, column: 12 };
@@ -40,9 +42,16 @@ export const withHeadings = (lines) => {
     if (isUnderlined(line, lines[index - 1], next)) {
       return { kind: "heading", text, rank: { "=": 1, "-": 2 }[next.typed[0]] ?? 3 };
     }
-    if (!bracketed && !bold) return null;
-    return { kind: "heading", text, rank: bold ? RANK.bold : RANK.bracketed };
+    if (bracketed) return { kind: "heading", text, rank: RANK.bracketed };
+    // Over a command or a sentence, "**Expected:**" is part of a step.
+    const leadsList = !!next && (isListed(next) || !!next.table);
+    if (bold && (leadsList || !endsInColon(line)))
+      return { kind: "heading", text, rank: RANK.bold };
+    return leadsList && namesOnlyATime(text) ? { kind: "heading", rank: RANK.label } : null;
   };
-  lines.forEach((line, index) => Object.assign(line, changeOf(line, index)));
-  return lines.filter(({ kind }) => kind !== "rule");
+  return lines.flatMap((line, index) => {
+    if (line.kind === "rule") return [];
+    const change = changeOf(line, index);
+    return change ? { ...line, ...change } : line;
+  });
 };

@@ -1,28 +1,35 @@
 // Turns the rows of tables into list entries: one column is the text, and the rest are `details`.
-import { groupedBy } from "../../rules/collections";
-import { isBox, isFiller, sectionColumnOf, titleColumnOf } from "./columns";
+import { groupedBy } from "../../../rules/collections";
+import { plainOf } from "../markdown";
+import { isBox, isFiller, namesTasks, sectionColumnOf, titleColumnOf } from "./columns";
 import { RANK } from "./headings";
-import { readMarkers } from "./lines";
-import { plainOf } from "./markdown";
+import { readMarkers } from "./split";
 
-const planOf = ({ at, header }, rows, marks, env) => {
-  const width = rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
-  const names = Array.from({ length: width }, (_, i) => plainOf(header?.[i] ?? "", env).text);
-  const samples = [];
+// How a table is read: its title `column`, the `choices` for that, and what its rows are.
+const planOf = ({ at, header }, rows, marks, links) => {
+  const columns = [];
   for (const { cells } of rows) {
-    cells.forEach((cell, index) => (samples[index] ||= isBox(cell) ? "" : cell));
+    cells.forEach((cell, index) => {
+      columns[index] ??= [];
+      if (cell && !isBox(cell)) columns[index].push(cell);
+    });
   }
+  const names = columns.map((_, index) => plainOf(header?.[index] ?? "", links).text);
+  const boxes = rows.flatMap(({ cells }) =>
+    cells.map(readMarkers).filter(({ kind }) => kind === "box"),
+  );
   const chosen = marks[at]?.column;
-  const column = samples[chosen] ? chosen : titleColumnOf(names, rows);
   return {
     at,
     names,
-    column,
-    sectionColumn: sectionColumnOf(names),
-    boxed: rows.some(({ cells }) => cells.some((cell) => readMarkers(cell).kind === "box")),
-    columns: new Map(
-      names.flatMap((name, index) => (samples[index] ? [[index, name || samples[index]]] : [])),
+    column: columns[chosen]?.length ? chosen : titleColumnOf(names, columns),
+    choices: new Map(
+      columns.flatMap(([sample], index) => (sample ? [[index, names[index] || sample]] : [])),
     ),
+    sectionColumn: sectionColumnOf(names),
+    kind: boxes.length > 0 ? "box" : "entry",
+    isTick: boxes.length > 0 && boxes.every(({ isTick }) => isTick),
+    isLookUp: !!header && !names.some(namesTasks),
   };
 };
 
@@ -31,26 +38,25 @@ const wholeRow = (row) => {
   return { ...row, typed, text: typed };
 };
 
-const entryOf = (row, { names, column, boxed }) => {
+const entryOf = (row, { names, column, kind, isTick, isLookUp }) => {
   const { text } = readMarkers(row.cells[column] ?? "");
   const details = row.cells.flatMap((cell, index) => {
     if (index === column || !cell || isBox(cell)) return [];
-    return names[index] ? `${names[index]}: ${cell}` : cell;
+    return { name: names[index], cell };
   });
-  if (text) return { ...wholeRow(row), kind: boxed ? "box" : "entry", text, details };
+  if (text) return { ...wholeRow(row), kind, isTick, isLookUp, text, details };
   // A lone cell outside the title column names the rows under it.
   const [first, ...others] = row.cells.filter(Boolean);
   const isHeading = first && others.length === 0 && !isFiller(first);
   return { ...wholeRow(row), kind: isHeading ? "heading" : "aside", rank: RANK.row };
 };
 
-// Also returns each table's title `column`, and the `columns` that could be.
-export const withTables = (lines, marks, env) => {
+export const withTableEntries = (lines, marks, links) => {
   const bodies = groupedBy(
     lines.filter(({ kind }) => kind === "row"),
     ({ table }) => table,
   );
-  const plans = new Map([...bodies].map(([key, rows]) => [key, planOf(key, rows, marks, env)]));
+  const plans = new Map([...bodies].map(([key, rows]) => [key, planOf(key, rows, marks, links)]));
 
   let section = null;
   const read = lines.flatMap((line) => {

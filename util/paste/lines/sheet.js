@@ -1,13 +1,17 @@
 // Finds cells that were copied from a spreadsheet: with tabs, or as CSV under a header.
 import Papa from "papaparse";
 import { isColumnName, isFiller } from "./columns";
-import { readMarkers } from "./lines";
+import { readMarkers } from "./split";
 
-const rowsOf = (text, delimiter) => {
-  const options = { delimiter, newline: "\n" };
-  const quoted = Papa.parse(text, options);
-  // A spreadsheet does not escape a cell that merely starts with a quote.
-  const { data } = quoted.errors.length ? Papa.parse(text, { ...options, fastMode: true }) : quoted;
+// A cell whose quotes do not pair up is quoted whole, or it would swallow the rows after it.
+const withQuotesMended = (text, delimiter) => {
+  const wellQuoted = `("[^"]*(?:""[^"]*)*") *(?=${delimiter}|$)`;
+  const cell = new RegExp(`(?<=^|${delimiter})(?:${wellQuoted}|"[^${delimiter}\\n]*)`, "gm");
+  return text.replace(cell, (typed, sound) => sound ?? `"${typed.replace(/"/g, '""')}"`);
+};
+
+const parseRows = (text, delimiter) => {
+  const { data } = Papa.parse(withQuotesMended(text, delimiter), { delimiter, newline: "\n" });
   let next = 0;
   const rows = data.map((typed) => {
     const at = next;
@@ -40,7 +44,7 @@ const isCsv = (head, rows) =>
       (rows.length > 2 && rows.every(({ cells }) => cells.length === head.cells.length)));
 
 const sheetWith = (text, delimiter) => {
-  const all = rowsOf(text, delimiter);
+  const all = parseRows(text, delimiter);
   const wide = all.filter(isWide);
   if (wide.length < 2) return null;
   // A title, a date and the like may stand above the header.
