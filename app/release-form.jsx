@@ -1,5 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
-import ReleaseForm from "../components/releases/form/ReleaseForm";
+import CopyReleaseForm from "../components/releases/form/CopyReleaseForm";
+import EditReleaseForm from "../components/releases/form/EditReleaseForm";
+import NewReleaseForm from "../components/releases/form/NewReleaseForm";
 import MissingScreen from "../components/UI/page/MissingScreen";
 import { useRecord } from "../hooks/useRecord";
 
@@ -7,8 +9,13 @@ import { useRecord } from "../hooks/useRecord";
 const ReleaseFormRoute = () => {
   const { edit, copy } = useLocalSearchParams();
   const loaded = useRecord("release", edit ?? copy);
-  if ((edit || copy) && !loaded.record) return <MissingScreen {...loaded} />;
-  return edit ? <ReleaseForm edited={loaded.record} /> : <ReleaseForm source={loaded.record} />;
+  if (!edit && !copy) return <NewReleaseForm />;
+  if (!loaded.record) return <MissingScreen {...loaded} />;
+  return edit ? (
+    <EditReleaseForm record={loaded.record} />
+  ) : (
+    <CopyReleaseForm source={loaded.record} />
+  );
 };
 
 export default ReleaseFormRoute;

@@ -22,7 +22,6 @@ export { default as Description } from "lucide-react-native/icons/text-align-sta
 export { default as Note } from "lucide-react-native/icons/sticky-note";
 export { default as Phase } from "lucide-react-native/icons/arrow-right-left";
 export { default as SectionLabel } from "lucide-react-native/icons/folder";
-export { default as DotCircle } from "lucide-react-native/icons/circle-dot";
 export { default as Download } from "lucide-react-native/icons/download";
 export { default as Flag } from "lucide-react-native/icons/flag";
 export { default as Grip } from "lucide-react-native/icons/grip-vertical";

@@ -15,6 +15,8 @@ export const layout = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1, minWidth: 0 },
   page: { flex: 1, backgroundColor: colors.page },
+  // On a tablet or at a desk, lines keep a length that can be read.
+  column: { flex: 1, width: "100%", maxWidth: 640, marginHorizontal: "auto" },
   content: { padding: space.lg, gap: space.lg },
   // Leaves the last card clear of the floating button.
   cardList: { padding: space.lg, paddingBottom: 96, gap: space.sm },

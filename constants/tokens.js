@@ -17,6 +17,7 @@ export const colors = {
 
 // Each pair is just over 4.5:1, so none may be given opacity.
 export const tones = {
+  quiet: { ink: "#5F6B6C", fill: colors.clear },
   grey: { ink: "#5F6B6C", fill: "#E8E8E8" },
   orange: { ink: "#A75500", fill: "#FFE8D6" },
   blue: { ink: "#0175B3", fill: "#E6F7FF" },
@@ -34,7 +35,7 @@ export const toneOf = {
     complete: "green",
   },
   risk: { low: "grey", medium: "orange", high: "red" },
-  level: { required: "blue", recommended: "grey", optional: "grey" },
+  level: { required: "quiet", recommended: "grey", optional: "grey" },
   status: {
     open: "orange",
     done: "green",

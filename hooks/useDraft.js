@@ -9,11 +9,11 @@ const differ = (one, other) => asTyped(one) !== asTyped(other);
 
 // The draft of a new thing comes back with all that its form had offered. In the draft of an edit,
 // a field gives way if it has changed in the record since, or can no longer be edited.
-const restoredFrom = ({ start, edits }, offered, editing) => {
-  if (!editing) return { start, gaveWay: [] };
+const restoredFrom = ({ start, edits, fromDisk }, offered, editing) => {
+  if (!editing) return { fromDisk, start, gaveWay: [] };
   const givesWay = (field) =>
     !(field in offered) || (start && differ(start[field], offered[field]));
-  return { gaveWay: Object.keys(edits).filter(givesWay) };
+  return { fromDisk, gaveWay: Object.keys(edits).filter(givesWay) };
 };
 
 // A form's values: those `offered`, under the draft that is kept at `key`.

@@ -6,5 +6,5 @@ export const useLatest = (handler) => {
   useLayoutEffect(() => {
     latest.current = handler;
   });
-  return useCallback(() => latest.current(), []);
+  return useCallback((...values) => latest.current(...values), []);
 };

@@ -3,7 +3,7 @@
 // No rule but cardOf takes one, and cardOf asks only what an outline can answer.
 import { isDone, mustBeDone } from "./checklist";
 import { concernsOf } from "./concerns";
-import { isRolledBack, latestDecision, openBlocking, openRequired } from "./gate";
+import { isRolledBack, latestDecision } from "./gate";
 import {
   isBeforeDeploy,
   isDeciding,
@@ -13,7 +13,6 @@ import {
   shownVerdict,
 } from "./stages";
 import { alarmsOf } from "./status";
-import { PHASES } from "./values";
 
 export const isCardItem = (item) => item.blocking || (mustBeDone(item) && !isDone(item));
 
@@ -39,13 +38,13 @@ export const cardOf = ({ cardItems, lastDecision, lastGo, ...parts }, now) => {
   const record = { ...parts, items: cardItems, decisions: [lastGo, lastDecision].filter(Boolean) };
   const { release } = record;
   const alarms = kindsOf(alarmsOf(record, now));
-  const phases = isBeforeDeploy(record) || isRolledBack(record) ? ["pre"] : PHASES;
-  const countOf = (find) => phases.flatMap((phase) => find(record, phase)).length;
+  const countOf = (pre, post) =>
+    concernsOf(record, { now }, isBeforeDeploy(record) ? [pre] : [pre, post]).length;
   return {
     release,
     outcome: shownOutcome(record),
-    blockingCount: countOf(openBlocking),
-    requiredCount: countOf(openRequired),
+    blockingCount: countOf("unmetBlocker", "openBlocking"),
+    requiredCount: countOf("openRequired", "openRequiredPost"),
     alarms,
     reasons: [
       isRolledBack(record) && "rolledBack",

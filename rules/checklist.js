@@ -1,5 +1,6 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { groupedBy } from "./collections";
+import { withRows } from "./rows";
 
 export const isDone = (item) => item.status === "done";
 export const isBlocker = (item) => item.blocking && item.phase === "pre";
@@ -17,14 +18,19 @@ export const nextStatus = (item) => {
   return isDone(item) && !mustBeDone(item) ? "na" : "open";
 };
 
-export const ITEM_FILTERS = { all: () => true, open: isOutstanding, blockers: isBlocker };
+export const ITEM_FILTERS = {
+  all: () => true,
+  open: isOutstanding,
+  blockers: (item) => item.blocking,
+};
 
 export const byPosition = (items) => [...items].sort((a, b) => a.position - b.position);
 
 const byPhase = weakMapMemoize((items) => groupedBy(byPosition(items), (item) => item.phase));
 export const itemsOfPhase = (items, phase) => byPhase(items).get(phase) ?? [];
-export const inListOrder = (items) =>
-  itemsOfPhase(items, "pre").concat(itemsOfPhase(items, "post"));
+export const inListOrder = weakMapMemoize((items) =>
+  itemsOfPhase(items, "pre").concat(itemsOfPhase(items, "post")),
+);
 
 export const progressOf = (items) => ({
   settled: items.length - items.filter(isOutstanding).length,
@@ -32,5 +38,11 @@ export const progressOf = (items) => ({
 });
 
 // Rows that keep their position keep their identity, so that they are not written again.
-export const renumbered = (ordered) =>
-  ordered.map((item, position) => (item.position === position ? item : { ...item, position }));
+const renumbered = (ofPhase) =>
+  ofPhase.every((item, at) => at === 0 || item.position > ofPhase[at - 1].position)
+    ? ofPhase
+    : ofPhase.map((item, position) => (item.position === position ? item : { ...item, position }));
+
+// A release's `items` as they are in `ordered`, with positions that keep that order.
+export const withOrder = (items, ordered) =>
+  withRows(items, [...groupedBy(ordered, ({ phase }) => phase).values()].flatMap(renumbered));

@@ -27,3 +27,9 @@ export const keyedBy = (field, rows) => {
     }),
   );
 };
+
+export const withInserted = (rows, place, added) => [
+  ...rows.slice(0, place),
+  ...added,
+  ...rows.slice(place),
+];

@@ -47,6 +47,12 @@ const isStale = (record, now) =>
     (time) => Date.parse(now) - Date.parse(time) > DAY_MS,
   );
 
+// The open required pre-release items. One that is a waived blocker is named as that, and only once.
+export const warnedOf = (record) => {
+  const waived = new Set(waiversOf(record).map(({ itemId, unmet }) => unmet && itemId));
+  return openRequired(record, "pre").filter(({ id }) => !waived.has(id));
+};
+
 const FINDERS = {
   unmetBlocker: items(openBlocking, "pre"),
   standingNoGo: (record) => when(latestVerdict(record) === "nogo"),
@@ -63,7 +69,7 @@ const FINDERS = {
   openRequiredPost: items(openRequired, "post"),
   overdueCheckpoint: checkpoints("overdue"),
   pendingCheckpoint: checkpoints("pending"),
-  openRequired: items(openRequired, "pre"),
+  openRequired: items(warnedOf),
   noRollbackCriteria: ({ release }) => when(!release.rollbackCriteria),
   noDecider: (record, { decider }) => when(decider === null),
 };

@@ -30,8 +30,7 @@ export const concernsThen = ({ snapshot }) =>
 export const briefOf = ({ snapshot, ...decision }) => ({
   ...decision,
   version: snapshot?.release.version ?? null,
-  counts: {
-    ...Object.fromEntries(tally(concernsThen({ snapshot }).map(({ kind }) => kind))),
-    openRequired: decision.openRequiredCount,
-  },
+  counts: snapshot
+    ? Object.fromEntries(tally(concernsThen({ snapshot }).map(({ kind }) => kind)))
+    : { openRequired: decision.openRequiredCount },
 });

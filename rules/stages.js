@@ -15,6 +15,8 @@ import { STAGES } from "./values";
 export const isComplete = ({ release }) => release.stage === "complete";
 export const isBeforeDeploy = ({ release }) => ["prep", "decision"].includes(release.stage);
 export const isMonitored = ({ release }) => release.stage === "monitoring";
+// From the start of the deploy until it is closed, a release's checklist is its runbook.
+export const isUnderWay = ({ release }) => ["deploy", "monitoring"].includes(release.stage);
 export const isDeploying = (record) => record.release.stage === "deploy" && !isRolledBack(record);
 export const hasEnded = (record) => isComplete(record) || isRolledBack(record);
 

@@ -21,6 +21,14 @@ export const savedTemplate = (stored, id, draft, { now }) => {
   return { template: { id, ...fields, createdAt, updatedAt: now }, items };
 };
 
+// A template's items in order, as a release takes them.
+export const itemsFromTemplate = ({ template, items }) =>
+  byPosition(items).map((item) => ({
+    ...item,
+    phase: template.phase,
+    sourceTemplateId: template.id,
+  }));
+
 export const draftOfTemplate = ({ template, items }) => ({
   ...pick(template, ["name", "phase"]),
   items: byPosition(items).map((item) => pick(item, ["id", ...ITEM_FIELDS])),

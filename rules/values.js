@@ -36,6 +36,7 @@ export const EVENT_TYPE_OF_KIND = {
   itemEdited: "itemChanged",
   itemNoted: "itemChanged",
   itemMoved: "itemChanged",
+  sectionMoved: "itemChanged",
   itemsEdited: "itemChanged",
   itemsDeleted: "itemChanged",
   itemDeleted: "itemChanged",

@@ -22,6 +22,10 @@ const PAGE_ROWS = { releases: 15, events: 30 };
 
 export const ALL_TAGS = ["records", "releases", "templates", "events"];
 
+// Those of them that still exist.
+export const readTemplates = async (releaseStore, ids) =>
+  (await Promise.all(ids.map((id) => releaseStore.get("template", id)))).filter(Boolean);
+
 // Everything that the screens read.
 export const api = createApi({
   baseQuery,
@@ -37,6 +41,10 @@ export const api = createApi({
       keepUnusedDataFor: Infinity,
       // The rules already keep the identity of every row that they leave alone.
       structuralSharing: false,
+    }),
+    templates: build.query({
+      query: (ids) => (releaseStore) => readTemplates(releaseStore, ids),
+      providesTags: ["templates"],
     }),
     list: build.query({
       query: (view) => (releaseStore) => releaseStore.list(view),

@@ -9,7 +9,7 @@ export const appLeft = createAction("drafts/appLeft");
 
 export const readDrafts = async (releaseStore) => {
   const { drafts } = await releaseStore.get("drafts");
-  return Object.fromEntries(drafts.map(({ id, ...draft }) => [id, draft]));
+  return Object.fromEntries(drafts.map(({ id, ...draft }) => [id, { ...draft, fromDisk: true }]));
 };
 
 const withCurrent = (stored, keys, current) => [

@@ -3,6 +3,7 @@ import { keysUnder } from "../util/draftKeys";
 
 // Each form's draft by its key, as { start, edits }: the values that the form opened with, and
 // the fields that were changed. Drafts stored under database version 2 have no `start`.
+// One that has outlived the app is marked `fromDisk`.
 export const draftsSlice = createSlice({
   name: "drafts",
   initialState: {},

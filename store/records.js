@@ -6,9 +6,6 @@ import { draftsDropped, dropDraftsUnder } from "./drafts";
 const OUTDATED_BY_WRITE = { release: "events", template: "templates" };
 const OUTDATED_BY_DELETE = { release: "releases", template: "templates" };
 
-export const selectRelease = (state, id) =>
-  api.endpoints.record.select({ kind: "release", id })(state).data;
-
 const recordStored = (kind, id, value) =>
   api.util.upsertQueryEntries([{ endpointName: "record", arg: { kind, id }, value }]);
 

@@ -1,6 +1,7 @@
 import { applyAction } from "../rules/actions";
 import { createRelease, duplicateRelease } from "../rules/actions/create";
 import { eventHeadline } from "../util/wording/events";
+import { readTemplates } from "./api";
 import { writeRecord } from "./records";
 
 // A summary is for readers of a backup, so it is in English whatever the app shows.
@@ -18,9 +19,9 @@ export const changeRelease = (id, action, formKeys) => {
 export const addRelease =
   ({ templateIds = [], ...request }, formKeys) =>
   async (dispatch, getState, { releaseStore }) => {
-    const found = await Promise.all(templateIds.map((id) => releaseStore.get("template", id)));
+    const templates = await readTemplates(releaseStore, templateIds);
     const make = request.source ? duplicateRelease : createRelease;
     const change = (stored, context) =>
-      stored ?? make({ ...request, templates: found.filter(Boolean) }, withSummarize(context));
+      stored ?? make({ ...request, templates }, withSummarize(context));
     return dispatch(writeRecord("release", request.id, change, formKeys));
   };

@@ -14,8 +14,14 @@ export const nextFullHour = (now) => {
   return local.add(3_600_000 - intoHour, "millisecond").toISOString();
 };
 
-// At the same local time, across a clock change too.
-export const oneWeekAfter = (time) => dayjs(time).add(1, "week").toISOString();
+// Whole weeks later, until it is in the future. At the same local time, across a clock change too.
+export const weeksAfter = (time, now) => {
+  let weeks = Math.max(1, dayjs(now).diff(time, "week"));
+  while (!dayjs(time).add(weeks, "week").isAfter(now)) weeks += 1;
+  return dayjs(time).add(weeks, "week").toISOString();
+};
+
+export const startOfMinute = (time) => new Date(new Date(time).setUTCSeconds(0, 0)).toISOString();
 
 export const localDayOf = (time) => new Date(time).toDateString();
 

@@ -4,12 +4,18 @@ import { radius, tones } from "../../constants/tokens";
 import AppText from "./AppText";
 
 // A pastel chip that states a fact.
-const Badge = ({ label, tone, small, textScale }) => (
+const Badge = ({ label, tone, small, strong, textScale }) => (
   <AppText
     variant={small ? "caption" : "chip"}
     color={tones[tone].ink}
     maxFontSizeMultiplier={textScale}
-    style={[styles.chip, small && styles.small, fillOf(tones[tone].fill)]}
+    style={[
+      styles.chip,
+      small && styles.small,
+      strong && styles.strong,
+      tone === "quiet" && styles.bare,
+      fillOf(tones[tone].fill),
+    ]}
   >
     {label}
   </AppText>
@@ -26,4 +32,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   small: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: radius.tile },
+  strong: { fontWeight: "700" },
+  bare: { paddingHorizontal: 0, borderRadius: 0 },
 });

@@ -2,17 +2,28 @@ import { useState } from "react";
 import { useWords } from "../../hooks/useWords";
 import Disclosure from "./Disclosure";
 
-// Shows the first few of `rows` through `children(rows)`, and the rest on request.
+// These rows are all drawn at once, so one tap adds no more than this.
+const MOST_ADDED = 40;
+
+// Shows the first few of `rows` through `children(rows)`, and more on request.
 const ShowMore = ({ rows, atFirst = 5, children }) => {
   const t = useWords();
-  const [open, setOpen] = useState(false);
+  const [limit, setLimit] = useState(atFirst);
   // One hidden row would take no less room than the line that offers it.
   if (rows.length <= atFirst + 1) return children(rows);
-  const label = open ? t("common.showFewer") : t("common.showAll", { total: rows.length });
+  const hidden = rows.length - limit;
+  const more =
+    hidden > MOST_ADDED
+      ? t("common.showMore", { added: MOST_ADDED, total: rows.length })
+      : t("common.showAll", { total: rows.length });
   return (
     <>
-      {children(open ? rows : rows.slice(0, atFirst))}
-      <Disclosure label={label} open={open} onToggle={() => setOpen(!open)} />
+      {children(rows.slice(0, limit))}
+      <Disclosure
+        label={hidden > 0 ? more : t("common.showFewer")}
+        open={hidden <= 0}
+        onToggle={() => setLimit(hidden > 0 ? limit + MOST_ADDED : atFirst)}
+      />
     </>
   );
 };

@@ -21,6 +21,7 @@ const ItemForm = ({ item, items, phase, fixedPhase, draft, ...page }) => {
   const t = useWords();
   const [initial] = useState(item ? pick(item, EDITED_FIELDS) : { ...NEW_ITEM, phase });
   const form = useForm(initial, draft, { editing: !!item });
+  const shownPhase = fixedPhase ? phase : form.values.phase;
   return (
     <FormPage title={t(item ? "item.edit" : "item.new")} form={form} {...page}>
       <Card style={layout.fields}>
@@ -33,7 +34,8 @@ const ItemForm = ({ item, items, phase, fixedPhase, draft, ...page }) => {
         />
         <CheckField
           {...form.field("blocking")}
-          hint={t(`item.blockingHint.${fixedPhase ? phase : form.values.phase}`)}
+          label={t(`item.blocking.${shownPhase}`)}
+          hint={t(`item.blockingHint.${shownPhase}`)}
         />
         <ChoiceField {...form.field("level")} of="level" options={LEVELS} />
         {!fixedPhase && <ChoiceField {...form.field("phase")} of="phase" options={PHASES} />}

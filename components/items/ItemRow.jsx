@@ -1,52 +1,66 @@
 import { memo } from "react";
-import { ChevronRight } from "../../constants/icons";
+import { Pressable, View } from "react-native";
+import { Description } from "../../constants/icons";
+import { layout } from "../../constants/layout";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useTap } from "../../hooks/useTap";
 import { useWords } from "../../hooks/useWords";
 import CardSlice from "../UI/CardSlice";
 import Tappable from "../UI/Tappable";
 import TickBox from "../UI/TickBox";
+import ItemDetails from "./ItemDetails";
 import { CHECKED, spokenName } from "./itemState";
 import ItemText from "./ItemText";
 import RowButton from "./RowButton";
-import { rowBody } from "./rowStyles";
+import { rowBody, rowDetails } from "./rowStyles";
 
-// One item of a release or a template. With `onShow`, its button leads to it in the checklist.
-// `name` replaces its title away from the list.
-const ItemRow = ({ item, name, depth = 0, opens, closes, today, children, ...on }) => {
+// One item of a release or a template. Reading never ticks: its note and description open its sheet.
+// `name` replaces its title away from its parent. A `step` of a deploy shows its description.
+const ItemRow = ({
+  item,
+  name,
+  depth = 0,
+  opens,
+  closes,
+  today,
+  step,
+  onPress,
+  onMenu,
+  children,
+}) => {
   const t = useWords();
   const { report } = useFeedback();
-  const { onPress, onMenu, onShow } = on;
+  const openSheet = useTap(() => onMenu(item));
   const title = name ?? item.title;
   const checked = CHECKED[item.status];
-  const hasSheet = !!(onPress || item.description || item.note);
   return (
     <CardSlice opens={opens} closes={closes}>
-      <Tappable
-        role={item.status ? "checkbox" : "button"}
-        aria-checked={checked}
-        aria-label={spokenName(t, item, title)}
-        accessibilityHint={item.note ?? undefined}
-        disabled={!onPress}
-        onPress={() => report(() => onPress(item))}
-        onLongPress={() => report(() => onMenu(item))}
-        style={rowBody[depth]}
-      >
-        {item.status && <TickBox checked={checked} />}
-        <ItemText item={item} name={name} today={today} />
-      </Tappable>
-      {onShow ? (
+      <View style={layout.fill}>
+        <Tappable
+          role={item.status ? "checkbox" : "button"}
+          aria-checked={checked}
+          aria-label={spokenName(t, item, title)}
+          disabled={!onPress}
+          onPress={() => report(() => onPress(item))}
+          onLongPress={openSheet}
+          style={rowBody[depth]}
+        >
+          {item.status && <TickBox checked={checked} />}
+          <ItemText item={item} name={name} today={today} step={step} />
+        </Tappable>
+        {!!(item.note || (step && item.description)) && (
+          // Screen readers and keyboards reach the same sheet by the row's button.
+          <Pressable accessible={false} tabIndex={-1} onPress={openSheet} style={rowDetails[depth]}>
+            <ItemDetails item={item} today={today} step={step} />
+          </Pressable>
+        )}
+      </View>
+      {!!(onPress || item.description || item.note) && (
         <RowButton
-          label={t("item.show", { subject: title })}
-          onPress={() => onShow(item.id)}
-          icon={ChevronRight}
+          subject={title}
+          mark={item.description && !step && Description}
+          onPress={openSheet}
         />
-      ) : (
-        hasSheet && (
-          <RowButton
-            label={t("common.actionsFor", { subject: title })}
-            onPress={() => onMenu(item)}
-          />
-        )
       )}
       {children}
     </CardSlice>

@@ -1,43 +1,33 @@
 import { StyleSheet, View } from "react-native";
-import { Blocker, Description } from "../../constants/icons";
-import { toneOf, tones } from "../../constants/tokens";
+import { toneOf } from "../../constants/tokens";
 import { useWords } from "../../hooks/useWords";
-import { briefTime } from "../../util/time";
-import { dotted } from "../../util/wording/values";
 import AppText from "../UI/AppText";
 import Badge from "../UI/Badge";
-import Icon from "../UI/Icon";
+import { evidenceOf } from "./itemState";
 
-// An item's title, followed by its level and flags, and by when it was done and its note.
-// A settled item recedes. `whole` shows all of a long note.
-const ItemText = ({ item, name, today, whole }) => {
+// An item's title, level and blocking mark, and when it was done unless its note says that.
+// A settled item recedes. A `step` of a deploy keeps room for the time, so that a tick moves nothing.
+const ItemText = ({ item, name, today, step }) => {
   const t = useWords();
-  const { status, level, note } = item;
+  const { status, level, phase = "pre" } = item;
   const settled = status === "done" || status === "na";
-  const doneAt = status === "done" && item.doneAt && briefTime(t, item.doneAt, today);
-  const evidence = dotted(status === "na" && t("status.na"), doneAt, note);
+  const evidence = !item.note && evidenceOf(t, item, today);
   return (
     <View style={styles.flow}>
       <AppText variant="item" muted={settled} style={styles.part}>
         {name ?? item.title}
       </AppText>
-      <Badge small label={t(`level.${level}`)} tone={settled ? "grey" : toneOf.level[level]} />
+      <Badge small label={t(`level.${level}`)} tone={toneOf.level[level]} />
       {item.blocking && (
-        <Icon
-          icon={Blocker}
-          size={18}
-          strokeWidth={2.5}
-          color={tones[settled ? "grey" : "red"].ink}
+        <Badge
+          small
+          strong={!settled}
+          label={t(`item.blocking.${phase}`)}
+          tone={settled ? "grey" : "red"}
         />
       )}
-      {!!item.description && <Icon icon={Description} size={14} />}
-      {!!evidence && (
-        <AppText
-          variant="caption"
-          muted
-          numberOfLines={note && !whole ? 3 : undefined}
-          style={note ? styles.note : styles.part}
-        >
+      {(!!evidence || step) && (
+        <AppText variant="caption" muted style={[styles.part, step && styles.time]}>
           {evidence}
         </AppText>
       )}
@@ -57,5 +47,5 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   part: { maxWidth: "100%" },
-  note: { width: "100%" },
+  time: { minWidth: 60 },
 });

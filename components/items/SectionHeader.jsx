@@ -6,7 +6,7 @@ import CardSlice from "../UI/CardSlice";
 import Tappable from "../UI/Tappable";
 
 // The first row of a section's card: its label and a count. With `onPress`, all of it is a control.
-const SectionHeader = ({ label, count, closes, before, after, ...control }) => {
+const SectionHeader = ({ label, count, closes, before, after, children, ...control }) => {
   const Line = control.onPress ? Tappable : View;
   return (
     <CardSlice opens closes={closes}>
@@ -20,6 +20,7 @@ const SectionHeader = ({ label, count, closes, before, after, ...control }) => {
         </AppText>
         {after}
       </Line>
+      {children}
     </CardSlice>
   );
 };

@@ -1,60 +1,54 @@
 import { useState } from "react";
-import { Pressable, StyleSheet } from "react-native";
-import DraggableFlatList from "react-native-draggable-flatlist";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { RevealContext } from "../../hooks/useReveal";
-import { dropInSection, flattenSections } from "../../util/sectionRows";
-import DragGrip from "./DragGrip";
-import { useScrollToRow } from "./useScrollToRow";
+import { withInserted } from "../../rules/collections";
+import DragList from "./DragList";
+import EarlierButton from "./EarlierButton";
+import { EARLIER_ROW, useScrollToRow } from "./useScrollToRow";
 
-const keyOf = (row) => row.key;
-// Until a handle is held, a finger that moves less than this is not taken from the scroll view.
-const ACTIVATION_DISTANCE = 12;
-// Every mounted row is redrawn when a drag starts, so fewer screens of them are kept than usual.
-const MOUNTED_SCREENS = 7;
+const ROWS_ON_SCREEN = 14;
 
-// Rows in `sections` ({ key, ids, header }) that a handle drags within their section.
-// `onMove(id, indexInSection)` resolves to whether it was saved. `focusId` is scrolled into view.
-const SortableList = ({ sections, header, renderRow, onMove, focusId }) => {
+// A list in which a handle drags a row among those of its `section`. Rows with none are headers.
+// `onMove(key, indexInSection)` saves a drop, and `targetKey` is scrolled into view.
+const SortableList = ({ rows: saved, header, renderRow, onMove, targetKey, roomAbove }) => {
   const { bottom } = useSafeAreaInsets();
   // The dropped order stays on show while it is saved, and springs back if it is not.
   const [dropped, setDropped] = useState(null);
-  const rows = dropped?.rows ?? flattenSections(sections);
-  const scrolling = useScrollToRow(rows, focusId);
-  const showHeader = () => scrolling.ref.current.scrollToOffset({ offset: 0, animated: false });
+  const allRows = dropped ?? saved;
+  const { rows, rowsToTarget, showTop, list } = useScrollToRow(allRows, targetKey, roomAbove);
 
-  const renderItem = ({ item: row, drag }) =>
-    row.header ??
-    renderRow(
-      row.key,
-      <Pressable accessible={false} testID="drag-handle" onPressIn={drag}>
-        <DragGrip />
-      </Pressable>,
+  // A row that is dropped outside its section goes to the nearer end of it.
+  const drop = async (key, distance) => {
+    const from = allRows.findIndex((one) => one.key === key);
+    const row = allRows[from];
+    const sections = allRows.map(({ section }) => section);
+    const first = sections.indexOf(row.section);
+    const to = Math.min(Math.max(from + distance, first), sections.lastIndexOf(row.section));
+    if (to === from) return;
+    const moved = withInserted(
+      allRows.filter((other) => other !== row),
+      to,
+      [row],
     );
-
-  const drop = async ({ from, to }) => {
-    const move = dropInSection(rows, from, to);
-    if (!move) return;
-    setDropped(move);
-    await onMove(move.id, move.index);
-    setDropped((latest) => (latest === move ? null : latest));
+    setDropped(moved);
+    await onMove(key, to - first);
+    setDropped((latest) => (latest === moved ? null : latest));
   };
 
   return (
-    <RevealContext value={showHeader}>
-      <DraggableFlatList
-        {...scrolling}
+    <RevealContext value={showTop}>
+      <DragList
+        {...list}
         data={rows}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        onDragEnd={drop}
-        activationDistance={ACTIVATION_DISTANCE}
-        windowSize={MOUNTED_SCREENS}
+        renderRow={(row, handle) =>
+          row === EARLIER_ROW ? <EarlierButton onPress={showTop} /> : renderRow(row, handle)
+        }
+        onDrop={drop}
         ListHeaderComponent={header}
+        initialNumToRender={rowsToTarget + ROWS_ON_SCREEN}
         keyboardShouldPersistTaps="handled"
-        containerStyle={layout.fill}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
       />
     </RevealContext>

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { keyedBy } from "../../rules/collections";
-import { depthsOf, sectionsOf } from "../../rules/sections";
+import { ancestorsIn, sectionsOf } from "../../rules/sections";
 
 // Sections with keys that outlast a change to their items.
 export const keyedSections = (ordered, prefix = "") =>
@@ -10,19 +10,26 @@ export const keyedSections = (ordered, prefix = "") =>
   }));
 
 // The same object for the same row, so that a list redraws only the rows that changed.
-const sliceOf = weakMapMemoize((item, depth, opens, closes) => ({ item, depth, opens, closes }));
+const sliceOf = weakMapMemoize((item, depth, opens, closes, parentHidden) => ({
+  key: item.id,
+  item,
+  depth,
+  opens,
+  closes,
+  parentHidden,
+}));
 
-// The place in its section's card of each item that is shown.
-export const slicesOf = ({ label, items }, isShown = () => true) => {
-  const depths = depthsOf(items);
-  const [first, last] = [items.find(isShown), items.findLast(isShown)];
-  return items
-    .map(
-      (item, at) =>
-        isShown(item) && sliceOf(item, depths[at], !label && item === first, item === last),
-    )
-    .filter(Boolean);
-};
-
-export const slicesById = (sections) =>
-  new Map(sections.flatMap((section) => slicesOf(section)).map((slice) => [slice.item.id, slice]));
+// The place in its section's card of each item that is shown. A row whose parent is hidden moves
+// out, or it would seem to belong to the row above it.
+export const slicesOf = ({ label, items }, isShown = () => true) =>
+  items.filter(isShown).map((item, at, shown) => {
+    const ancestors = item.indent > 0 ? ancestorsIn(items).get(item.id) : [];
+    const depth = ancestors.filter(isShown).length;
+    return sliceOf(
+      item,
+      depth,
+      !label && at === 0,
+      at === shown.length - 1,
+      depth < ancestors.length,
+    );
+  });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "../../constants/layout";
 import { space, tones } from "../../constants/tokens";
 import { useWords } from "../../hooks/useWords";
-import { isComplete } from "../../rules/stages";
+import { isBeforeDeploy, isComplete } from "../../rules/stages";
 import { formatTime } from "../../util/time";
 import { referenceOf } from "../../util/wording/values";
 import AppText from "../UI/AppText";
@@ -45,7 +45,11 @@ const ReleaseCard = ({ card, footer }) => {
       </View>
       {!isComplete(card) && (
         <View style={styles.counts}>
-          {figure("card.blocking", card.blockingCount, tones.red)}
+          {figure(
+            isBeforeDeploy(card) ? "card.blockers" : "card.blocking",
+            card.blockingCount,
+            tones.red,
+          )}
           {figure("card.required", card.requiredCount, tones.orange)}
         </View>
       )}

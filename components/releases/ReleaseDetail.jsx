@@ -1,14 +1,12 @@
 import { router } from "expo-router";
-import { useState } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { More } from "../../constants/icons";
 import { layout } from "../../constants/layout";
-import { dismissToast } from "../../hooks/useFeedback";
 import { useNow } from "../../hooks/useNow";
 import { useWords } from "../../hooks/useWords";
-import { isComplete } from "../../rules/stages";
+import { hasStandingGo } from "../../rules/gate";
+import { isBeforeDeploy, isComplete } from "../../rules/stages";
 import { troubleOf } from "../../rules/status";
-
 import Pane from "../UI/page/Pane";
 import Screen from "../UI/page/Screen";
 import ChecklistSegment from "./checklist/ChecklistSegment";
@@ -20,10 +18,8 @@ import NextStageBar from "./NextStageBar";
 import ReleaseReference from "./ReleaseReference";
 import SegmentTabs from "./SegmentTabs";
 import TimelineSegment from "./timeline/TimelineSegment";
+import { useDetailView } from "./useDetailView";
 import { useReleaseMenu } from "./useReleaseMenu";
-
-const segmentFor = (stage) =>
-  ({ prep: "checklist", monitoring: "monitoring" })[stage] ?? "decision";
 
 // One release: a slim frame around its four segments.
 const ReleaseDetail = ({ record }) => {
@@ -32,25 +28,10 @@ const ReleaseDetail = ({ record }) => {
   const now = useNow();
   const trouble = troubleOf(record, now);
   const openMenu = useReleaseMenu(record);
-  // `visit` counts changes of segment. The rest is what was asked of the segment on show.
-  const [{ segment, visit, itemId, organizing, deciding }, setView] = useState({
-    segment: segmentFor(release.stage),
-    visit: 0,
-  });
-
-  const show = (next, request) => {
-    dismissToast();
-    if (!request?.deciding) Keyboard.dismiss();
-    setView((view) => ({
-      segment: next,
-      visit: view.visit + Number(view.segment !== next),
-      ...request,
-    }));
-  };
-  const showItem = (id) => show("checklist", { itemId: id });
-  const startDeciding = () => show("decision", { deciding: {} });
-  const showStage = (stage) => show(segmentFor(stage));
-  const forgetItem = () => setView((view) => ({ ...view, itemId: undefined }));
+  const { segment, visit, organizing, deciding, show, ...view } = useDetailView(record);
+  const showItem = (itemId) => show({ segment: "checklist", itemId });
+  const startDeciding = () => show({ segment: "decision", deciding: { focus: true } });
+  const formOpen = !isComplete(record) && (!hasStandingGo(record) || !!deciding);
 
   return (
     <Screen
@@ -61,7 +42,7 @@ const ReleaseDetail = ({ record }) => {
       underTitle={
         <SegmentTabs
           value={segment}
-          onChange={show}
+          onChange={(next) => show({ segment: next })}
           decision={trouble.decision.length > 0}
           monitoring={trouble.monitoring.length > 0}
         />
@@ -70,12 +51,15 @@ const ReleaseDetail = ({ record }) => {
       <View style={layout.fill}>
         <Pane shown={segment === "checklist" && !organizing}>
           <ChecklistSegment
+            // Its folds and its filter start afresh with the deploy.
+            key={isBeforeDeploy(record)}
             record={record}
             now={now}
-            targetId={itemId}
+            visit={visit}
+            targetId={view.itemId}
             onTarget={showItem}
-            onTargetSeen={forgetItem}
-            onOrganize={() => show("checklist", { organizing: true })}
+            onTargetSeen={view.forgetItem}
+            onOrganize={(startKey) => show({ segment, organizing: { startKey } })}
           />
         </Pane>
         <Pane shown={segment === "decision"}>
@@ -83,7 +67,10 @@ const ReleaseDetail = ({ record }) => {
             record={record}
             now={now}
             visit={visit}
-            deciding={deciding}
+            formOpen={formOpen}
+            request={deciding}
+            onOpenForm={startDeciding}
+            onDecided={view.settle}
             onShowItem={showItem}
           />
         </Pane>
@@ -93,10 +80,18 @@ const ReleaseDetail = ({ record }) => {
         <Pane shown={segment === "timeline"}>
           <TimelineSegment record={record} now={now} paused={segment !== "timeline"} />
         </Pane>
-        {organizing && <Organizer record={record} now={now} onDone={() => show("checklist")} />}
+        {organizing && (
+          <Organizer record={record} now={now} {...organizing} onDone={() => show({ segment })} />
+        )}
       </View>
       {!isComplete(record) && !organizing && (
-        <NextStageBar record={record} onDecide={startDeciding} onEntered={showStage} />
+        <NextStageBar
+          record={record}
+          onDecide={startDeciding}
+          onEntered={view.showOpening}
+          overDecision={segment === "decision"}
+          formOpen={formOpen}
+        />
       )}
       {!isComplete(record) && (
         <CloseAfterRollback releaseId={release.id} rolledBack={!!release.rollback} />

@@ -2,11 +2,11 @@ import { Flag, Rollback, Warning } from "../../constants/icons";
 import { useWords } from "../../hooks/useWords";
 import { withoutWaivers } from "../../rules/concerns";
 import { outdatedCauses } from "../../rules/gate";
-import { hasEnded, remedyOf, shownOutcome } from "../../rules/stages";
+import { remedyOf, shownOutcome } from "../../rules/stages";
 import { alarmsOf, endingConcerns } from "../../rules/status";
 import { copyRollbackSummary } from "../../store/sharing";
 import { causeText } from "../../util/wording/gate";
-import { endingFacts, factsOf } from "../../util/wording/values";
+import { endingFacts } from "../../util/wording/values";
 import AppText from "../UI/AppText";
 import BulletList from "../UI/BulletList";
 import FactList from "../UI/FactList";
@@ -16,23 +16,25 @@ import ConcernList from "./ConcernList";
 import CopySummary from "./CopySummary";
 import { outcomeTone } from "./outcomeTone";
 
-// How the release ended, and whether its Go is outdated.
+// Why the release ended as it did, and whether its Go is outdated.
 const ReleaseNotices = ({ record, now }) => {
   const t = useWords();
   const { release } = record;
   const causes = outdatedCauses(record);
   const outcome = shownOutcome(record);
   const remedy = remedyOf(record);
+  const facts = endingFacts(t, release);
+  const concerns = withoutWaivers(endingConcerns(record));
   return (
     <>
-      {hasEnded(record) && (
+      {facts.length + concerns.length > 0 && (
         <Notice
           tone={outcomeTone(outcome, alarmsOf(record, now).length)}
           icon={outcome === "rolledBack" ? Rollback : Flag}
-          title={t(outcome === "none" ? "stage.complete" : `outcome.${outcome}`)}
+          title={t(`outcome.${outcome}`)}
         >
-          <FactList facts={[...endingFacts(t, release), ...factsOf(t, release, ["completedAt"])]} />
-          <ConcernList concerns={withoutWaivers(endingConcerns(record))} plain />
+          <FactList facts={facts} />
+          <ConcernList concerns={concerns} plain />
           {release.rollback && (
             <PillRow>
               <CopySummary copy={copyRollbackSummary(record)} />

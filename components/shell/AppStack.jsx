@@ -1,7 +1,8 @@
 import { Stack } from "expo-router";
 import { useEffect } from "react";
-import { AppState, Platform } from "react-native";
+import { AppState, Platform, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
+import { layout } from "../../constants/layout";
 import { useWords } from "../../hooks/useWords";
 import { appLeft } from "../../store/draftKeeper";
 import { followPhoneClock } from "../../store/settings";
@@ -30,7 +31,9 @@ const AppStack = () => {
     <OverlayHost
       cover={task && <ProgressCover label={`backup.${task.step}`} percent={task.percent} />}
     >
-      <Stack screenOptions={{ headerShown: false }} />
+      <View style={layout.column}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </View>
     </OverlayHost>
   );
 };

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { ProgressBar } from "react-native-paper";
 import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { useBackButton } from "../../hooks/useBackButton";
@@ -6,7 +7,6 @@ import { useWords } from "../../hooks/useWords";
 import AppText from "../UI/AppText";
 import Card from "../UI/Card";
 import OverlayTitle from "../UI/overlay/OverlayTitle";
-import ProgressBar from "../UI/ProgressBar";
 
 const stay = () => {};
 
@@ -15,17 +15,22 @@ const ProgressCover = ({ label, percent }) => {
   const t = useWords();
   useBackButton(stay);
   return (
-    <View role="dialog" aria-modal aria-label={t(label)} style={[layout.page, styles.cover]}>
-      <Card>
-        <View style={[layout.wrap, styles.line]}>
-          <OverlayTitle>{t(label)}</OverlayTitle>
-          <AppText variant="label" muted>{`${percent}%`}</AppText>
-        </View>
-        <ProgressBar label={t(label)} value={percent} max={100} />
-        <AppText variant="secondary" muted>
-          {t("startup.safeToStop")}
-        </AppText>
-      </Card>
+    <View role="dialog" aria-modal aria-label={t(label)} style={layout.page}>
+      <View style={[layout.column, styles.cover]}>
+        <Card>
+          <View style={[layout.wrap, styles.line]}>
+            <OverlayTitle>{t(label)}</OverlayTitle>
+            <AppText variant="label" muted>{`${percent}%`}</AppText>
+          </View>
+          {/* In a browser, Paper's bar takes all the height of its parent. */}
+          <View>
+            <ProgressBar aria-label={t(label)} progress={percent / 100} />
+          </View>
+          <AppText variant="secondary" muted>
+            {t("startup.safeToStop")}
+          </AppText>
+        </Card>
+      </View>
     </View>
   );
 };

@@ -1,5 +1,4 @@
-import { withRow } from "../../rules/rows";
-import { gatheredInSections } from "../../rules/sections";
+import { withAdded, withEdited } from "../../rules/placing";
 import ItemForm from "../items/ItemForm";
 import { useTemplateDraft } from "./useTemplateDraft";
 
@@ -10,9 +9,8 @@ const TemplateItemForm = ({ stored, rowId }) => {
   const item = items.find(({ id }) => id === rowId);
 
   const save = (fields) => {
-    const next = itemOf({ ...item, ...fields });
-    const moving = new Set(next.section === item?.section ? [] : [next.id]);
-    form.set("items", gatheredInSections(withRow(items, next), moving));
+    const place = item ? withEdited : withAdded;
+    form.set("items", place(items, [itemOf({ ...item, ...fields })]));
     return true;
   };
   return (

@@ -3,16 +3,22 @@ import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { useAsk } from "../../hooks/useAsk";
 import { useWords } from "../../hooks/useWords";
-import { withoutRow, withRow } from "../../rules/rows";
-import { movedInSection } from "../../rules/sections";
+import { keeping, movedOver, stepsOf } from "../../rules/nesting";
+import { withRow } from "../../rules/rows";
 import { dropDraftsUnder } from "../../store/drafts";
 import ItemRow from "../items/ItemRow";
 import SectionHeader from "../items/SectionHeader";
 import SortableList from "../items/SortableList";
-import { keyedSections, slicesById } from "../items/slices";
+import { keyedSections, slicesOf } from "../items/slices";
 import { useItemSheet } from "../items/useItemSheet";
 import { useNewItem } from "../items/useNewItem";
 import DangerDialog from "../UI/overlay/DangerDialog";
+
+const rowsOf = (items) =>
+  keyedSections(items).flatMap((section) => [
+    ...(section.label ? [section] : []),
+    ...slicesOf(section).map((slice) => ({ ...slice, section: section.key })),
+  ]);
 
 // The items of a template's draft, with their handles always in view.
 const TemplateItems = ({ value: items, onChange, keyOf, routeOf, header }) => {
@@ -24,10 +30,7 @@ const TemplateItems = ({ value: items, onChange, keyOf, routeOf, header }) => {
   useNewItem(items, setFocusId);
 
   const edit = ({ id }) => router.push(routeOf("item", { row: id }));
-  const move = async (id, index) => {
-    onChange(movedInSection(items, id, index));
-    return true;
-  };
+  const move = (id, index) => onChange(movedOver(items, id, index));
   const remove = async ({ id, title }) => {
     const confirmed = await ask(DangerDialog, {
       title: t("question.deleteItems.title", { count: 1 }),
@@ -35,36 +38,33 @@ const TemplateItems = ({ value: items, onChange, keyOf, routeOf, header }) => {
       confirmLabel: t("question.deleteItems.confirm", { count: 1 }),
     });
     if (!confirmed) return;
-    onChange(withoutRow(items, id));
+    onChange(keeping(items, (item) => item.id !== id));
     dispatch(dropDraftsUnder(keyOf("items", id)));
   };
   const openSheet = (item) =>
-    showSheet(item, items, {
+    showSheet(item, {
       edit: () => edit(item),
       change: (fields) => onChange(withRow(items, { ...item, ...fields })),
       move: (index) => move(item.id, index),
+      steps: stepsOf(items, item.id),
       remove: () => remove(item),
     });
 
-  const sections = keyedSections(items);
-  const slices = slicesById(sections);
+  const renderRow = ({ key, ...row }, handle) =>
+    row.label ? (
+      <SectionHeader label={row.label} count={row.items.length} />
+    ) : (
+      <ItemRow {...row} onPress={edit} onMenu={openSheet}>
+        {handle}
+      </ItemRow>
+    );
   return (
     <SortableList
       header={header}
-      sections={sections.map(({ key, label, items: own }) => ({
-        key,
-        ids: own.map(({ id }) => id),
-        header: <>{label && <SectionHeader label={label} count={own.length} />}</>,
-      }))}
-      renderRow={(id, handle) =>
-        slices.has(id) && (
-          <ItemRow {...slices.get(id)} onPress={edit} onMenu={openSheet}>
-            {handle}
-          </ItemRow>
-        )
-      }
+      rows={rowsOf(items)}
+      renderRow={renderRow}
       onMove={move}
-      focusId={focusId}
+      targetKey={focusId}
     />
   );
 };

@@ -1,3 +1,4 @@
+import { withAdded } from "../../rules/placing";
 import PasteForm from "../items/paste/PasteForm";
 import { useTemplateDraft } from "./useTemplateDraft";
 
@@ -6,7 +7,7 @@ const TemplatePasteForm = ({ stored }) => {
   const { form, keyOf, editorRoute, itemOf } = useTemplateDraft(stored);
   const { items, phase } = form.values;
   const save = (pasted) => {
-    form.set("items", [...items, ...pasted.map(itemOf)]);
+    form.set("items", withAdded(items, pasted.map(itemOf)));
     return true;
   };
   return (

@@ -1,13 +1,11 @@
 import { changesBetween } from "../changes";
-import { byPosition, inListOrder } from "../checklist";
-import { offeredBlockers } from "../copies";
+import { itemsWithOffers, offeredBlockers } from "../copies";
 import { readInput, releaseInput } from "../inputs";
 import { newItems } from "../newItems";
-import { gatheredInSections } from "../sections";
-import { PHASES } from "../values";
+import { itemsFromTemplate } from "../templates";
 import { commit } from "./commit";
 
-const blankRecord = (id, fields, now) => ({
+const blankRecord = (id, fields, templates, now) => ({
   release: {
     id,
     ...readInput(releaseInput, fields),
@@ -19,6 +17,7 @@ const blankRecord = (id, fields, now) => ({
     completedAt: null,
     createdAt: now,
     updatedAt: now,
+    templateIds: templates.map(({ template }) => template.id),
     reachedDecision: false,
     enteredDeploy: false,
     goOutdatedBy: [],
@@ -38,14 +37,8 @@ const openingFacts = ({ release }) =>
   changesBetween(null, release, ["serviceName", "version", "scheduledAt"]);
 
 export const createRelease = ({ id, fields, templates = [] }, context) => {
-  const record = blankRecord(id, fields, context.now);
-  const sources = templates.flatMap(({ template, items }) =>
-    byPosition(items).map((item) => ({
-      ...item,
-      phase: template.phase,
-      sourceTemplateId: template.id,
-    })),
-  );
+  const record = blankRecord(id, fields, templates, context.now);
+  const sources = templates.flatMap(itemsFromTemplate);
   const changes = [
     ...openingFacts(record),
     ...templates.map(({ template }) => ({ field: "template", from: null, to: template.name })),
@@ -54,28 +47,17 @@ export const createRelease = ({ id, fields, templates = [] }, context) => {
   return commit(record, { items: newItems(id, [], sources, context), detail }, context);
 };
 
-// The source's items in order, with the `restored` removals blocking again in their old phase.
-const itemsToCopy = (source, restored) => {
-  const items = new Map(inListOrder(source.items).map((item) => [item.id, item]));
-  const returning = new Set();
-  for (const { itemId: id, ...entry } of restored) {
-    const item = items.get(id);
-    if (item?.phase !== entry.phase) returning.add(id);
-    items.set(id, { ...(item ?? entry), id, phase: entry.phase, blocking: true });
-  }
-  const all = [...items.values()].map((item) => ({ ...item, note: null }));
-  const ofPhase = (phase) => all.filter((item) => item.phase === phase);
-  return PHASES.flatMap((phase) => gatheredInSections(ofPhase(phase), returning));
-};
-
-// The offered blockers come back unless their item ids are in `declined`.
-export const duplicateRelease = ({ id, fields, source, declined = [] }, context) => {
+// `templates` are the source's. The offered blockers come back unless their item ids are in `declined`.
+export const duplicateRelease = (
+  { id, fields, source, templates = [], declined = [] },
+  context,
+) => {
   const { now, newId } = context;
-  const record = blankRecord(id, fields, now);
-  const offered = offeredBlockers(source);
+  const record = blankRecord(id, fields, templates, now);
+  const offered = offeredBlockers(source, templates);
   const isDeclined = ({ itemId }) => declined.includes(itemId);
   const restored = offered.filter((entry) => !isDeclined(entry));
-  const sources = itemsToCopy(source, restored);
+  const sources = itemsWithOffers(source, restored).map((item) => ({ ...item, note: null }));
 
   const items = newItems(id, [], sources, context);
   const copyIds = new Map(sources.map((item, index) => [item.id, items[index].id]));

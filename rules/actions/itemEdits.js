@@ -1,15 +1,16 @@
 // Editing and deleting items. One item is a selection of one, so both follow the same rules.
 import { changesBetween } from "../changes";
-import { inListOrder, isBlocker, isDone, mustBeDone, renumbered } from "../checklist";
+import { inListOrder, isBlocker, isDone, mustBeDone, withOrder } from "../checklist";
 import { hasDecidingBegun } from "../gate";
 import { itemInput, readInput, requireAnswer } from "../inputs";
+import { keeping } from "../nesting";
+import { withEdited } from "../placing";
 import { releaseItemFields } from "../records";
 import { Refusal } from "../refusals";
 import { removalEntry, removalOf } from "../removals";
 import { withRows } from "../rows";
-import { gatheredInSections, itemName } from "../sections";
+import { itemName } from "../sections";
 import { outdatingOf } from "../stages";
-import { PHASES } from "../values";
 
 const FIELDS = [...Object.keys(releaseItemFields), "status"];
 
@@ -68,37 +69,28 @@ const eventOf = (verb, edits, { names, reason }) => {
   return { kind: `items${verb}`, titles: edits.map(({ name }) => name), changes, reason };
 };
 
-// An item that changes phase goes to the end of it, and any item to the end of its new section.
-const placed = (items, edits) => {
-  const idsChanging = (...fields) =>
-    new Set(
-      edits.flatMap(({ item, next }) => (fields.some((f) => item[f] !== next[f]) ? item.id : [])),
-    );
-  const [crossing, moving] = [idsChanging("phase"), idsChanging("phase", "section")];
-  const edited = edits.map(({ next }) => next);
-  if (moving.size === 0) return withRows(items, edited);
-
-  const all = withRows(inListOrder(items), edited);
-  const ordered = [false, true].flatMap((last) =>
-    all.filter(({ id }) => crossing.has(id) === last),
-  );
-  const arrange = (phase) => {
-    const own = ordered.filter((item) => item.phase === phase);
-    return own.some(({ id }) => moving.has(id)) ? renumbered(gatheredInSections(own, moving)) : own;
-  };
-  return withRows(items, PHASES.flatMap(arrange));
+const withFields = (item, fields) => {
+  const next = { ...item, ...readInput(itemInput, { ...item, ...fields }) };
+  return next.status === "na" && mustBeDone(next) ? { ...next, status: "open" } : next;
 };
 
 export const editItems = (record, action, { now }) => {
-  const edits = selection(record, action).flatMap((item) => {
-    const next = { ...item, ...readInput(itemInput, { ...item, ...action.fields }) };
-    if (next.status === "na" && mustBeDone(next)) next.status = "open";
-    const changes = changesBetween(item, next, FIELDS);
-    return changes.length > 0 ? { item, next, changes } : [];
+  const before = inListOrder(record.items);
+  const edited = selection(record, action).map((item) => withFields(item, action.fields));
+  const after = withEdited(before, edited);
+  // An item that goes along with its parent is edited too, and is asked about like any other.
+  const chosen = new Set(action.itemIds);
+  const edits = withRows(before, after).flatMap((next, at) => {
+    const changes = changesBetween(
+      before[at],
+      next,
+      chosen.has(next.id) ? FIELDS : ["phase", "section"],
+    );
+    return changes.length > 0 ? { item: before[at], next, changes } : [];
   });
   if (edits.length === 0) return null;
 
-  const items = placed(record.items, edits);
+  const items = withOrder(record.items, after);
   const named = edits.map((edit) => ({ ...edit, name: itemName(items, edit.next) }));
   const outdatedBy = named
     .filter(({ item, next }) => isBlocker(next) && !isBlocker(item))
@@ -130,8 +122,9 @@ export const deleteItems = (record, action, { now }) => {
   if (selected.size === 1 && removals.names.length > 0) {
     edits[0].changes.unshift({ field: "blockerDeleted", to: names[0] });
   }
+  const stays = (item) => !selected.has(item);
   return {
-    items: record.items.filter((item) => !selected.has(item)),
+    items: withRows(record.items.filter(stays), keeping(inListOrder(record.items), stays)),
     release: removals.release,
     detail: eventOf("Deleted", edits, removals),
   };

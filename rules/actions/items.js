@@ -1,56 +1,63 @@
 // Adding, ticking and moving items.
 import { changesBetween } from "../changes";
-import { isBlocker, isDone, itemsOfPhase, mustBeDone, nextStatus, renumbered } from "../checklist";
+import {
+  inListOrder,
+  isBlocker,
+  isDone,
+  itemsOfPhase,
+  mustBeDone,
+  nextStatus,
+  withOrder,
+} from "../checklist";
 import { itemInput, readInput } from "../inputs";
+import { movedOver } from "../nesting";
 import { newItems } from "../newItems";
+import { withAdded, withSectionMoved } from "../placing";
 import { Refusal } from "../refusals";
 import { takeOverRemovals } from "../removals";
-import { rowById, withRow, withRows } from "../rows";
-import { gatheredInSections, movedInSection, itemName } from "../sections";
+import { rowById, withRow } from "../rows";
+import { itemName } from "../sections";
 import { LIMITS } from "../values";
 
-const made = (record, inputs, context) => {
+// `detailOf(added)` gives the event, from the new items as they are stored, each with its `name`.
+const addItems = (record, inputs, context, detailOf) => {
   const sources = inputs.map((input) => readInput(itemInput, input));
-  return takeOverRemovals(record, newItems(record.release.id, record.items, sources, context));
-};
-
-const addition = ({ added, removedBlockers }, items) => ({
-  items,
-  release: { removedBlockers },
-  outdatedBy: added
-    .filter(isBlocker)
-    .map((item) => ({ kind: "added", subject: itemName(items, item) })),
-});
-
-export const addItem = (record, { fields }, context) => {
-  const typed = made(record, [fields], context);
-  const [item] = typed.added;
-  const ordered = [...itemsOfPhase(record.items, item.phase), item];
-  const placed = item.section ? renumbered(gatheredInSections(ordered, new Set([item.id]))) : [];
-  const items = withRows([...record.items, item], placed);
-  const changes = changesBetween(null, item, ["phase", "section", "level", "blocking", "note"]);
+  const typed = newItems(record.release.id, record.items, sources, context);
+  const { added, removedBlockers } = takeOverRemovals(record, typed);
+  const items = withOrder([...record.items, ...added], withAdded(inListOrder(record.items), added));
+  const named = items
+    .slice(record.items.length)
+    .map((item) => ({ ...item, name: itemName(items, item) }));
   return {
-    ...addition(typed, items),
-    detail: { kind: "itemAdded", subject: itemName(items, item), changes },
+    items,
+    release: { removedBlockers },
+    outdatedBy: named.filter(isBlocker).map(({ name }) => ({ kind: "added", subject: name })),
+    detail: detailOf(named),
   };
 };
+
+export const addItem = (record, { fields }, context) =>
+  addItems(record, [fields], context, ([item]) => ({
+    kind: "itemAdded",
+    subject: item.name,
+    changes: changesBetween(null, item, ["phase", "section", "level", "blocking", "note"]),
+  }));
 
 export const pasteItems = (record, action, context) => {
   if (action.items.length === 0) throw new Refusal("nothingToPaste");
   if (action.items.length > LIMITS.pastedItems) {
     throw new Refusal("tooManyItems", { max: LIMITS.pastedItems });
   }
-  const typed = made(record, action.items, context);
-  const { added } = typed;
-  const items = [...record.items, ...added];
-  const titles = added.map((item) => itemName(items, item));
-  const changes = added
-    .filter((item) => item.blocking)
-    .map((item) => ({ field: "blockerAdded", to: itemName(items, item) }));
-  return { ...addition(typed, items), detail: { kind: "itemsPasted", titles, changes } };
+  return addItems(record, action.items, context, (added) => ({
+    kind: "itemsPasted",
+    titles: added.map(({ name }) => name),
+    changes: added
+      .filter((item) => item.blocking)
+      .map(({ name }) => ({ field: "blockerAdded", to: name })),
+  }));
 };
 
-const marked = ({ items }, item, status, now) => {
+const setStatus = ({ items }, item, status, now) => {
   const next = { ...item, status, doneAt: status === "done" ? now : null };
   const subject = itemName(items, item);
   const changes = changesBetween(item, next, ["status"]);
@@ -63,25 +70,38 @@ const marked = ({ items }, item, status, now) => {
 
 export const cycleItem = (record, { itemId }, { now }) => {
   const item = rowById(record.items, itemId);
-  return marked(record, item, nextStatus(item), now);
+  return setStatus(record, item, nextStatus(item), now);
 };
 
 export const markNotApplicable = (record, { itemId }, { now }) => {
   const item = rowById(record.items, itemId);
   if (mustBeDone(item)) throw new Refusal("mustBeDone");
-  return item.status === "na" ? null : marked(record, item, "na", now);
+  return item.status === "na" ? null : setStatus(record, item, "na", now);
+};
+
+// `reorder` takes the items of the phase that `item` is in.
+const move = (items, item, reorder, detail) => {
+  const before = itemsOfPhase(items, item.phase);
+  const after = reorder(before);
+  const [from, to] = [before, after].map(
+    (order) => order.findIndex(({ id }) => id === item.id) + 1,
+  );
+  if (from === to) return null;
+  return {
+    items: withOrder(items, after),
+    detail: { ...detail, changes: [{ field: "position", from, to }] },
+  };
 };
 
 // `index` counts within the item's section.
 export const moveItem = ({ items }, { itemId, index }) => {
   const item = rowById(items, itemId);
-  const before = itemsOfPhase(items, item.phase);
-  const after = movedInSection(before, itemId, index);
-  const [from, to] = [before, after].map((order) => order.indexOf(item) + 1);
-  if (from === to) return null;
-  const changes = [{ field: "position", from, to }];
-  return {
-    items: withRows(items, renumbered(after)),
-    detail: { kind: "itemMoved", subject: itemName(items, item), changes, notable: item.blocking },
-  };
+  const detail = { kind: "itemMoved", subject: itemName(items, item), notable: item.blocking };
+  return move(items, item, (ofPhase) => movedOver(ofPhase, itemId, index), detail);
+};
+
+export const moveSection = ({ items }, { itemId, step }) => {
+  const item = rowById(items, itemId);
+  const detail = { kind: "sectionMoved", subject: item.section ?? item.title };
+  return move(items, item, (ofPhase) => withSectionMoved(ofPhase, itemId, step), detail);
 };

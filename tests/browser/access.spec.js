@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
+import { ENGLISH_DATE_WORD } from "../support/sampleData";
 import { test } from "./phone";
 import { tour } from "./tour";
 
@@ -50,6 +51,7 @@ const findSmallTargets = () =>
     ),
   ]
     .filter((control) => control.checkVisibility() && !control.closest("[aria-hidden=true]"))
+    .filter((control) => control.ariaDisabled !== "true")
     .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
     .map((control) => control.ariaLabel ?? control.textContent);
 
@@ -70,6 +72,9 @@ for (const language of ["en", "ja"]) {
           ...serious,
           ...(await page.evaluate(findCutOffText)),
           ...(await page.evaluate(findSmallTargets)),
+          ...(language === "ja"
+            ? ((await page.innerText("body")).match(ENGLISH_DATE_WORD) ?? [])
+            : []),
         ];
         expect.soft(faults, screen).toEqual([]);
       });

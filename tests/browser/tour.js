@@ -78,7 +78,6 @@ export const tour = async (phone, language, inspect) => {
   await tab("segment.decision");
   await stop("decision-blocked");
   await phone.tick(w.snapshot);
-  await tap("decision.record");
   await phone.field(t("field.reason")).fill(w.go);
   await stop("decision-form");
   await peek("go-concerns", tap("outcome.go"), "question.go.confirm");
@@ -107,6 +106,11 @@ export const tour = async (phone, language, inspect) => {
   await stop("metrics");
   await peek("rollback-form", tap("move.rollBack"));
   await peek("closing", tap("next.label"));
+  await tab("segment.checklist");
+  await stop("runbook");
+  await tab("segment.decision");
+  await tap("decision.finished");
+  await stop("finished-blockers");
   await tap("common.back");
 
   await tab("table.releases");

@@ -41,7 +41,9 @@ test("with only a keyboard's leftover height, ten lines leave Save and Go in rea
   const tenLines = Array(10).fill("A line").join("\n");
   await page.setViewportSize({ width: 320, height: 400 });
   await phone.create({ Owner: "Payments team", "Rollback criteria": tenLines });
-  await phone.tap("Next stage", "Record decision");
+  await phone.tap("Next stage");
+  await phone.tab("Checklist");
+  await phone.tap("Record decision");
   await expect(phone.field("Reason")).toBeFocused();
   await expect(phone.button("Go")).toBeInViewport({ ratio: 1 });
   await phone.fill({ Reason: tenLines });
@@ -86,7 +88,9 @@ test("long texts hide neither the version nor the criteria, and stay inside thei
     part.evaluate((box) => box.scrollWidth - box.clientWidth + box.scrollHeight - box.clientHeight);
   expect(await overflowOf(phone.field("Title"))).toBe(0);
 
-  await phone.tap("Save", "Next stage", "Record decision");
+  await phone.tap("Save", "Next stage");
+  await phone.tab("Checklist");
+  await phone.tap("Record decision");
   expect(await overflowOf(phone.text("· 4.12.0"))).toBe(0);
   await expect(phone.text("Errors above 1%")).toBeInViewport();
   await expect(phone.button("No-Go")).toBeInViewport();

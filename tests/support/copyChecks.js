@@ -1,7 +1,7 @@
 // What Duplicate must offer and make, held against the model of its source.
 import assert from "node:assert/strict";
 import { same, sameRows, TRAITS } from "./gateChecks";
-import { isMissed, newModel, standsFor } from "./gateModel";
+import { isBlocker, isMissed, newModel, standsFor } from "./gateModel";
 import { OPEN } from "./modelActions";
 
 const COPIED_ITEM = [...TRAITS, "blocking", "sourceTemplateId", ...Object.keys(OPEN)];
@@ -31,6 +31,16 @@ export const checkOffer = (model, offered) => {
       offered.some(({ title }) => titles.includes(title)),
       "a removed blocker is not offered back",
     );
+  }
+};
+
+// A copy never has fewer of a template's blockers than a new release would, unless it says so.
+export const checkTeamBlockers = (template, { release, items }) => {
+  const wanted = template.items.filter(({ blocking }) => blocking);
+  const accounted = [...items, ...release.removedBlockers].filter(isBlocker);
+  for (const { title } of wanted) {
+    const countIn = (rows) => rows.filter((row) => row.title === title).length;
+    assert.ok(countIn(accounted) >= countIn(wanted), "a copy lacks a blocker, and does not say so");
   }
 };
 
@@ -71,7 +81,12 @@ export const modelOfCopy = (source, { taken, declined, now }, view) => {
   const items = source.items.filter(({ id }) => !taken.some(({ itemId }) => itemId === id));
   for (const offer of taken) {
     const kept = source.items.find(({ id }) => id === offer.itemId);
-    items.push({ ...(kept ?? offer), phase: offer.phase, blocking: true });
+    items.push({
+      ...(kept ?? offer),
+      phase: offer.phase,
+      sourceTemplateId: offer.sourceTemplateId,
+      blocking: true,
+    });
   }
   const fresh = { scheduledAt: now, version: null, changeSummary: null, notes: null };
   const own = (rows) => rows.map((row) => ({ ...row }));

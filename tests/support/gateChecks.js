@@ -72,11 +72,16 @@ const checkDecision = (model, { record, decisions }, now) => {
   const { snapshot } = decisions.at(-1);
   sameRows(snapshot.items, model.items, ["id", ...STATE], "the snapshot's items");
   sameRows(snapshot.removedBlockers, model.removals, REMOVAL, "the snapshot's removals");
-  const { version, counts } = record.decisions.at(-1);
+  const { version, counts, openRequiredCount } = record.decisions.at(-1);
   const concerns = concernsIn(model, now);
   for (const kind of ["unmetBlocker", "waivedBlocker", "waivedPost", "openRequired"]) {
     same(counts[kind] ?? 0, countOf(concerns, kind), `the decision's count of ${kind}`);
   }
+  const required = model.items.filter(
+    ({ phase, level, blocking, status }) =>
+      phase === "pre" && level === "required" && !blocking && status !== "done",
+  );
+  same(openRequiredCount, required.length, "the decision's stored count");
   same(version, model.fields.version, "the decision's version");
 };
 

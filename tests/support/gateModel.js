@@ -148,10 +148,11 @@ export const concernsIn = (model, now, { decider, step } = {}) => {
   const minutesSince = (time) => (Date.parse(now) - Date.parse(time)) / 60_000;
   const versions = new Set([...model.shippedVersions.filter(Boolean), fields.version]);
   const once = (holds) => (holds ? [""] : []);
-  const open = (phase, blocking) =>
+  const open = (phase, blocking, named = []) =>
     model.items
       .filter((item) => item.phase === phase && item.blocking === blocking)
       .filter((item) => isNeeded(item) && item.status !== "done")
+      .filter(({ id }) => !named.some(({ itemId }) => itemId === id))
       .map(({ title }) => title);
   const isLate = ({ status, dueOffsetMin }) =>
     status === "pending" &&
@@ -173,7 +174,7 @@ export const concernsIn = (model, now, { decider, step } = {}) => {
         decision?.verdict === "go" &&
         Math.min(minutesSince(go.at), minutesSince(fields.scheduledAt)) > 1440,
     ),
-    openRequired: open("pre", false),
+    openRequired: open("pre", false, [...pre, ...post]),
     noRollbackCriteria: once(!fields.rollbackCriteria),
     noDecider: once(decider === null),
     changedSinceGo: go

@@ -1,7 +1,7 @@
 // Plays a random story as a user would, and holds every step against the model.
 import { copiedFields, offeredBlockers } from "../../rules/copies";
 import { InvalidInput, Question, Refusal } from "../../rules/refusals";
-import { checkOffer, modelOfCopy, modelOfNew } from "./copyChecks";
+import { checkOffer, checkTeamBlockers, modelOfCopy, modelOfNew } from "./copyChecks";
 import {
   checkHistory,
   checkMarkdown,
@@ -101,16 +101,20 @@ const OTHER_STEPS = {
     Object.assign(model.readings.at(-1), { recordedAt: aheadAt, postdated: true });
     return { view: await desk.look() };
   },
-  duplicate: async ({ desk, model, view: { record: source }, now, count }, { declines }) => {
+  duplicate: async (
+    { desk, model, view: { record: source }, templates, now, count },
+    { declines },
+  ) => {
     checkMarkdown(model, await desk.markdown());
-    const offered = offeredBlockers(source);
-    checkOffer(model, offered);
+    checkOffer(model, offeredBlockers(source, []));
+    const offered = offeredBlockers(source, templates);
     const declined = offered.filter((offer, index) => (declines >> index) & 1);
     const choice = { declined, taken: offered.filter((one) => !declined.includes(one)), now };
     const fields = { ...copiedFields(source), scheduledAt: now };
-    await desk.open({ source, fields, declined: declined.map(({ itemId }) => itemId) });
+    await desk.open({ source, fields, templates, declined: declined.map(({ itemId }) => itemId) });
     count(situationsOfCopy(model, choice));
     const view = await desk.look();
+    checkTeamBlockers(templates[0], view.record);
     return { view, model: modelOfCopy(model, choice, view) };
   },
 };
@@ -125,7 +129,14 @@ export const playStory = async (desk, device, { template, items, headStart, step
   const view = await desk.look();
   const origin = { phase: "pre", sourceTemplateId: saved.template.id };
   const first = template.map((item) => ({ ...item, ...origin }));
-  const scene = { desk, device, count, view, model: modelOfNew(view, FIRST_FIELDS, first) };
+  const scene = {
+    desk,
+    device,
+    count,
+    view,
+    templates: [saved],
+    model: modelOfNew(view, FIRST_FIELDS, first),
+  };
 
   const play = async (step) => {
     scene.now = device.wait(1 / 3);

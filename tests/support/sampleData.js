@@ -47,7 +47,7 @@ export const sampleData = async (language, releaseStore = createMemoryStore()) =
     itemOf(w.load, { blocking: true }),
     itemOf(w.support, { description: w.how }),
     itemOf(w.notes, { level: "optional" }),
-    itemOf(w.smoke, { phase: "post" }),
+    itemOf(w.smoke, { phase: "post", description: "shopctl smoke --env production" }),
   ];
   const release = (title, serviceName, version, hours, fields) =>
     app.create(
@@ -100,3 +100,6 @@ export const sampleData = async (language, releaseStore = createMemoryStore()) =
 
   return { words: w, backup: await app.exportText() };
 };
+
+export const ENGLISH_DATE_WORD =
+  /\b(Sun|Mon|Tue|Wed|Thu|Fri|Sat|Jan|Feb|Mar(?!k)|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec|Today|AM|PM)/;

@@ -40,7 +40,7 @@ export const concernLines = (t, concerns, depth) =>
 export const itemLines = (t, item, depth) => {
   const marks = dotted(
     t(`level.${item.level}`),
-    item.blocking && t("field.blocking"),
+    item.blocking && t(`item.blocking.${item.phase}`),
     item.status === "na" && t("status.na"),
   );
   const details = [

@@ -3,7 +3,7 @@ import { beyond, concernsOf } from "../../rules/concerns";
 import { latestDecision, outdatedCauses } from "../../rules/gate";
 import { byDueTime } from "../../rules/monitoring";
 import { removalsOf } from "../../rules/removals";
-import { depthsOf, sectionsOf } from "../../rules/sections";
+import { ancestorsIn, sectionsOf } from "../../rules/sections";
 import { isComplete, shownOutcome } from "../../rules/stages";
 import { alarmsOf, endingConcerns, GATE_ALARMS, lacksBlockingItems } from "../../rules/status";
 import { PHASES } from "../../rules/values";
@@ -61,10 +61,10 @@ const part = (title, lines) => (lines.length > 0 ? [heading(2, title), lines.joi
 const phaseBlocks = (t, items, phase) => {
   const withProgress = (title, own) => `${title} (${t("item.progress", progressOf(own))})`;
   const ordered = itemsOfPhase(items, phase);
+  const depthOf = ({ id }) => ancestorsIn(ordered).get(id).length;
   const blocks = sectionsOf(ordered).flatMap((section, place) => {
     const title = section.label ?? (place > 0 && t("item.noSection"));
-    const depths = depthsOf(section.items);
-    const list = section.items.flatMap((item, index) => itemLines(t, item, depths[index]));
+    const list = section.items.flatMap((item) => itemLines(t, item, depthOf(item)));
     return [...(title ? [heading(3, withProgress(title, section.items))] : []), list.join("\n")];
   });
   return blocks.length > 0

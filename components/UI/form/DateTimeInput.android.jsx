@@ -5,7 +5,7 @@ import { Calendar } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { colors, radius, space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
-import { formatTime } from "../../../util/time";
+import { formatTime, startOfMinute } from "../../../util/time";
 import ActionArea from "../ActionArea";
 import AppText from "../AppText";
 import Icon from "../Icon";
@@ -33,7 +33,7 @@ const DateTimeInput = ({ label, value, onChange }) => {
     const time = day && (await pick({ mode: "time", value: day, negativeButton }));
     if (!time) return;
     const picked = dayjs(day).hour(time.getHours()).minute(time.getMinutes());
-    onChange(picked.startOf("minute").toISOString());
+    onChange(startOfMinute(picked));
   };
 
   return (

@@ -1,9 +1,9 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import dayjs from "dayjs";
 import { StyleSheet } from "react-native";
 import { colors, TAP_TARGET } from "../../../constants/tokens";
 import { useDevice } from "../../../hooks/useDevice";
 import { useWords } from "../../../hooks/useWords";
+import { startOfMinute } from "../../../util/time";
 
 // iOS's compact picker, which holds both the date and the time.
 const DateTimeInput = ({ label, value, onChange }) => {
@@ -19,7 +19,7 @@ const DateTimeInput = ({ label, value, onChange }) => {
       accessibilityLabel={label}
       locale={`${t("formats.locale")}@hours=${hours}`}
       value={new Date(value)}
-      onValueChange={(event, date) => onChange(dayjs(date).startOf("minute").toISOString())}
+      onValueChange={(event, date) => onChange(startOfMinute(date))}
       style={styles.picker}
     />
   );

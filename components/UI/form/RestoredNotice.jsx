@@ -7,7 +7,7 @@ import { useDiscardGuard } from "./useDiscardGuard";
 const RestoredNotice = ({ form, style }) => {
   const t = useWords();
   const { mayDropUnfinished } = useDiscardGuard(form);
-  if (!form.restored) return null;
+  if (!form.restored?.fromDisk) return null;
 
   const subject = dotted(...form.restored.gaveWay.map((field) => t(`field.${field}`)));
   const discard = async () => {

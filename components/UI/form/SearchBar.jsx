@@ -1,50 +1,38 @@
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { Searchbar } from "react-native-paper";
 import { Clear, Search } from "../../../constants/icons";
-import { layout } from "../../../constants/layout";
-import { colors, shadow, space, TAP_TARGET, type } from "../../../constants/tokens";
+import { colors, shadow, TAP_TARGET } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
 import Icon from "../Icon";
 import IconAction from "../IconAction";
 
-// The pill search bar.
+// Paper's search bar in the house look. Its own clear button is too small for a thumb.
 const SearchBar = ({ value, onChange, placeholder }) => {
   const t = useWords();
+  const clear = <IconAction icon={Clear} label={t("common.clear")} onPress={() => onChange("")} />;
   return (
-    <View style={[layout.row, styles.pill]}>
-      <Icon icon={Search} />
-      <TextInput
-        aria-label={t("common.search")}
-        placeholder={placeholder}
-        placeholderTextColor={colors.muted}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        value={value}
-        onChangeText={onChange}
-        style={styles.input}
-      />
-      {value !== "" && (
-        <IconAction icon={Clear} label={t("common.clear")} onPress={() => onChange("")} />
-      )}
-    </View>
+    <Searchbar
+      aria-label={t("common.search")}
+      accessibilityRole={undefined}
+      searchAccessibilityLabel={t("common.magnifier")}
+      placeholder={placeholder}
+      placeholderTextColor={colors.muted}
+      autoCapitalize="none"
+      autoCorrect={false}
+      value={value}
+      onChangeText={onChange}
+      icon={() => <Icon icon={Search} />}
+      clearIcon={() => null}
+      right={() => value !== "" && clear}
+      style={styles.bar}
+      inputStyle={styles.input}
+    />
   );
 };
 
 export default SearchBar;
 
 const styles = StyleSheet.create({
-  pill: {
-    paddingLeft: space.lg,
-    borderRadius: TAP_TARGET / 2,
-    backgroundColor: colors.card,
-    ...shadow,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TAP_TARGET,
-    color: colors.text,
-    fontSize: type.body.fontSize,
-    outlineWidth: 0,
-  },
+  bar: { backgroundColor: colors.card, ...shadow },
+  input: { minHeight: TAP_TARGET, color: colors.text },
 });

@@ -33,28 +33,32 @@ const ActionSheet = ({ title, header, choices, close }) => {
         onPress={dismiss}
         style={styles.scrim}
       />
-      <BottomSheet
-        enablePanDownToClose
-        topInset={top + space.xl}
-        onClose={dismiss}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-      >
-        <BottomSheetScrollView>
-          <View style={[styles.content, { paddingBottom: bottom + space.lg }]}>
-            <View style={styles.top}>
-              <OverlayTitle>{title}</OverlayTitle>
-              {header}
-            </View>
-            {choices.map(({ run, ...choice }) => (
-              <MenuRow key={choice.label} {...choice} onPress={() => close(run)} />
-            ))}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <View style={[StyleSheet.absoluteFill, styles.frame]}>
+        <View style={[layout.column, styles.frame]}>
+          <BottomSheet
+            enablePanDownToClose
+            topInset={top + space.xl}
+            onClose={dismiss}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView>
+              <View style={[styles.content, { paddingBottom: bottom + space.lg }]}>
+                <View style={styles.top}>
+                  <OverlayTitle>{title}</OverlayTitle>
+                  {header}
+                </View>
+                {choices.map(({ run, ...choice }) => (
+                  <MenuRow key={choice.label} {...choice} onPress={() => close(run)} />
+                ))}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </View>
     </View>
   );
 };
@@ -63,6 +67,7 @@ export default ActionSheet;
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { pointerEvents: "box-none" },
   background: {
     pointerEvents: "none",
     backgroundColor: colors.card,

@@ -47,7 +47,7 @@ const AppDialog = ({ title, badge, text, buttons, onDismiss, field, children }) 
                   key={button.label}
                   {...button}
                   textScale={BAR_TEXT_SCALE}
-                  style={layout.share}
+                  style={styles.button}
                 />
               ))}
             </View>
@@ -72,6 +72,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   dialog: { flexShrink: 1, gap: space.lg, padding: 20 },
+  // Narrow enough for two to share a line on a small phone.
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
   body: { gap: space.md, paddingBottom: space.xs },
   // Shows that the text may go on behind the field.
   edge: { borderBottomColor: colors.divider, borderBottomWidth: 1 },

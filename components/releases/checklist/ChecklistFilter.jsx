@@ -8,12 +8,8 @@ import Tappable from "../../UI/Tappable";
 
 // All, Open and Blockers with their counts, and the way into Organize.
 // It stands outside the list, because React Native drops taps on a sticky header that has moved.
-const ChecklistFilter = ({ list, items, filter, onChoose, onOrganize }) => {
+const ChecklistFilter = ({ items, filter, onChoose, onOrganize }) => {
   const t = useWords();
-  const choose = (name) => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-    onChoose(name);
-  };
   return (
     <View style={styles.bar}>
       <View role="radiogroup" aria-label={t("filter.label")} style={styles.choices}>
@@ -23,7 +19,7 @@ const ChecklistFilter = ({ list, items, filter, onChoose, onOrganize }) => {
             compact
             label={t(`filter.${name}`, { total: items.filter(matches).length })}
             selected={name === filter}
-            onPress={() => choose(name)}
+            onPress={() => onChoose(name)}
           />
         ))}
       </View>

@@ -1,21 +1,21 @@
-import { useCallback, useRef } from "react";
-import { View } from "react-native";
+import { useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { TAP_TARGET } from "../../../constants/tokens";
-
-import { useWords } from "../../../hooks/useWords";
+import { useLatest } from "../../../hooks/useLatest";
+import { itemName } from "../../../rules/sections";
 import { isComplete } from "../../../rules/stages";
 import { localDayOf } from "../../../util/time";
 import AddItemButtons from "../../items/AddItemButtons";
+import EarlierButton from "../../items/EarlierButton";
 import ItemRow from "../../items/ItemRow";
 import { useNewItem } from "../../items/useNewItem";
-import AppButton from "../../UI/AppButton";
+import { EARLIER_ROW, useScrollToRow } from "../../items/useScrollToRow";
 import RowList from "../../UI/page/RowList";
 import ReleaseNotices from "../ReleaseNotices";
 import ReleaseSummary from "../ReleaseSummary";
 import { releasePath } from "../routes";
 import ChecklistFilter from "./ChecklistFilter";
-import { keyOfRow } from "./checklistRows";
 import EmptyChecklist from "./EmptyChecklist";
 import FoldingHeader from "./FoldingHeader";
 import PhaseHeader from "./PhaseHeader";
@@ -23,82 +23,80 @@ import Spotlight from "./Spotlight";
 import { useChecklistView } from "./useChecklistView";
 import { useItemActions } from "./useItemActions";
 
-const ADD_ROW = { key: "add row" };
-const EARLIER_ROW = { key: "earlier row" };
-const ABOVE_ROWS = 150;
+const ABOVE_ROWS = 250;
 
 // The release's items, under a filter that stays in reach. `targetId` is scrolled into view.
-const ChecklistSegment = ({ record, now, targetId, onTarget, onTargetSeen, onOrganize }) => {
-  const t = useWords();
+// `onOrganize` gets the key of the row at the top, once the list has been scrolled.
+const ChecklistSegment = ({ record, now, visit, targetId, onTarget, onTargetSeen, onOrganize }) => {
   const { items, release } = record;
-  const { id } = release;
-  const list = useRef(null);
   const readOnly = isComplete(record);
   const today = localDayOf(now);
-
-  const { rows, rowsToTarget, filter, skipped, choose, fold } = useChecklistView(
-    items,
-    targetId,
-    onTargetSeen,
-  );
-  const { onPress, onMenu } = useItemActions(id, readOnly);
+  const view = useChecklistView(record, visit, targetId);
+  const { rows, rowsToTarget, showTop, list } = useScrollToRow(view.rows, view.reachedId);
+  const actions = useItemActions(record, { isShown: view.isShown });
   useNewItem(items, onTarget);
 
-  const renderRow = useCallback(
-    ({ key, ...row }) => {
-      if (row.item) {
-        return (
-          <ItemRow {...row} today={today} onPress={onPress} onMenu={onMenu}>
-            {row.item.id === targetId && <Spotlight list={list} onSeen={onTargetSeen} />}
-          </ItemRow>
-        );
-      }
-      if (row.phase) return <PhaseHeader {...row} />;
-      if (row.label) return <FoldingHeader {...row} id={key} onFold={fold} />;
-      if (key === EARLIER_ROW.key) {
-        return (
-          <AppButton look="plain" label={t("item.showEarlier")} onPress={() => choose("all")} />
-        );
-      }
-      return (
-        <AddItemButtons addRoute={releasePath(id, "item")} pasteRoute={releasePath(id, "paste")} />
-      );
-    },
-    [choose, fold, id, onMenu, onPress, onTargetSeen, t, targetId, today],
+  const topKey = useRef(undefined);
+  const noteTopRow = useLatest(({ viewableItems }) => {
+    const top = viewableItems.find(({ item }) => item !== EARLIER_ROW);
+    topKey.current = top?.index > 0 ? top.key : undefined;
+  });
+  const choose = (filter) => {
+    onTargetSeen();
+    view.choose(filter);
+    showTop();
+  };
+
+  const renderRow = ({ key, parentHidden, ...row }) => {
+    if (key === EARLIER_ROW.key) return <EarlierButton onPress={showTop} />;
+    if (row.phase) return <PhaseHeader {...row} id={key} onFold={view.fold} />;
+    if (row.label) return <FoldingHeader {...row} id={key} onFold={view.fold} />;
+    const name = parentHidden ? itemName(items, row.item) : undefined;
+    return (
+      <ItemRow {...row} {...actions} name={name} today={today} step={view.stepIds.has(key)}>
+        {key === targetId && <Spotlight onSeen={onTargetSeen} />}
+      </ItemRow>
+    );
+  };
+  const header = (
+    <View style={layout.stack}>
+      <ReleaseSummary record={record} now={now} />
+      <ReleaseNotices record={record} now={now} />
+      {items.length === 0 && <EmptyChecklist />}
+      {!readOnly && (
+        <AddItemButtons
+          addRoute={releasePath(release.id, "item")}
+          pasteRoute={releasePath(release.id, "paste")}
+        />
+      )}
+    </View>
   );
 
-  const addRow = readOnly ? [] : [ADD_ROW];
   return (
     <>
       {items.length > 0 && (
         <ChecklistFilter
-          list={list}
           items={items}
-          filter={filter}
+          filter={view.filter}
           onChoose={choose}
-          onOrganize={!readOnly && onOrganize}
+          onOrganize={!readOnly && (() => onOrganize(topKey.current))}
         />
       )}
       <RowList
-        ref={list}
-        rows={items.length > 0 ? addRow.concat(skipped > 0 ? EARLIER_ROW : [], rows) : addRow}
-        keyOf={keyOfRow}
+        {...list}
+        rows={items.length > 0 ? rows : []}
         renderRow={renderRow}
         rowHeight={TAP_TARGET}
         above={ABOVE_ROWS}
         extraRows={rowsToTarget}
-        removeClippedSubviews={false}
-        header={
-          <View style={layout.stack}>
-            <ReleaseSummary record={record} now={now} />
-            <ReleaseNotices record={record} now={now} />
-            {items.length === 0 && <EmptyChecklist />}
-          </View>
-        }
-        contentContainerStyle={layout.segment}
+        onViewableItemsChanged={noteTopRow}
+        header={header}
+        contentContainerStyle={[layout.segment, items.length > 0 && styles.underFilter]}
       />
     </>
   );
 };
 
 export default ChecklistSegment;
+
+const styles = StyleSheet.create({ underFilter: { paddingTop: 2 } });

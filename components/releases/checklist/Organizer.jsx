@@ -5,22 +5,21 @@ import { BAR_TEXT_SCALE } from "../../../constants/tokens";
 import { useBackButton } from "../../../hooks/useBackButton";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { useWords } from "../../../hooks/useWords";
-import { itemsOfPhase, progressOf } from "../../../rules/checklist";
-import { PHASES } from "../../../rules/values";
 import { localDayOf } from "../../../util/time";
-import { keyedSections, slicesById } from "../../items/slices";
 import SortableList from "../../items/SortableList";
 import AppButton from "../../UI/AppButton";
 import AppText from "../../UI/AppText";
 import Footer from "../../UI/page/Footer";
 import { useReleaseAction } from "../useReleaseAction";
+import { organizerRows } from "./organizerRows";
 import PhaseHeader from "./PhaseHeader";
 import SelectableHeader from "./SelectableHeader";
 import SelectableRow from "./SelectableRow";
 import { useSelectionMenu } from "./useSelectionMenu";
 
 // The checklist with drag handles and selection boxes in place of its ticks.
-const Organizer = ({ record, now, onDone }) => {
+// It opens at the row `startKey`.
+const Organizer = ({ record, now, startKey, onDone }) => {
   const t = useWords();
   const { report } = useFeedback();
   const { items, release } = record;
@@ -37,33 +36,18 @@ const Organizer = ({ record, now, onDone }) => {
       return after;
     });
 
-  const sections = PHASES.flatMap((phase) =>
-    keyedSections(itemsOfPhase(items, phase), phase).map((section, index) => ({
-      ...section,
-      label: section.label ?? t("item.noSection"),
-      opensPhase: index === 0 && phase,
-    })),
-  );
-  const slices = slicesById(sections);
-  const withHeader = ({ key, label, opensPhase, items: own }) => {
-    const ids = own.map(({ id }) => id);
-    const header = (
-      <>
-        {opensPhase && (
-          <PhaseHeader phase={opensPhase} {...progressOf(itemsOfPhase(items, opensPhase))} />
-        )}
-        <SelectableHeader label={label} ids={ids} chosen={chosen} onSelect={select} />
-      </>
-    );
-    return { key, ids, header };
-  };
   const today = localDayOf(now);
-  const renderRow = (id, handle) =>
-    slices.has(id) && (
-      <SelectableRow {...slices.get(id)} today={today} selected={chosen.has(id)} onSelect={select}>
+  const moveSection = (itemId, step) => perform({ type: "moveSection", itemId, step });
+  const renderRow = ({ key, ...row }, handle) => {
+    if (row.phase) return <PhaseHeader {...row} />;
+    if (row.label)
+      return <SelectableHeader {...row} chosen={chosen} onSelect={select} onMove={moveSection} />;
+    return (
+      <SelectableRow {...row} today={today} selected={chosen.has(key)} onSelect={select}>
         {handle}
       </SelectableRow>
     );
+  };
 
   const button = { style: layout.share, textScale: BAR_TEXT_SCALE };
   const count = selected.length;
@@ -75,7 +59,9 @@ const Organizer = ({ record, now, onDone }) => {
             {t("organize.hint")}
           </AppText>
         }
-        sections={sections.map(withHeader)}
+        rows={organizerRows(items, t("item.noSection"))}
+        targetKey={startKey}
+        roomAbove={0}
         renderRow={renderRow}
         onMove={(itemId, index) => report(() => perform({ type: "moveItem", itemId, index }))}
       />

@@ -1,32 +1,32 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { ChevronDown, ChevronUp } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { space } from "../../../constants/tokens";
+import { space, TAP_TARGET } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
 import AppText from "../../UI/AppText";
-import ProgressBar from "../../UI/ProgressBar";
+import Icon from "../../UI/Icon";
+import Tappable from "../../UI/Tappable";
 
-// The title and the progress of one phase. It is `empty` when no row is shown under it.
-const PhaseHeader = ({ phase, settled, total, empty }) => {
+// The title and the progress of one phase, which it folds away if it has `onFold`.
+// It is `empty` when no row is shown under it.
+const PhaseHeader = ({ id, phase, settled, total, empty, folded, onFold }) => {
   const t = useWords();
-  const title = t(`phase.${phase}`);
+  const folding = onFold && total > 0 && { "aria-expanded": !folded, onPress: () => onFold(id) };
+  const Line = folding ? Tappable : View;
   return (
     <View style={styles.header}>
-      <View style={[layout.wrap, styles.line]}>
-        <AppText variant="title" role="heading" aria-level={2}>
-          {title}
+      <Line style={[layout.row, styles.line]} {...folding}>
+        <AppText variant="title" role="heading" aria-level={2} style={layout.fill}>
+          {t(`phase.${phase}`)}
         </AppText>
         {total > 0 && (
-          <>
-            <View style={layout.fill}>
-              <ProgressBar label={title} value={settled} max={total} />
-            </View>
-            <AppText variant="label" muted>
-              {t("item.progress", { settled, total })}
-            </AppText>
-          </>
+          <AppText variant="label" muted>
+            {t("item.progress", { settled, total })}
+          </AppText>
         )}
-      </View>
+        {folding && <Icon icon={folded ? ChevronDown : ChevronUp} />}
+      </Line>
       {empty && (
         <AppText variant="secondary" muted>
           {t(total > 0 ? "filter.none" : `item.empty.${phase}`)}
@@ -39,6 +39,6 @@ const PhaseHeader = ({ phase, settled, total, empty }) => {
 export default memo(PhaseHeader);
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: space.xs, paddingTop: space.md, paddingBottom: space.sm },
-  line: { gap: 0, columnGap: space.md },
+  header: { paddingLeft: space.xs },
+  line: { minHeight: TAP_TARGET, paddingRight: 14 },
 });

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useWords } from "../../../hooks/useWords";
 import ItemText from "../../items/ItemText";
 import { rowBody } from "../../items/rowStyles";
@@ -25,4 +26,4 @@ const SelectableRow = ({ item, depth, closes, today, selected, onSelect, childre
   );
 };
 
-export default SelectableRow;
+export default memo(SelectableRow);

@@ -1,13 +1,14 @@
-import { Circle, DotCircle, MinusCircle } from "../../../constants/icons";
+import { Circle, MinusCircle } from "../../../constants/icons";
 import { colors } from "../../../constants/tokens";
 import Icon from "../../UI/Icon";
 
-const MARKS = { true: DotCircle, false: Circle, mixed: MinusCircle };
-const CHOSEN = { color: colors.primary, fill: colors.primaryTint, strokeWidth: 3.5 };
+const MARKS = {
+  true: { icon: Circle, color: colors.primary, fill: colors.primary },
+  mixed: { icon: MinusCircle, color: colors.primary },
+  false: { icon: Circle, color: colors.border },
+};
 
-// Shows what is selected: a dot in a ring, since a tick would read as done.
-const SelectionMark = ({ checked }) => (
-  <Icon icon={MARKS[checked]} size={22} color={colors.border} {...(checked && CHOSEN)} />
-);
+// Shows what is selected: a disc, since a tick would read as done.
+const SelectionMark = ({ checked }) => <Icon size={22} {...MARKS[checked]} />;
 
 export default SelectionMark;

@@ -1,35 +1,16 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, radius } from "../../../constants/tokens";
 
-const ROOM_ABOVE = 120;
 const SHOWN_MS = 2500;
 
-// Outlines the row that it stands in, and scrolls the `list` to it as soon as it is laid out.
-const Spotlight = ({ list, onSeen }) => {
-  const outline = useRef(null);
-  const [arrived, setArrived] = useState(false);
+// Outlines the row that it stands in, for a moment.
+const Spotlight = ({ onSeen }) => {
   useEffect(() => {
-    if (!arrived) return undefined;
     const timer = setTimeout(onSeen, SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [arrived, onSeen]);
-
-  const scrollHere = ({ nativeEvent }) => {
-    if (arrived || nativeEvent.layout.height === 0) return;
-    outline.current?.measureLayout(list.current.getNativeScrollRef().getInnerViewRef(), (x, y) => {
-      list.current?.scrollToOffset({ offset: Math.max(0, y - ROOM_ABOVE), animated: false });
-      setArrived(true);
-    });
-  };
-  return (
-    <View
-      ref={outline}
-      testID="spotlight"
-      onLayout={scrollHere}
-      style={[StyleSheet.absoluteFill, styles.outline]}
-    />
-  );
+  }, [onSeen]);
+  return <View testID="spotlight" style={[StyleSheet.absoluteFill, styles.outline]} />;
 };
 
 export default Spotlight;

@@ -2,7 +2,7 @@ import { itemsOfPhase, progressOf } from "../../../rules/checklist";
 import { PHASES } from "../../../rules/values";
 import { keyedSections, slicesOf } from "../../items/slices";
 
-export const keyOfRow = (row) => row.key ?? row.item.id;
+export const phaseKey = (phase) => `${phase} phase`;
 
 const sectionRows = (section, isShown, foldedKeys) => {
   const { key, label, items } = section;
@@ -17,14 +17,10 @@ const sectionRows = (section, isShown, foldedKeys) => {
 export const checklistRows = (items, isShown, foldedKeys = []) =>
   PHASES.flatMap((phase) => {
     const ordered = itemsOfPhase(items, phase);
+    const header = { key: phaseKey(phase), phase, ...progressOf(ordered) };
+    if (ordered.length > 0 && foldedKeys.includes(header.key)) return { ...header, folded: true };
     const rows = keyedSections(ordered, phase).flatMap((one) =>
       sectionRows(one, isShown, foldedKeys),
     );
-    const header = {
-      key: `${phase} phase`,
-      phase,
-      empty: rows.length === 0,
-      ...progressOf(ordered),
-    };
-    return [header].concat(rows);
+    return [{ ...header, empty: rows.length === 0 }].concat(rows);
   });

@@ -1,49 +1,49 @@
 import { useState } from "react";
 import { useLingering } from "../../../hooks/useLingering";
-import { ITEM_FILTERS } from "../../../rules/checklist";
-import { checklistRows } from "./checklistRows";
+import { isNeededBeforeClosing, ITEM_FILTERS } from "../../../rules/checklist";
+import { unmetBlockers } from "../../../rules/gate";
+import { isUnderWay } from "../../../rules/stages";
+import { checklistRows, phaseKey } from "./checklistRows";
 
-// Rows have no fixed height, so all above a target are laid out to find where it is. Past this
-// many that would take seconds, and the list starts just above the target instead.
-const MOST_ROWS_ABOVE = 150;
-const ROWS_KEPT_ABOVE = 12;
+const idsOf = (items) => new Set(items.map(({ id }) => id));
 
-const indexIn = (rows, id) => (id ? rows.findIndex(({ item }) => item?.id === id) : -1);
+// From the deploy on the checklist is the runbook, so the work that is behind it starts folded.
+const foldedAtFirst = (record) =>
+  isUnderWay(record) && unmetBlockers(record).length === 0 ? [phaseKey("pre")] : [];
 
-// The rows of a checklist under its filter and its folds, which open for each new `targetId`.
-// `skipped` counts the rows left off its start, until a filter is chosen.
-export const useChecklistView = (items, targetId, forgetTarget) => {
-  const [choice, setChoice] = useState({ filter: "all", skipped: 0 });
-  const [foldedKeys, setFoldedKeys] = useState([]);
+// The rows of a checklist under its filter and its folds, which give way to each new `targetId`.
+// `stepIds` are the runbook's steps, which keep their descriptions for the rest of the `visit`.
+export const useChecklistView = (record, visit, targetId) => {
+  const { items } = record;
+  // A new object for each choice, since choosing a filter again lets go of the rows that linger.
+  const [choice, setChoice] = useState({ filter: "all" });
+  const [foldedKeys, setFoldedKeys] = useState(() => foldedAtFirst(record));
   const [reachedId, setReachedId] = useState(undefined);
-  const { filter, skipped } = choice;
+  const { filter } = choice;
   const narrowed = filter !== "all";
-  const shown = new Set(useLingering(narrowed ? items : [], ITEM_FILTERS[filter], choice));
-  const isShown = narrowed ? (item) => shown.has(item) : undefined;
-  const rows = checklistRows(items, isShown, foldedKeys).slice(skipped);
+  const shownIds = idsOf(useLingering(narrowed ? items : [], ITEM_FILTERS[filter], choice));
+  const isShown = narrowed ? ({ id }) => shownIds.has(id) : undefined;
+  const rows = checklistRows(items, isShown, foldedKeys);
+  const stepIds = idsOf(
+    useLingering(isUnderWay(record) ? items : [], isNeededBeforeClosing, visit),
+  );
 
-  const startOver = (name, toSkip) => {
-    setChoice({ filter: name, skipped: toSkip });
-    setFoldedKeys([]);
-  };
+  if (targetId !== reachedId) {
+    setReachedId(targetId);
+    if (targetId && !rows.some(({ key }) => key === targetId)) {
+      setChoice({ filter: "all" });
+      setFoldedKeys([]);
+    }
+  }
+
   const choose = (name) => {
-    forgetTarget();
-    startOver(name, 0);
+    setChoice({ filter: name });
+    setFoldedKeys(name === "all" ? foldedAtFirst(record) : []);
   };
   const fold = (key) =>
     setFoldedKeys((keys) =>
       keys.includes(key) ? keys.filter((one) => one !== key) : [...keys, key],
     );
 
-  const targetIndex = indexIn(rows, targetId);
-  const inReach = targetIndex >= 0 && targetIndex <= MOST_ROWS_ABOVE;
-  if (targetId !== reachedId) {
-    setReachedId(targetId);
-    if (targetId && !inReach) {
-      const index = indexIn(checklistRows(items), targetId);
-      startOver("all", index > MOST_ROWS_ABOVE ? index - ROWS_KEPT_ABOVE : 0);
-    }
-  }
-
-  return { rows, rowsToTarget: inReach ? targetIndex + 1 : 0, filter, skipped, choose, fold };
+  return { rows, filter, isShown, stepIds, reachedId, choose, fold };
 };

@@ -1,17 +1,21 @@
-import { useStore } from "react-redux";
-import { Minus, Note, Phase } from "../../../constants/icons";
+import { ListChecks, Minus, Note, Phase } from "../../../constants/icons";
+import { useLatest } from "../../../hooks/useLatest";
 import { useWords } from "../../../hooks/useWords";
 import { itemsOfPhase, mustBeDone } from "../../../rules/checklist";
-import { selectRelease } from "../../../store/records";
+import { stepsOf } from "../../../rules/nesting";
+import { wouldUnflaggingWaive } from "../../../rules/removals";
+import { isComplete } from "../../../rules/stages";
 import { useItemSheet } from "../../items/useItemSheet";
 import { openReleasePage } from "../routes";
 import { useReleaseAction } from "../useReleaseAction";
 
 // What a tap on an item's row and on its menu do. Neither changes with the items, so a tick
-// redraws no other row.
-export const useItemActions = (releaseId, readOnly) => {
+// redraws no other row. In the checklist, a row moves past those that `isShown`. Away from it,
+// `onShow` leads there.
+export const useItemActions = (record, { isShown, onShow }) => {
   const t = useWords();
-  const store = useStore();
+  const releaseId = record.release.id;
+  const readOnly = isComplete(record);
   const perform = useReleaseAction(releaseId);
   const showSheet = useItemSheet();
 
@@ -34,15 +38,17 @@ export const useItemActions = (releaseId, readOnly) => {
       edit: () => openReleasePage(releaseId, `item?row=${itemId}`),
       move: (index) => perform({ type: "moveItem", itemId, index }),
       remove: () => perform({ type: "deleteItems", itemIds: [itemId] }),
+      steps: onShow ? null : stepsOf(itemsOfPhase(record.items, item.phase), itemId, isShown),
+      waives: wouldUnflaggingWaive(record, item),
       first: [note, !mustBeDone(item) && item.status !== "na" && skip],
-      last: [{ icon: Phase, label: t(`item.moveTo.${phase}`), run: () => change({ phase }) }],
+      last: [
+        { icon: Phase, label: t(`item.moveTo.${phase}`), run: () => change({ phase }) },
+        onShow && { icon: ListChecks, label: t("item.show"), run: () => onShow(itemId) },
+      ],
     };
   };
 
-  const onMenu = (item) => {
-    const { items } = selectRelease(store.getState(), releaseId);
-    return showSheet(item, itemsOfPhase(items, item.phase), !readOnly && actionsOf(item));
-  };
-  const cycle = (item) => perform({ type: "cycleItem", itemId: item.id });
+  const onMenu = useLatest((item) => showSheet(item, !readOnly && actionsOf(item)));
+  const cycle = useLatest((item) => perform({ type: "cycleItem", itemId: item.id }));
   return { onPress: readOnly ? undefined : cycle, onMenu };
 };

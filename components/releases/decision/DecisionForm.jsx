@@ -16,8 +16,8 @@ import IconLine from "../../UI/IconLine";
 import { useReleaseAction } from "../useReleaseAction";
 import DeciderField from "./DeciderField";
 
-// Who decides and why, with Go and No-Go. Each new `request` puts the caret in the reason.
-const DecisionForm = ({ record, request }) => {
+// Who decides and why, with Go and No-Go. Each new `request` for focus puts the caret in the reason.
+const DecisionForm = ({ record, request, onDecided }) => {
   const t = useWords();
   const { announce } = useFeedback();
   const { id, owner } = record.release;
@@ -34,13 +34,14 @@ const DecisionForm = ({ record, request }) => {
     form.focus("reason");
   });
   useEffect(() => {
-    if (request) comeIntoReach();
+    if (request?.focus) comeIntoReach();
   }, [request]);
 
   const decide = async (verdict) => {
     const save = (fields, formKeys) => perform({ type: "decide", verdict, fields }, formKeys);
     if (!(await form.submit(save))) return;
     form.reset();
+    onDecided();
     Keyboard.dismiss();
     announce(`event.${verdict}`);
   };

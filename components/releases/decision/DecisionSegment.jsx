@@ -4,7 +4,8 @@ import { layout } from "../../../constants/layout";
 import { space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
 import { isOutdated, latestDecision } from "../../../rules/gate";
-import { isComplete, isDeploying } from "../../../rules/stages";
+import { hasEnded, isComplete, isDeploying } from "../../../rules/stages";
+import AppButton from "../../UI/AppButton";
 import PageScroll from "../../UI/page/PageScroll";
 import Section from "../../UI/Section";
 import ShowMore from "../../UI/ShowMore";
@@ -25,7 +26,16 @@ import Stakes from "./Stakes";
 const VERDICT_CLEARANCE = 150;
 
 // Reads from the top: can we go, what stops us, what are we accepting, how do we get back.
-const DecisionSegment = ({ record, now, visit, deciding, onShowItem }) => {
+const DecisionSegment = ({
+  record,
+  now,
+  visit,
+  formOpen,
+  request,
+  onOpenForm,
+  onDecided,
+  onShowItem,
+}) => {
   const t = useWords();
   const { release, decisions } = record;
   const scroll = useRef(null);
@@ -66,9 +76,12 @@ const DecisionSegment = ({ record, now, visit, deciding, onShowItem }) => {
       <ChangedSinceGo record={record} />
       <RemovedBlockers record={record} />
       {!isDeploying(record) && <Stakes release={release} />}
-      {!isComplete(record) && <DecisionForm record={record} request={deciding} />}
+      {formOpen && <DecisionForm record={record} request={request} onDecided={onDecided} />}
+      {!formOpen && !isComplete(record) && (
+        <AppButton look="outlined" label={t("decision.record")} onPress={onOpenForm} />
+      )}
       {!lastComesFirst && last}
-      {open(isComplete(record) ? "leftOpen" : "beforeClosing")}
+      {!hasEnded(record) && open("beforeClosing")}
       {!stopped && <MoveButtons look="plain" moves={[moves.backToPrep]} />}
       {decisions.length > 1 && (
         <Section title={t("decision.earlier")}>

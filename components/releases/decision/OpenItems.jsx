@@ -1,59 +1,47 @@
-import { StyleSheet, View } from "react-native";
-import { space } from "../../../constants/tokens";
 import { useLingering } from "../../../hooks/useLingering";
 import { useWords } from "../../../hooks/useWords";
-import { inListOrder } from "../../../rules/checklist";
-import { openBlocking, openRequired } from "../../../rules/gate";
-import { itemName } from "../../../rules/sections";
-import { isComplete } from "../../../rules/stages";
-import { localDayOf } from "../../../util/time";
-import ItemRow from "../../items/ItemRow";
+import { inListOrder, isBlocker } from "../../../rules/checklist";
+import { warnedOf } from "../../../rules/concerns";
+import { openBlocking, openRequired, unmetBlockers } from "../../../rules/gate";
+import { isBeforeDeploy } from "../../../rules/stages";
 import Section from "../../UI/Section";
-import ShowMore from "../../UI/ShowMore";
-import { useItemActions } from "../checklist/useItemActions";
+import FinishedBlockers from "./FinishedBlockers";
+import ItemCard from "./ItemCard";
 
-const afterDeploy = (record) => [...openBlocking(record, "post"), ...openRequired(record, "post")];
+// Before the deploy, the required post-release items are only the plan.
+const neededBeforeClosing = (record) => [
+  ...openBlocking(record, "post"),
+  ...(isBeforeDeploy(record) ? [] : openRequired(record, "post")),
+];
 const GROUPS = {
-  blockers: { find: (record) => openBlocking(record, "pre"), atFirst: 10 },
-  warnings: { find: (record) => openRequired(record, "pre"), atFirst: 3 },
-  beforeClosing: { find: afterDeploy, atFirst: 3 },
-  leftOpen: { find: afterDeploy, atFirst: 3 },
+  blockers: { find: unmetBlockers, atFirst: 10 },
+  warnings: { find: warnedOf, atFirst: 3 },
+  beforeClosing: { find: neededBeforeClosing, atFirst: 3 },
 };
 
-// One group of open items. Each can be ticked in place, and then stays for the rest of the `visit`.
-const OpenItems = ({ group, record, now, visit, onShow }) => {
+// One group of open items. One that is ticked stays for the rest of the `visit`.
+const OpenItems = ({ group, visit, ...card }) => {
   const t = useWords();
-  const { items, release } = record;
-  const actions = useItemActions(release.id, isComplete(record));
-  const open = new Set(GROUPS[group].find(record));
-  const lingering = useLingering(inListOrder(items), (item) => open.has(item), visit);
+  const items = inListOrder(card.record.items);
+  const open = new Set(GROUPS[group].find(card.record));
+  const lingering = useLingering(items, (item) => open.has(item), visit);
   // An open item that has left the group was changed, not ticked.
-  const shown = lingering.filter((item) => open.has(item) || item.status !== "open");
-  if (shown.length === 0) return null;
-
-  const row = (item, index, rows) => (
-    <ItemRow
-      key={item.id}
-      item={item}
-      name={itemName(items, item)}
-      opens={index === 0}
-      closes={index === rows.length - 1}
-      today={localDayOf(now)}
-      onShow={onShow}
-      {...actions}
-    />
-  );
+  const shown = new Set(lingering.filter((item) => open.has(item) || item.status !== "open"));
   return (
-    <Section title={t(`decision.open.${group}`)} aside={open.size}>
-      <View style={styles.rows}>
-        <ShowMore rows={shown} atFirst={GROUPS[group].atFirst}>
-          {(rows) => rows.map(row)}
-        </ShowMore>
-      </View>
-    </Section>
+    <>
+      {shown.size > 0 && (
+        <Section title={t(`decision.open.${group}`)}>
+          <ItemCard items={[...shown]} atFirst={GROUPS[group].atFirst} {...card} />
+        </Section>
+      )}
+      {group === "blockers" && (
+        <FinishedBlockers
+          items={items.filter((item) => isBlocker(item) && !shown.has(item))}
+          {...card}
+        />
+      )}
+    </>
   );
 };
 
 export default OpenItems;
-
-const styles = StyleSheet.create({ rows: { marginBottom: -space.sm } });

@@ -9,7 +9,7 @@ import LoadingOrFailed from "../../UI/page/LoadingOrFailed";
 import RowList from "../../UI/page/RowList";
 import Screen from "../../UI/page/Screen";
 import { useLeave } from "../../UI/page/useLeave";
-import { checklistRows, keyOfRow } from "../checklist/checklistRows";
+import { checklistRows } from "../checklist/checklistRows";
 import { releasePath } from "../routes";
 import DecisionCard from "./DecisionCard";
 import SnapshotFacts from "./SnapshotFacts";
@@ -38,7 +38,6 @@ const PastDecision = ({ record, row }) => {
     <Screen title={t("past.title")} onBack={leave}>
       <RowList
         rows={decision?.snapshot ? rowsOf(decision.snapshot) : []}
-        keyOf={keyOfRow}
         rowHeight={TAP_TARGET}
         above={ABOVE_ITEMS}
         renderRow={(one) => <SnapshotRow row={one} day={localDayOf(row.decidedAt)} />}

@@ -1,8 +1,10 @@
 import { View } from "react-native";
+import { layout } from "../../../constants/layout";
 import { useWords } from "../../../hooks/useWords";
+import ItemDetails from "../../items/ItemDetails";
 import { CHECKED } from "../../items/itemState";
 import ItemText from "../../items/ItemText";
-import { rowBody } from "../../items/rowStyles";
+import { rowBody, rowDetails } from "../../items/rowStyles";
 import SectionHeader from "../../items/SectionHeader";
 import CardSlice from "../../UI/CardSlice";
 import TickBox from "../../UI/TickBox";
@@ -16,11 +18,18 @@ const SnapshotRow = ({ row, day }) => {
   if (label) return <SectionHeader label={label} count={t("item.progress", { settled, total })} />;
   return (
     <CardSlice opens={row.opens} closes={row.closes}>
-      <View style={rowBody[row.depth]}>
-        <View accessible role="img" aria-label={t(`status.${item.status}`)}>
-          <TickBox checked={CHECKED[item.status]} />
+      <View style={layout.fill}>
+        <View style={rowBody[row.depth]}>
+          <View accessible role="img" aria-label={t(`status.${item.status}`)}>
+            <TickBox checked={CHECKED[item.status]} />
+          </View>
+          <ItemText item={item} today={day} />
         </View>
-        <ItemText item={item} today={day} whole />
+        {item.note && (
+          <View style={rowDetails[row.depth]}>
+            <ItemDetails item={item} today={day} whole />
+          </View>
+        )}
       </View>
     </CardSlice>
   );

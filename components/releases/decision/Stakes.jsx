@@ -9,7 +9,9 @@ const Stakes = ({ release }) => {
   const t = useWords();
   return (
     <Card>
-      <FactList facts={factsOf(t, release, ["scheduledAt", "version", "impactScope"])} />
+      <FactList
+        facts={factsOf(t, release, ["scheduledAt", "version", "changeSummary", "impactScope"])}
+      />
       <WayBack release={release} />
     </Card>
   );

@@ -4,15 +4,12 @@ import { withDistinctLabels } from "../../../rules/templates";
 import { PHASES } from "../../../rules/values";
 import { formatTime } from "../../../util/time";
 import { dotted } from "../../../util/wording/values";
-import Card from "../../UI/Card";
 import ChoiceField from "../../UI/form/ChoiceField";
 import ShowMore from "../../UI/ShowMore";
 
 // A template for each phase that has any. Its items are copied into the new release.
 const TemplateChoices = ({ rows, onChoose, ...chosen }) => {
   const t = useWords();
-  if (rows.length === 0) return null;
-
   const templates = withDistinctLabels(rows);
   const describe = ({ itemCount: count, updatedAt }) =>
     dotted(
@@ -40,7 +37,7 @@ const TemplateChoices = ({ rows, onChoose, ...chosen }) => {
       </ShowMore>
     );
   };
-  return <Card>{PHASES.map(choice)}</Card>;
+  return PHASES.map(choice);
 };
 
 export default memo(TemplateChoices);

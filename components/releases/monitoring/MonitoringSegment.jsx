@@ -18,7 +18,6 @@ import ReadingRow from "./ReadingRow";
 
 const READINGS_AT_FIRST = 5;
 const [READING_HEIGHT, ABOVE_METRICS] = [58, 300];
-const keyOf = ({ key }) => key;
 
 // Each metric is a card of rows, so that thousands of readings are drawn only as they come in view.
 const metricRows = (metrics, readings, unfolded) =>
@@ -86,7 +85,6 @@ const MonitoringSegment = ({ record, now }) => {
   return (
     <RowList
       rows={rows}
-      keyOf={keyOf}
       renderRow={renderRow}
       rowHeight={READING_HEIGHT}
       above={ABOVE_METRICS}

@@ -27,6 +27,8 @@ const ended = new Promise(() => {});
 let made;
 beforeEach(async () => {
   const id = await phone.data.createAt("deploy", {}, [itemOf("A")]);
+  // With no Go standing, the decision's form is open.
+  await phone.data.decide(id, "nogo");
   const metric = await phone.data.addMetric(id, { name: "errors" });
   const { template } = await phone.data.addTemplate("Standard", "pre", []);
   const { items } = await phone.data.get(id);

@@ -32,26 +32,27 @@ const save = jest.fn();
 
 const List = ({ initial, focusId, untitled }) => {
   const [order, setOrder] = useState(initial);
-  const sections = Object.entries(order).map(([key, ids]) => ({
-    key,
-    ids,
-    header: untitled ? null : <Text>{key}</Text>,
-  }));
+  const rows = Object.entries(order).flatMap(([section, ids]) => [
+    ...(untitled ? [] : [{ key: section }]),
+    ...ids.map((key) => ({ key, section })),
+  ]);
   const move = async (id, index) => {
-    if (!(await save(id, index))) return false;
-    const { key, ids } = sections.find((section) => section.ids.includes(id));
-    setOrder({ ...order, [key]: ids.filter((other) => other !== id).toSpliced(index, 0, id) });
-    return true;
+    if (!(await save(id, index))) return;
+    const { section } = rows.find(({ key }) => key === id);
+    setOrder({
+      ...order,
+      [section]: order[section].filter((other) => other !== id).toSpliced(index, 0, id),
+    });
   };
-  const renderRow = (id, handle) => (
+  const renderRow = ({ key, section }, handle) => (
     <View>
-      <Text testID="row">{id}</Text>
-      {handle}
+      <Text testID={section && "row"}>{key}</Text>
+      {section && handle}
     </View>
   );
   return (
     <SafeAreaInsetsContext value={INSETS}>
-      <SortableList sections={sections} renderRow={renderRow} onMove={move} focusId={focusId} />
+      <SortableList rows={rows} renderRow={renderRow} onMove={move} targetKey={focusId} />
     </SafeAreaInsetsContext>
   );
 };

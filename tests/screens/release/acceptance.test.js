@@ -48,8 +48,8 @@ const createFromNewTemplate = async () => {
 const expectGoBlockedUntilTicked = async () => {
   await tap("Next stage");
   expect(button("Go")).toBeDisabled();
-  sees("Finish the open blockers first.", "1 blocker open");
-  await tap("Show in the checklist: Backup taken");
+  sees("Finish the open blockers first.", "0 of 1 blocker done");
+  await tap("Actions for Backup taken", "Show in the checklist");
   await tick("Backup taken");
   await tab("Decision");
   expect(button("Go")).toBeEnabled();

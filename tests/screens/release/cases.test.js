@@ -86,7 +86,7 @@ describe.each([
 test("the reason survives a trip to an open item", async () => {
   await openRelease(await inDecision(), "Decision");
   await fill({ Reason: "Almost there" });
-  await tap("Show in the checklist: Backup");
+  await tap("Actions for Backup", "Show in the checklist");
   await tick("Backup");
   await tab("Decision");
   expect(field("Reason")).toHaveDisplayValue("Almost there");

@@ -96,6 +96,7 @@ test("the status, the Go and the deploy each name a waived blocker, and none is 
 
 test("marking it deployed over a reopened blocker names both faults and needs a reason", async () => {
   await openRelease(await at("deploy"), "Checklist");
+  await tap(/^Pre-release/);
   await tick("Backup");
   await tap("Reopen item");
   await nextStage();
@@ -124,6 +125,7 @@ describe("another version than the Go names", () => {
   });
 
   test("is no issue after a new Go", async () => {
+    await tap("Record decision");
     await decide("Go");
     await nextStage("Mark deployed");
     await nextStage("Close release");
@@ -159,7 +161,7 @@ test("after a No-Go in preparation, unflagging a blocker needs a reason", async 
   await openRelease(await at("prep"), "Decision");
   await decide("No-Go");
   await tab("Checklist");
-  await tap("Actions for Backup", "Remove blocking");
+  await tap("Actions for Backup", "Waive");
   await confirmWithReason("Waive");
   sees("1 waived");
 });
@@ -180,6 +182,7 @@ test("in monitoring a new item is post-release, and a blocker asks first and pro
 
 test("a No-Go during the deploy offers Record rollback, after which Next stage closes", async () => {
   await openRelease(await at("deploy"));
+  await tap("Record decision");
   await decide("No-Go");
   await tap("Record rollback");
   await fill({ Reason: "Half the nodes had it" });
@@ -190,6 +193,7 @@ test("a No-Go during the deploy offers Record rollback, after which Next stage c
 
 test("closing over a No-Go names the outcome and offers Record rollback", async () => {
   await openRelease(await at("monitoring"), "Decision");
+  await tap("Record decision");
   await decide("No-Go");
   await nextStage();
   asks(/It ends as “Succeeded, with open issues”/, "The last decision is No-Go");
@@ -332,5 +336,5 @@ test("a question about 60 concerns shows a few of each kind, the gravest first",
     "59 required post-release items open",
   ]);
   expect(screen.getAllByText(/^Step/)).toHaveLength(3);
-  expect(button("Show all 59")).toBeOnTheScreen();
+  expect(button("Show 40 more of 59")).toBeOnTheScreen();
 });

@@ -252,6 +252,7 @@ describe("the decision", () => {
     await phone.data.addCheckpoint(id, "Logs", 5, "failed");
     await phone.data.addMetric(id, { name: "errors", threshold: 1, direction: "below" }, 2);
     await openRelease(id, "Decision");
+    await tap("Record decision");
     await decide("No-Go");
     expect(button("Record rollback")).toBeEnabled();
     await tap("Next stage", "Close release");
