@@ -3,7 +3,7 @@ import { useWords } from "../../hooks/useWords";
 import Disclosure from "./Disclosure";
 
 // These rows are all drawn at once, so one tap adds no more than this.
-const MOST_ADDED = 40;
+const MOST_ADDED = 20;
 
 // Shows the first few of `rows` through `children(rows)`, and more on request.
 const ShowMore = ({ rows, atFirst = 5, children }) => {

@@ -6,7 +6,6 @@ import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { useList } from "../../hooks/useList";
 import { useNow } from "../../hooks/useNow";
-
 import { useWords } from "../../hooks/useWords";
 import { attentionOf } from "../../rules/attention";
 import { cardOf } from "../../rules/cards";

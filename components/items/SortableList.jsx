@@ -8,7 +8,7 @@ import DragList from "./DragList";
 import EarlierButton from "./EarlierButton";
 import { EARLIER_ROW, useScrollToRow } from "./useScrollToRow";
 
-const ROWS_ON_SCREEN = 14;
+const ROWS_ON_SCREEN = 12;
 
 // A list in which a handle drags a row among those of its `section`. Rows with none are headers.
 // `onMove(key, indexInSection)` saves a drop, and `targetKey` is scrolled into view.

@@ -6,7 +6,6 @@ import { layout } from "../../constants/layout";
 import { space } from "../../constants/tokens";
 import { usePagedList } from "../../hooks/useList";
 import { useNow } from "../../hooks/useNow";
-
 import { useWords } from "../../hooks/useWords";
 import { cardOf } from "../../rules/cards";
 import { filterCleared } from "../../store/filter";

@@ -1,5 +1,4 @@
 import { StatusBar } from "expo-status-bar";
-
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";

@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { FlatList } from "react-native";
-
 import { ListChecks } from "../../constants/icons";
 import { layout } from "../../constants/layout";
 import { useList } from "../../hooks/useList";

@@ -56,7 +56,7 @@ test("1. Blocking item stops Go", async ({ phone }) => {
   await createFromTemplate(phone);
   await phone.tap("Next stage");
   await expect(phone.button("Go")).toBeDisabled();
-  await phone.tap("Show in the checklist: Backup taken");
+  await phone.tap("Actions for Backup taken", "Show in the checklist");
   await phone.tick("Backup taken");
   await phone.tab("Decision");
   await expect(phone.button("Go")).toBeEnabled();

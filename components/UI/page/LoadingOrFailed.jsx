@@ -1,5 +1,4 @@
 import { ActivityIndicator, View } from "react-native";
-
 import { Database } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
 import { useWords } from "../../../hooks/useWords";

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { TAP_TARGET } from "../../../constants/tokens";
 import { useLatest } from "../../../hooks/useLatest";
@@ -91,12 +91,10 @@ const ChecklistSegment = ({ record, now, visit, targetId, onTarget, onTargetSeen
         extraRows={rowsToTarget}
         onViewableItemsChanged={noteTopRow}
         header={header}
-        contentContainerStyle={[layout.segment, items.length > 0 && styles.underFilter]}
+        contentContainerStyle={[layout.segment, items.length > 0 && layout.underPills]}
       />
     </>
   );
 };
 
 export default ChecklistSegment;
-
-const styles = StyleSheet.create({ underFilter: { paddingTop: 2 } });

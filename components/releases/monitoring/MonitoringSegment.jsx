@@ -1,7 +1,6 @@
 import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { layout } from "../../../constants/layout";
-
 import { byDueTime, lastEntryTime, readingsOf } from "../../../rules/monitoring";
 import { isComplete } from "../../../rules/stages";
 import RowList from "../../UI/page/RowList";
