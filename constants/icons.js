@@ -10,7 +10,6 @@ export { default as Calendar } from "lucide-react-native/icons/calendar-clock";
 export { default as Check } from "lucide-react-native/icons/check";
 export { default as CheckCircle } from "lucide-react-native/icons/circle-check";
 export { default as ChevronDown } from "lucide-react-native/icons/chevron-down";
-export { default as ChevronRight } from "lucide-react-native/icons/chevron-right";
 export { default as ChevronUp } from "lucide-react-native/icons/chevron-up";
 export { default as Circle } from "lucide-react-native/icons/circle";
 export { default as Clear } from "lucide-react-native/icons/x";

@@ -1,5 +1,4 @@
 import dayjs from "dayjs";
-import "dayjs/locale/ja";
 
 // `pattern` names one of the locale's formats, in which LT stands for the phone's clock.
 export const formatTime = (t, time, pattern = "dateTime") =>

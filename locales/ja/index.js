@@ -1,3 +1,4 @@
+import "dayjs/locale/ja";
 import backup from "./backup";
 import paste from "./paste";
 

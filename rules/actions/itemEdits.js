@@ -21,11 +21,10 @@ const selection = ({ items }, { itemIds }) => {
   return selected;
 };
 
+const CALLED_WAIVING = ["unflagged", "downgraded", "movedToPre"];
+
 const questionAbout = (entries, edits) => {
-  if (edits[0].next) {
-    const waives = entries.some((entry) => entry.how !== "movedToPost" && !isDone(entry));
-    return waives ? "waive" : "removeBlockers";
-  }
+  if (edits[0].next) return "removeBlockers";
   if (edits.length > 1) return "deleteWithBlockers";
   return entries[0].blocking ? "removeBlockers" : "deleteNeeded";
 };
@@ -43,6 +42,7 @@ const removalsIn = (record, edits, action, { now, outdating }) => {
     names: namesOf(entries),
     count: entries.length,
     total: edits.length,
+    waives: entries.some((entry) => CALLED_WAIVING.includes(entry.how) && !isDone(entry)),
     needsReason: true,
     ...outdating,
   };

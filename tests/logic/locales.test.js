@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from "node:fs";
+import dayjs from "dayjs";
+import { expo } from "../../app.json";
 import { toneOf } from "../../constants/tokens";
-import { createI18n, firstLanguage } from "../../locales";
+import { createI18n, firstLanguage, LANGUAGES } from "../../locales";
 import en from "../../locales/en";
 import ja from "../../locales/ja";
 import { CONCERN_KINDS } from "../../rules/concernTable";
@@ -19,8 +21,20 @@ const placeholdersOf = (tree) =>
     ]),
   );
 
-test("both languages have the same strings, with the same placeholders", () => {
-  expect(placeholdersOf(ja)).toStrictEqual(placeholdersOf(en));
+test.each(Object.keys(LANGUAGES).slice(1))("%s has English's strings and placeholders", (code) => {
+  expect(placeholdersOf(LANGUAGES[code])).toStrictEqual(placeholdersOf(en));
+  expect(dayjs().locale(LANGUAGES[code].formats.locale).locale()).toBe(code);
+});
+
+test("the phones are told of the same languages", () => {
+  const [, { supportedLocales }] = expo.plugins.find(([name]) => name === "expo-localization");
+  for (const codes of [supportedLocales, Object.keys(expo.locales)])
+    expect(codes).toEqual(Object.keys(LANGUAGES));
+});
+
+test("Japanese has one width of colon", () => {
+  const texts = flatten(ja).filter(([key]) => !key.startsWith("formats."));
+  expect(texts.filter(([, text]) => text.includes(":"))).toEqual([]);
 });
 
 test("every key that the code names has a string", () => {
@@ -67,5 +81,5 @@ test.each(["{{count}} $t(app.name)", "$& $1 $$ <b>&amp;", "{{subject}}"])(
 );
 
 test("the first run takes the phone's first language that the app has", () => {
-  expect([["fr", "ja", "en"], ["fr"], [null]].map(firstLanguage)).toEqual(["ja", "en", "en"]);
+  expect([["xx", "ja", "en"], ["xx"], [null]].map(firstLanguage)).toEqual(["ja", "en", "en"]);
 });

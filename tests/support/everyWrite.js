@@ -39,6 +39,7 @@ export const everyWrite = (app) => {
     "mark an item n/a": () => onItem("markNotApplicable", "B"),
     "change a selection": () => onItem("editItems", ["D", "E"], { fields: { section: "S" } }),
     "move an item": () => onItem("moveItem", "E", { index: 0 }),
+    "move a section": () => onItem("moveSection", "E", { step: -1 }),
     "remove a blocker": () => onItem("deleteItems", "C"),
     "enter decision": advance,
     "decide No-Go": () => app.decide(made.id, "nogo"),

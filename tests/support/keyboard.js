@@ -1,16 +1,17 @@
 // The events that a phone's keyboard sends to the real keyboard-aware components.
 // A test file imports this before the app.
 import { act, screen } from "@testing-library/react-native";
-import { Dimensions, Platform, ScrollView } from "react-native";
+import { DeviceEventEmitter, Dimensions, Platform, ScrollView } from "react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
 const mockHandlers = new Set();
 
 jest.unmock("react-native-keyboard-controller");
 // Its bindings for the web do nothing, and so stand in for the native ones.
-jest.mock("react-native-keyboard-controller/lib/commonjs/bindings", () =>
-  jest.requireActual("react-native-keyboard-controller/lib/commonjs/bindings.js"),
-);
+jest.mock("react-native-keyboard-controller/lib/commonjs/bindings", () => ({
+  ...jest.requireActual("react-native-keyboard-controller/lib/commonjs/bindings.js"),
+  KeyboardEvents: require("react-native").DeviceEventEmitter,
+}));
 jest.mock("react-native-keyboard-controller/lib/commonjs/internal", () => ({
   ...jest.requireActual("react-native-keyboard-controller/lib/commonjs/internal"),
   useEventHandlerRegistration: () => (handler) => {
@@ -38,6 +39,9 @@ const send = async (name, nativeEvent) => {
 
 const moveKeyboard = async (progress) => {
   const event = { height: progress * KEYBOARD_HEIGHT, progress, duration: 250, target: INPUT };
+  await act(async () =>
+    DeviceEventEmitter.emit(progress ? "keyboardWillShow" : "keyboardDidHide", event),
+  );
   for (const part of ["Start", "", "End"]) await send(`onKeyboardMove${part}`, event);
 };
 

@@ -2,7 +2,7 @@ import { formatTime } from "../time";
 
 // A question from the rules as { title, text, confirmLabel }.
 export const questionWords = (t, { code, detail }) => {
-  const { subject, count, total, outcome, at, causes, remedy, recordsNoGo } = detail;
+  const { subject, count, total, outcome, at, causes, remedy, recordsNoGo, waives } = detail;
   const values = {
     subject,
     count,
@@ -11,7 +11,9 @@ export const questionWords = (t, { code, detail }) => {
     time: at && formatTime(t, at),
   };
   const onlyOutdates = code === "outdateGo";
-  const key = onlyOutdates ? `question.outdateGo.${causes[0].kind}` : `question.${code}`;
+  const key = onlyOutdates
+    ? `question.outdateGo.${causes[0].kind}`
+    : `question.${waives ? "waive" : code}`;
   const paragraphs = [
     recordsNoGo && t("question.recordsNoGo"),
     !onlyOutdates && t(`${key}.text`, values),

@@ -7,7 +7,7 @@ import {
   stylesAround,
   stylesInside,
 } from "../../support/keyboard";
-import { View } from "react-native";
+import { DeviceEventEmitter, View } from "react-native";
 import {
   button,
   decide,
@@ -24,6 +24,8 @@ import { itemOf } from "../../support/driver";
 const HOME_BAR = 34;
 const holding = (style) => expect.objectContaining(style);
 
+afterEach(() => DeviceEventEmitter.emit("keyboardDidHide", { height: 0 }));
+
 test("a short form gains the keyboard's height to scroll in, and Save rides above it", async () => {
   await open(`/release/${await phone.data.create()}/item`);
   await showKeyboard();
@@ -33,6 +35,16 @@ test("a short form gains the keyboard's height to scroll in, and Save rides abov
   expect(stylesAround(button("Save"))).toContainEqual(
     holding({ transform: [{ translateY: HOME_BAR - KEYBOARD_HEIGHT }] }),
   );
+});
+
+test("a short paste preview gains the keyboard's height to scroll in", async () => {
+  await open(`/release/${await phone.data.create()}/paste`);
+  await fill({ "Text to paste": "One\nTwo" });
+  const roomBelow = () =>
+    scrollerOf(field("Text to paste")).props.contentContainerStyle.paddingBottom;
+  const before = roomBelow();
+  await showKeyboard();
+  expect(roomBelow()).toBe(before + KEYBOARD_HEIGHT);
 });
 
 test("a dialog that asks for a reason makes room for the keyboard", async () => {
@@ -53,6 +65,7 @@ test.each(["Go", "No-Go"])(
     await showKeyboard();
     expect(position()).toBeGreaterThan(0);
     await decide(verdict);
+    expect(position()).toBe(0);
     scrollTo.mockClear();
     await hideKeyboard();
     expect(scrollTo).not.toHaveBeenCalled();

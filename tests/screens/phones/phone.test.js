@@ -47,7 +47,7 @@ describe("the language", () => {
     await importFile(await phone.data.exportText());
     await tap("Replace all data");
     await restart("/settings");
-    sees("Language", "Version 1.0.0", /only on this device/, /Export backup is the way to keep it/);
+    sees("Language", "Version 1.1.0", /only on this device/, /Export backup is the way to keep it/);
   });
 });
 
