@@ -18,7 +18,7 @@ import PastDecisionLink from "../PastDecisionLink";
 
 // Who decided what, why, when, on which version, and with what still open.
 // `opened` is for the head of the page that shows the decision as it stood.
-const DecisionCard = ({ record, decision, opened }) => {
+const DecisionCard = ({ record, decision, alarmCount = 0, opened }) => {
   const t = useWords();
   const { id, decider, reason, decidedAt, version, counts } = decision;
   const verdict = shownVerdict(record, decision);
@@ -28,7 +28,10 @@ const DecisionCard = ({ record, decision, opened }) => {
   return (
     <Card style={styles.card}>
       <View style={layout.wrap}>
-        <Badge label={t(`outcome.${verdict}`)} tone={outcomeTone(verdict, waivers.length)} />
+        <Badge
+          label={t(`outcome.${verdict}`)}
+          tone={outcomeTone(verdict, waivers.length + alarmCount)}
+        />
         <AppText variant="title" muted={!decider} style={layout.shrink}>
           {decider ?? t("decision.noDecider")}
         </AppText>

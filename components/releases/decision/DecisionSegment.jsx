@@ -5,6 +5,7 @@ import { space } from "../../../constants/tokens";
 import { useWords } from "../../../hooks/useWords";
 import { isOutdated, latestDecision } from "../../../rules/gate";
 import { hasEnded, isComplete, isDeploying } from "../../../rules/stages";
+import { alarmsOf } from "../../../rules/status";
 import AppButton from "../../UI/AppButton";
 import PageScroll from "../../UI/page/PageScroll";
 import Section from "../../UI/Section";
@@ -47,7 +48,11 @@ const DecisionSegment = ({
     scroll.current?.scrollToTop();
   }, [decisions.length, release.stage]);
 
-  const card = (one) => <DecisionCard key={one.id} record={record} decision={one} />;
+  // The decisions of a complete release keep their colours.
+  const alarmCount = isComplete(record) ? 0 : alarmsOf(record, now).length;
+  const card = (one) => (
+    <DecisionCard key={one.id} record={record} decision={one} alarmCount={alarmCount} />
+  );
   const last = latest && <Section title={t("decision.last")}>{card(latest)}</Section>;
   // A decision that still holds is the first thing to know. An outdated one is background.
   const lastComesFirst = !isOutdated(record) || isComplete(record);

@@ -90,6 +90,14 @@ test("an outdated Go has no green card, and its summary starts by saying so", as
   expect(phone.clipboard).toMatch(/^Go \(outdated\): /);
 });
 
+test("neither the chip nor the card of a Go is green beside a breach", async () => {
+  const id = await phone.data.createAt("monitoring");
+  await phone.data.addMetric(id, ERRORS, 3.4);
+  await openRelease(id, "Decision");
+  const [chip, card] = screen.getAllByText("Go");
+  for (const badge of [chip, card]) expect(badge).toHaveStyle({ color: tones.grey.ink });
+});
+
 test("the status and the list give one count of the changes since Go", async () => {
   const id = await phone.data.createAt("deploy", { version: "1.0" });
   await phone.data.act(id, "editDetails", {
