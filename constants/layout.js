@@ -23,8 +23,6 @@ export const layout = StyleSheet.create({
   // Release Detail gives its rows a narrower gutter, so that titles have the room.
   // Its end clears the home indicator when no bar stands under it.
   segment: { padding: space.md, paddingBottom: 48 },
-  // Their tap targets supply the space.
-  underPills: { paddingTop: 2 },
   slice: {
     flexDirection: "column",
     alignItems: "stretch",

@@ -12,11 +12,10 @@ export const useList = (view) => {
 };
 
 // The same, a page at a time. While `paused`, it keeps its rows and reads nothing.
-// The rows of the query before stay until those of a new one are `current`.
 export const usePagedList = (view, query, paused = false) => {
   const list = api.usePagesInfiniteQuery({ view, ...query }, { ...FRESH, skip: paused });
-  const { data, currentData, isError, refetch, hasNextPage, fetchNextPage } = list;
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = list;
   useReturn(() => !paused && refetch());
   const rows = useMemo(() => data?.pages.flat(), [data]);
-  return { rows, current: !!currentData, failed: isError, retry: refetch, loadMore: () => hasNextPage && fetchNextPage() };
+  return { rows, failed: isError, retry: refetch, loadMore: () => hasNextPage && fetchNextPage() };
 };

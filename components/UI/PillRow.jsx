@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { space } from "../../constants/tokens";
 
 // Pills that wrap. Their own tap targets supply the space between lines.
-const PillRow = ({ style, ...props }) => <View style={[styles.row, style]} {...props} />;
+const PillRow = (props) => <View style={styles.row} {...props} />;
 
 export default PillRow;
 

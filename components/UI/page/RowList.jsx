@@ -2,7 +2,8 @@ import { FlatList, useWindowDimensions } from "react-native";
 
 const BARS_HEIGHT = 130;
 
-// A FlatList that draws one screen of rows at first. `above` is the height of what stands over them.
+// A FlatList that draws one screen of rows at first, and `atLeast` so many.
+// `above` is the height of what stands over them.
 const RowList = ({
   rows,
   keyOf,
@@ -10,7 +11,7 @@ const RowList = ({
   header,
   rowHeight,
   above = 0,
-  extraRows = 0,
+  atLeast = 0,
   ...list
 }) => {
   const { height } = useWindowDimensions();
@@ -22,7 +23,7 @@ const RowList = ({
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       strictMode
-      initialNumToRender={screenful + extraRows}
+      initialNumToRender={Math.max(screenful, atLeast)}
       maxToRenderPerBatch={screenful}
       windowSize={5}
       {...list}

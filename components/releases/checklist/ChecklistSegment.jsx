@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { layout } from "../../../constants/layout";
 import { TAP_TARGET } from "../../../constants/tokens";
 import { useLatest } from "../../../hooks/useLatest";
@@ -24,6 +24,7 @@ import { useChecklistView } from "./useChecklistView";
 import { useItemActions } from "./useItemActions";
 
 const ABOVE_ROWS = 250;
+const ROWS_UNDER_TARGET = 6;
 
 // The release's items, under a filter that stays in reach. `targetId` is scrolled into view.
 // `onOrganize` gets the key of the row at the top, once the list has been scrolled.
@@ -88,13 +89,15 @@ const ChecklistSegment = ({ record, now, visit, targetId, onTarget, onTargetSeen
         renderRow={renderRow}
         rowHeight={TAP_TARGET}
         above={ABOVE_ROWS}
-        extraRows={rowsToTarget}
+        atLeast={rowsToTarget + ROWS_UNDER_TARGET}
         onViewableItemsChanged={noteTopRow}
         header={header}
-        contentContainerStyle={[layout.segment, items.length > 0 && layout.underPills]}
+        contentContainerStyle={[layout.segment, items.length > 0 && styles.underFilter]}
       />
     </>
   );
 };
 
 export default ChecklistSegment;
+
+const styles = StyleSheet.create({ underFilter: { paddingTop: 2 } });

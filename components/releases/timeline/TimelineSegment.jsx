@@ -1,8 +1,7 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
 import { Sort } from "../../../constants/icons";
 import { layout } from "../../../constants/layout";
-import { space } from "../../../constants/tokens";
 import { usePagedList } from "../../../hooks/useList";
 import { useWords } from "../../../hooks/useWords";
 import { shownOutcome } from "../../../rules/stages";
@@ -28,37 +27,43 @@ const TimelineSegment = ({ record, now, paused }) => {
 
   const keySubjects = keyOnly ? blockerNames(record) : null;
   const query = { releaseId: record.release.id, oldestFirst, keySubjects };
-  const { rows, current, loadMore, ...load } = usePagedList("events", query, paused);
+  const { rows, loadMore, ...load } = usePagedList("events", query, paused);
   const outcome = shownOutcome(record);
 
-  // A new list for each choice, so that it starts at its top and draws one screen of rows.
-  const choice = `${keyOnly} ${oldestFirst}`;
-  const [listKey, setListKey] = useState(choice);
-  if (current && listKey !== choice) setListKey(choice);
-
+  const header = (
+    <View>
+      <ReleaseSummary record={record} now={now} />
+      <PillRow>
+        <Pill
+          role="switch"
+          label={t("timeline.keyEvents")}
+          selected={keyOnly}
+          onPress={() => setKeyOnly(!keyOnly)}
+        />
+        <Pill
+          icon={Sort}
+          label={t(oldestFirst ? "timeline.oldestFirst" : "timeline.newestFirst")}
+          onPress={() => setOldestFirst(!oldestFirst)}
+        />
+      </PillRow>
+    </View>
+  );
   const loaded = !!rows && !load.failed;
   return (
-    <>
-      <PillRow style={styles.choices}>
-        <Pill compact role="switch" label={t("timeline.keyEvents")} selected={keyOnly} onPress={() => setKeyOnly(!keyOnly)} />
-        <Pill compact icon={Sort} label={t(oldestFirst ? "timeline.oldestFirst" : "timeline.newestFirst")} onPress={() => setOldestFirst(!oldestFirst)} />
-      </PillRow>
-      <RowList
-        key={listKey}
-        rows={loaded ? rows.map(withPrevious) : []}
-        keyOf={keyOf}
-        renderRow={(row) => <EventRow {...row} outcome={outcome} />}
-        rowHeight={EVENT_HEIGHT}
-        above={ABOVE_EVENTS}
-        header={<ReleaseSummary record={record} now={now} />}
-        ListEmptyComponent={loaded ? <AppText muted>{t("timeline.empty")}</AppText> : <LoadingOrFailed {...load} />}
-        onEndReached={paused ? undefined : loadMore}
-        contentContainerStyle={[layout.segment, layout.underPills]}
-      />
-    </>
+    <RowList
+      rows={loaded ? rows.map(withPrevious) : []}
+      keyOf={keyOf}
+      renderRow={(row) => <EventRow {...row} outcome={outcome} />}
+      rowHeight={EVENT_HEIGHT}
+      above={ABOVE_EVENTS}
+      header={header}
+      ListEmptyComponent={
+        loaded ? <AppText muted>{t("timeline.empty")}</AppText> : <LoadingOrFailed {...load} />
+      }
+      onEndReached={paused ? undefined : loadMore}
+      contentContainerStyle={layout.segment}
+    />
   );
 };
 
 export default TimelineSegment;
-
-const styles = StyleSheet.create({ choices: { paddingHorizontal: space.md } });
