@@ -24,6 +24,8 @@ export const useDraft = (offered, key, editing) => {
   const [restored, setRestored] = useState(() => draft && restoredFrom(draft, offered, editing));
   const [heldEdits, setHeldEdits] = useState(null);
   const start = useMemo(() => ({ ...offered, ...restored?.start }), [offered, restored]);
+  const edits = draft?.edits ?? heldEdits;
+  const values = useMemo(() => ({ ...start, ...edits }), [start, edits]);
 
   // `next` is the new value, or a function of the present one.
   const set = useCallback(
@@ -43,7 +45,7 @@ export const useDraft = (offered, key, editing) => {
   useLayoutEffect(() => giveWay(), []);
 
   return {
-    values: { ...start, ...(draft?.edits ?? heldEdits) },
+    values,
     restored,
     dirty: keys.length > 0,
     // The paths of the drafts that an editor's own forms have left inside it.

@@ -40,13 +40,12 @@ export const metricInput = v.pipe(
 );
 
 // Not in the schemas, which must still take such a text where it is stored already.
-const withoutBlanks = (input) =>
-  Object.fromEntries(
-    Object.entries(input).map(([key, value]) => [
-      key,
-      typeof value === "string" && looksBlank(value) ? "" : value,
-    ]),
-  );
+const withoutBlanks = (value) => {
+  if (typeof value === "string") return looksBlank(value) ? "" : value;
+  if (Array.isArray(value)) return value.map(withoutBlanks);
+  if (typeof value !== "object" || value === null) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, one]) => [key, withoutBlanks(one)]));
+};
 
 export const readInput = (schema, input) => {
   const result = v.safeParse(schema, withoutBlanks(input), { abortPipeEarly: true });

@@ -61,7 +61,8 @@ export const stepsOf = (ordered, id, isShown = () => true) => {
   };
 };
 
-// `items` are levelled. An item that moves out goes past its old siblings, or they would become its own.
+// `items` are levelled. An item that moves out goes past its old siblings,
+// or they would become its children.
 export const reindented = (items, { id, indent }) => {
   const rows = sectionWith(items, id).items;
   const head = rows.find((item) => item.id === id);

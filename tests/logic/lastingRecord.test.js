@@ -292,3 +292,11 @@ test.each(["\u200B", "\u2060 \u200D", "\u3164"])(
     expect((await app.get(id)).decisions).toMatchObject([{ reason }]);
   },
 );
+
+test("an unseen title, or label of an own field, is refused too", async () => {
+  await expect(
+    app.create({ title: "\u200B", customFields: [{ label: "\u200B" }] }),
+  ).rejects.toMatchObject({
+    errors: { title: { code: "required" }, "customFields.0.label": { code: "required" } },
+  });
+});

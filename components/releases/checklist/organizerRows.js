@@ -3,7 +3,8 @@ import { PHASES } from "../../../rules/values";
 import { keyedSections, slicesOf } from "../../items/slices";
 import { phaseKey } from "./checklistRows";
 
-// Organize's rows. Every section has a header, to select and to move it by, under the `noLabel` if need be.
+// Organize's rows. Every section has a header, to select and to move it by.
+// One with no label is called `noLabel`.
 export const organizerRows = (items, noLabel) =>
   PHASES.flatMap((phase) => {
     const ordered = itemsOfPhase(items, phase);
