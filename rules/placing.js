@@ -51,7 +51,8 @@ const gathered = (items, ids) =>
       runs.filter((run) => run.length > 0),
       (run) => run[0].section ?? run,
     );
-    return [...batches.values()].map((batch) => batch.flat()).reduce(gather, ofPhase);
+    // From the end, so that none comes to rest against one that has yet to leave a group.
+    return [...batches.values()].map((batch) => batch.flat()).reduceRight(gather, ofPhase);
   });
 
 // Items of one section join the section of that name. Any others are appended in their own order.

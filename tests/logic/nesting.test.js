@@ -63,6 +63,15 @@ describe("with two parents that each have a child", () => {
     });
   });
 
+  test("items that leave their section together do not split a group that stays", async () => {
+    const indents = { First: 0, Second: 0, EU: 0, one: 1, two: 1 };
+    await start(
+      Object.entries(indents).map(([title, indent]) => itemOf(title, { section: "DB", indent })),
+    );
+    await act("editItems", ["Second", "one"], { fields: { section: null } });
+    expect(await outline()).toBe("DB:First DB:EU DB:-two Second one");
+  });
+
   test("Move up and Move down go to the nearest row that is shown", async () => {
     const { items } = await app.get(id);
     const only =
